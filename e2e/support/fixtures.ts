@@ -1,0 +1,66 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { PHONE } from './chromium';
+import { seedBill, type SeededBill, type SeedOptions } from './seed';
+import { startServer, type RunningServer } from './server';
+
+interface Fixtures {
+  server: RunningServer;
+  seedBill(options: SeedOptions): Promise<SeededBill>;
+  /** A page in a browser context of its own. */
+  newPhone(options?: BrowserContextOptions): Promise<Page>;
+  /** A guest who has opened the link and given a name. */
+  openGuest(
+    bill: Pick<SeededBill, 'url'>,
+    name: string,
+    options?: BrowserContextOptions,
+  ): Promise<Page>;
+  /** The signed-in host: on the bill if one is given, otherwise on the dashboard. */
+  openHost(bill?: SeededBill, options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+  server: async ({}, provide) => {
+    const server = await startServer();
+    await provide(server);
+    await server.dispose();
+  },
+  seedBill: ({ server }, provide) => provide((options) => seedBill(server.url, options)),
+  newPhone: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ ...PHONE, ...options });
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+  openGuest: ({ newPhone }, provide) =>
+    provide(async (bill, name, options) => {
+      const page = await newPhone(options);
+      await page.goto(bill.url);
+      const field = page.getByLabel('Your name');
+      await field.fill(name);
+      await field.press('Enter');
+      await expect(field).toBeHidden();
+      return page;
+    }),
+  openHost: ({ newPhone, server }, provide) =>
+    provide(async (bill, options) => {
+      const page = await newPhone(options);
+      await page.goto(server.url);
+      await page.getByLabel('Your name').fill(bill?.subject ?? 'Maya');
+      await page.getByRole('button', { name: 'Continue', exact: true }).click();
+      await page.getByRole('button', { name: 'New bill' }).first().waitFor();
+      if (bill) await page.goto(`${server.url}/bills/${bill.shareCode}`);
+      return page;
+    }),
+});
+
+export { expect };

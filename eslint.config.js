@@ -1,0 +1,49 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**'];
+const APPS = [
+  ...['server', 'guest', 'mobile'].map((app) => `@receipt-splitting/${app}`),
+  '**/apps/**',
+];
+const VALIDATION = ['zod', '@receipt-splitting/core/schemas'];
+
+/** Imports point one way: apps → client → core. */
+const forbidImports = (files, group) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+});
+
+export default typescript.config(
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'apps/mobile/{ios,android}/'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    // Metro finds assets, and Jest its mocks, through require().
+    files: ['**/*.cjs', 'packages/theme/**', 'apps/mobile/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['apps/{mobile,guest}/src/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  forbidImports(['packages/core/src/**'], ['@receipt-splitting/*', '**/apps/**', 'node:*']),
+  forbidImports(
+    ['packages/client/src/**'],
+    [...APPS, ...VALIDATION, 'i18next', 'react', 'preact', 'node:*'],
+  ),
+  forbidImports(['apps/guest/src/**'], [...APPS, ...VALIDATION]),
+);

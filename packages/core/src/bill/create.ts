@@ -1,0 +1,44 @@
+import type { Bill, Participant } from './types';
+
+type Person = Pick<Participant, 'id' | 'displayName'>;
+
+export function newParticipant({ id, displayName }: Person, now: string): Participant {
+  return {
+    id,
+    displayName,
+    isHost: false,
+    paid: false,
+    paidAt: null,
+    paidCents: null,
+    withdrawn: false,
+    joinedAt: now,
+  };
+}
+
+export function newBill({
+  host,
+  now,
+  ...details
+}: Pick<Bill, 'id' | 'shareCode' | 'title' | 'currency' | 'payHandle'> & {
+  host: Person;
+  now: string;
+}): Bill {
+  return {
+    ...details,
+    status: 'draft',
+    taxCents: 0,
+    tipCents: 0,
+    tipMode: 'proportional',
+    tipPercent: null,
+    serviceCents: 0,
+    discountCents: 0,
+    receiptTotalCents: null,
+    createdAt: now,
+    lockedAt: null,
+    version: 0,
+    contentsVersion: 0,
+    items: [],
+    participants: [{ ...newParticipant(host, now), isHost: true }],
+    claims: [],
+  };
+}

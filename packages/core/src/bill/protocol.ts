@@ -1,0 +1,82 @@
+import type { Bill, Claim, Contents, Item, Participant } from './types';
+
+/** Who asks: their entry on the bill, if they have one, and whether they have an account. */
+export interface Actor {
+  participantId: string | null;
+  signedIn: boolean;
+}
+
+/** Everything that can be asked of a bill. Each states an outcome, so a repeat changes nothing. */
+export type Command =
+  /** `share` marks the item shared in the same step. Absent `portions` keeps a stated count. */
+  | {
+      type: 'claim';
+      itemId: string;
+      participantId: string;
+      portions?: number | null;
+      share?: boolean;
+    }
+  | { type: 'unclaim'; itemId: string; participantId: string }
+  | { type: 'setShared'; itemId: string; shared: boolean }
+  /** `id` is the entry to create; an actor who already has one keeps it. */
+  | { type: 'join'; id: string; displayName: string }
+  | { type: 'addPerson'; id: string; displayName: string }
+  | { type: 'removePerson'; participantId: string; moveClaimsTo?: string }
+  | { type: 'setPaid'; participantId: string; paid: boolean }
+  /** Makes exactly these people the claimers of an item. */
+  | { type: 'setClaimers'; itemId: string; participantIds: string[] }
+  | { type: 'treat'; participantId: string }
+  /** `splitUnclaimed` divides what is left among everyone who has a claim, then locks. */
+  | { type: 'setStatus'; status: 'open' | 'locked'; splitUnclaimed?: boolean }
+  | { type: 'setContents'; contents: Contents }
+  | { type: 'setDetails'; title?: string; payHandle?: string | null; currency?: string }
+  | { type: 'delete' };
+
+export type BillFields = Partial<
+  Omit<Bill, 'id' | 'shareCode' | 'createdAt' | 'version' | 'participants'>
+>;
+
+export type BillEvent =
+  /** A new claim goes last; an existing one takes the new count and keeps its place. */
+  | ({ type: 'claim.added' } & Claim)
+  | { type: 'claim.removed'; itemId: string; participantId: string }
+  | { type: 'item.changed'; item: Item }
+  | { type: 'bill.locked'; lockedAt: string }
+  | { type: 'bill.unlocked' }
+  | ({ type: 'paid.changed'; participantId: string } & Pick<
+      Participant,
+      'paid' | 'paidAt' | 'paidCents'
+    >)
+  | { type: 'participant.joined'; participant: Participant }
+  /** The person's claims go with them. */
+  | { type: 'participant.removed'; participantId: string }
+  | { type: 'bill.deleted' }
+  /** `fields` replace the bill's. Without them the change was too large to send: refetch. */
+  | { type: 'bill.changed'; fields?: BillFields };
+
+/** What a write answers and what its room receives. */
+export interface BillMessage {
+  version: number;
+  events: BillEvent[];
+}
+
+export interface Refusal {
+  status: 400 | 401 | 403 | 404 | 409 | 423;
+  code:
+    | 'invalid'
+    | 'not_joined'
+    | 'forbidden'
+    | 'bill_not_found'
+    | 'item_not_found'
+    | 'person_not_found'
+    | 'already_claimed'
+    | 'conflict'
+    | 'stale_contents'
+    | 'bill_full'
+    | 'locked';
+  message: string;
+  field?: string;
+  claimedBy?: string;
+}
+
+export type Decision = { ok: true; events: BillEvent[] } | { ok: false; refusal: Refusal };

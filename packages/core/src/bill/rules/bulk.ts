@@ -1,0 +1,102 @@
+import type { BillEvent, Decision } from '../protocol';
+import { claimsByItem, splitItem } from '../split';
+import type { Bill, Claim, Item } from '../types';
+import {
+  accept,
+  canClaim,
+  claimAdded,
+  claimRemoved,
+  findLine,
+  noSuchItem,
+  noSuchPerson,
+  refuse,
+  sharing,
+  type CommandOf,
+} from './outcome';
+
+/** In joining order. */
+function peopleWithClaims(bill: Bill): string[] {
+  const claiming = new Set(bill.claims.map((claim) => claim.participantId));
+  return bill.participants.filter((p) => claiming.has(p.id) && !p.withdrawn).map((p) => p.id);
+}
+
+/** Each item starts with another person, so that leftover cents do not pile on one. */
+function rotate(people: string[], item: Item): string[] {
+  const start = item.position % people.length;
+  return [...people.slice(start), ...people.slice(0, start)];
+}
+
+function shareAmong(item: Item, people: string[]): BillEvent[] {
+  return [
+    ...sharing(item, true),
+    ...rotate(people, item).map((id) => claimAdded(item.id, id, null)),
+  ];
+}
+
+export function setClaimers(bill: Bill, command: CommandOf<'setClaimers'>): Decision {
+  const { item, claims } = findLine(bill, command.itemId);
+  if (!item) return noSuchItem();
+  const chosen = new Set(command.participantIds);
+  if (!command.participantIds.every((id) => canClaim(bill, id))) return noSuchPerson();
+
+  const people = bill.participants.map((person) => person.id).filter((id) => chosen.has(id));
+  const newcomers = rotate(people, item).filter(
+    (id) => !claims.some((c) => c.participantId === id),
+  );
+  return accept([
+    ...claims.filter((claim) => !chosen.has(claim.participantId)).map(claimRemoved),
+    ...sharing(item, item.shared || chosen.size > 1),
+    ...newcomers.map((id) => claimAdded(item.id, id, null)),
+  ]);
+}
+
+export function treat(bill: Bill, { participantId }: CommandOf<'treat'>): Decision {
+  if (!canClaim(bill, participantId)) return noSuchPerson();
+  const others = peopleWithClaims(bill).filter((id) => id !== participantId);
+  if (others.length === 0) {
+    return refuse('conflict', 'Nobody else has claimed anything yet, so there is nobody to pay');
+  }
+  const groups = claimsByItem(bill.claims);
+  return accept(
+    bill.items.flatMap((item) => {
+      const claims = groups.get(item.id) ?? [];
+      const own = claims.find((claim) => claim.participantId === participantId);
+      if (!own) return [];
+      const hadItAll = claims.length === 1 && splitItem(item, claims).unclaimedUnits === 0;
+      return [claimRemoved(own), ...(hadItAll ? shareAmong(item, others) : [])];
+    }),
+  );
+}
+
+const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
+
+/** Restates counts as weights: a person's own units, plus an equal part of those left over. */
+function spreadUnits(
+  item: Item,
+  claims: Claim[],
+  unitsLeft: number,
+  people: string[],
+): BillEvent[] {
+  const counts = new Map(claims.map((claim) => [claim.participantId, claim.portions ?? 0]));
+  const divisor = gcd(people.length, unitsLeft);
+  return rotate(people, item).map((id) =>
+    claimAdded(item.id, id, ((counts.get(id) ?? 0) * people.length + unitsLeft) / divisor),
+  );
+}
+
+/** Divides whatever is unclaimed among everyone who has a claim. */
+export function splitUnclaimed(bill: Bill): Decision {
+  const people = peopleWithClaims(bill);
+  if (people.length === 0) {
+    return refuse('conflict', 'Nobody has claimed anything yet, so there is nobody to split among');
+  }
+  const groups = claimsByItem(bill.claims);
+  return accept(
+    bill.items.flatMap((item) => {
+      const claims = groups.get(item.id);
+      if (!claims) return shareAmong(item, people);
+      const { unclaimedUnits } = splitItem(item, claims);
+      return unclaimedUnits > 0 ? spreadUnits(item, claims, unclaimedUnits, people) : [];
+    }),
+  );
+}

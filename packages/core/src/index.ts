@@ -1,0 +1,13 @@
+export { applyEvent, applyEvents } from './bill/apply';
+export { newBill } from './bill/create';
+export { canRead, decide } from './bill/decide';
+export { isolateName, uniqueNames } from './bill/names';
+export type * from './bill/protocol';
+export { claimsByItem, splitBill, splitItem, type ItemSplit } from './bill/split';
+export { paidTally, subtotalOf, tipFromPercent, totalOf } from './bill/totals';
+export type * from './bill/types';
+export { LIMITS } from './limits';
+export { CURRENCY_CODES, minorUnits } from './money/currencies';
+export { amountText, currencySign, formatAmount } from './money/format';
+export { parseAmount, parsePercent } from './money/parse';
+export { checkText } from './text';

@@ -1,0 +1,73 @@
+// Kept out of the package's index, so that zod stays out of the guest page.
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { CURRENCY_CODES } from './money/currencies';
+import { checkText } from './text';
+
+function readText(typed: string, maxLength: number, context: z.RefinementCtx): string {
+  const reading = checkText(typed, maxLength);
+  if (reading.ok) return reading.text;
+  context.addIssue({ code: 'custom', message: reading.reason });
+  return z.NEVER;
+}
+
+const text = (maxLength: number): z.ZodType<string, string> =>
+  z.string('Enter some text').transform((typed, context) => readText(typed, maxLength, context));
+
+const wholeNumber = (min: number, max: number): z.ZodInt =>
+  z.int(`Use a whole number from ${min} to ${max}`).min(min).max(max);
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, - or _');
+export const titleSchema = text(LIMITS.title);
+export const displayNameSchema = text(LIMITS.displayName);
+export const itemNameSchema = text(LIMITS.itemName);
+export const centsSchema = wholeNumber(0, LIMITS.amountCents);
+export const portionsSchema = wholeNumber(1, LIMITS.portions);
+
+export const payHandleSchema = z
+  .string()
+  .nullable()
+  .transform((typed, context) =>
+    typed?.trim() ? readText(typed, LIMITS.payHandle, context) : null,
+  );
+
+export const currencySchema = z
+  .string()
+  .refine((code) => CURRENCY_CODES.includes(code), 'Use an ISO 4217 currency code, such as USD');
+
+const percentSchema = z
+  .number(`Use a percent from 0 to ${LIMITS.tipPercent}`)
+  .min(0)
+  .max(LIMITS.tipPercent)
+  .refine((percent) => Math.round(percent * 100) / 100 === percent, 'Use at most 2 decimals');
+
+const itemSchema = z.object({
+  id: idSchema,
+  name: itemNameSchema,
+  quantity: wholeNumber(1, LIMITS.quantity),
+  priceCents: centsSchema,
+});
+
+export const contentsSchema = z.object({
+  items: z
+    .array(itemSchema)
+    .max(LIMITS.items, `A bill holds at most ${LIMITS.items} items`)
+    .refine(
+      (items) => new Set(items.map((item) => item.id)).size === items.length,
+      'Give each item its own id',
+    ),
+  taxCents: centsSchema,
+  tipCents: centsSchema,
+  tipMode: z.enum(['even', 'proportional']),
+  tipPercent: percentSchema.nullable().optional(),
+  serviceCents: centsSchema.optional(),
+  discountCents: centsSchema.optional(),
+  receiptTotalCents: centsSchema.nullable().optional(),
+  contentsVersion: z.int().min(0).optional(),
+});
+
+export const newBillSchema = z.object({
+  id: idSchema,
+  title: titleSchema,
+  currency: currencySchema,
+});

@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  amountText,
+  checkText,
+  currencySign,
+  formatAmount,
+  parseAmount,
+  parsePercent,
+  splitBill,
+  tipFromPercent,
+} from '../src';
+import amounts from './cases/amounts.json';
+import splits from './cases/splits.json';
+
+test.each(splits)('split: $name', ({ bill, expected }) => {
+  expect(splitBill(bill)).toEqual(expected);
+});
+
+describe('typed amounts', () => {
+  test.each(amounts)(
+    '$text in $currency, $locale',
+    ({ text, currency, locale, cents, refused }) => {
+      expect(parseAmount(text, currency, locale)).toEqual(
+        refused ? { ok: false, reason: expect.any(String) } : { ok: true, cents },
+      );
+    },
+  );
+
+  test.each([
+    ['$.50', 'USD', 50],
+    ['Rs.50', 'INR', 5000],
+    ['Rs. 1,200', 'INR', 120000],
+    ['45 kr.', 'DKK', 4500],
+    ['12,-', 'EUR', 1200],
+    ['usd 12', 'USD', 1200],
+    ['R$ 9,90', 'BRL', 990],
+    ['1200円', 'JPY', 1200],
+    ['0,500', 'KWD', 500],
+    ['१२.५०', 'INR', 1250],
+    ['1.250 د.ك', 'KWD', 1250],
+    ['S/. 25', 'PEN', 2500],
+  ])('reads %s in %s', (text, currency, cents) => {
+    expect(parseAmount(text, currency, 'en-US')).toEqual({ ok: true, cents });
+  });
+
+  test.each([
+    ['55k', /digits/],
+    ['12 50', /digits/],
+    ['1,2,3', /digits/],
+    ['$', /digits/],
+    ['18%', /digits/],
+    ['6.00-', /Discount/],
+    ['(6.00)', /Discount/],
+    ['0,500', /2 decimals/],
+  ])('refuses %s', (text, reason) => {
+    expect(parseAmount(text, 'USD', 'en-US')).toEqual({
+      ok: false,
+      reason: expect.stringMatching(reason),
+    });
+  });
+
+  test('reads back whatever a field shows', () => {
+    const currencies = fc.constantFrom('USD', 'JPY', 'KWD', 'IDR', 'EUR');
+    const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'ar-EG', 'id-ID', 'de-CH');
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 0, max: 1e11 }),
+        currencies,
+        locales,
+        (cents, currency, locale) => {
+          expect(parseAmount(amountText(cents, currency, locale), currency, locale)).toEqual({
+            ok: true,
+            cents,
+          });
+        },
+      ),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+test('formats with the decimals of ISO 4217', () => {
+  expect(formatAmount(1200, 'JPY', 'en-US')).toBe('¥1,200');
+  expect(formatAmount(1250, 'IQD', 'en-US')).toBe('IQD\u00a01.250');
+  expect(formatAmount(5500050, 'IDR', 'id-ID')).toBe('Rp\u00a055.000,50');
+  expect(currencySign('EUR', 'de-DE')).toBe('€');
+});
+
+test('a tip in percent rounds half up', () => {
+  expect(parsePercent('12,5 %')).toEqual({ ok: true, percent: 12.5 });
+  expect(parsePercent('101').ok).toBe(false);
+  expect(tipFromPercent(1004, 12.5)).toBe(126);
+  expect(tipFromPercent(12445, 18)).toBe(2240);
+});
+
+test('text is trimmed, composed and measured in code points', () => {
+  expect(checkText(' Jose\u0301 ', 4)).toEqual({ ok: true, text: 'José' });
+  expect(checkText('🎂🎂', 2).ok).toBe(true);
+  for (const bad of ['', '\u200b', 'a\nb', 'a\u202eb', '\ud800', 'toolong']) {
+    expect(checkText(bad, 4).ok).toBe(false);
+  }
+});
