@@ -1,0 +1,37 @@
+const { light, dark } = require('./src/palettes.json');
+
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+
+const variables = (palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
+
+const rem = (pixels) => `${pixels / 16}rem`;
+const textSize = (size, lineHeight) => [rem(size), { lineHeight: rem(lineHeight) }];
+
+/** Colours, radii and text sizes for both front ends. Each adds its own fonts. */
+module.exports = {
+  theme: {
+    extend: {
+      colors: Object.fromEntries(
+        Object.keys(light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      ),
+      borderRadius: { card: '16px', panel: '28px' },
+      fontSize: {
+        display: textSize(48, 60),
+        amount: textSize(32, 40),
+        title: textSize(24, 32),
+        heading: textSize(18, 26),
+        body: textSize(16, 24),
+        small: textSize(14, 20),
+        caption: textSize(12, 16),
+      },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': variables(light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(dark) },
+      }),
+  ],
+};
