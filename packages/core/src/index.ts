@@ -11,3 +11,5 @@ export { CURRENCY_CODES, minorUnits } from './money/currencies';
 export { amountText, currencySign, formatAmount } from './money/format';
 export { parseAmount, parsePercent } from './money/parse';
 export { checkText } from './text';
+export { parseReceipt } from './receipt/parse';
+export type * from './receipt/types';
