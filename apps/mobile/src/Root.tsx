@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { keepQueriesFresh, queryClient } from '@/api/queryClient';
+import { watchReachability } from '@/api/reachability';
+import { CrashBoundary } from '@/components/global/CrashBoundary';
+import { ToastLayer } from '@/components/global/ToastLayer';
+import { fonts } from '@/config/fonts';
+import '@/i18n';
+import { Navigation } from '@/navigation/Navigation';
+import { restoreSession } from '@/store/session';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const [restored, setRestored] = useState(false);
+  const ready = restored && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void restoreSession().then(() => setRestored(true));
+  }, []);
+  useEffect(() => watchReachability(), []);
+  useEffect(() => keepQueriesFresh(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <View className="flex-1 bg-page">
+            <View className="w-full max-w-[560px] flex-1 self-center">
+              <CrashBoundary>
+                <Navigation />
+              </CrashBoundary>
+              <ToastLayer />
+            </View>
+          </View>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,40 @@
+import { createApi } from '@receipt-splitting/client';
+import { getRandomValues } from 'expo-crypto';
+import { serverUrl } from '@/config/server';
+import { useConnection } from '@/store/connection';
+import { endSession, useSession } from '@/store/session';
+
+export function authHeaders(): Record<string, string> {
+  const { token } = useSession.getState();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** Every call tells the app whether the server is reachable and whether the session still holds. */
+async function observedFetch(url: string, init?: RequestInit): Promise<Response> {
+  const { token } = useSession.getState();
+  const { setOffline } = useConnection.getState();
+  const response = await fetch(url, init).catch((error: unknown) => {
+    setOffline(true);
+    throw error;
+  });
+  setOffline(false);
+  // A late answer to an earlier session must not end the present one.
+  if (response.status === 401 && token && token === useSession.getState().token) {
+    endSession({ expired: true });
+  }
+  return response;
+}
+
+export const api = createApi({
+  baseUrl: serverUrl,
+  fetch: observedFetch,
+  headers: authHeaders,
+  timers: globalThis,
+});
+
+/** Not `randomUUID`, which a browser withholds from a plain-HTTP page on a home network. */
+export function createId(): string {
+  return Array.from(getRandomValues(new Uint8Array(16)), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+}

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { User } from '@receipt-splitting/core';
+import { displayNameSchema, payHandleSchema } from '@receipt-splitting/core/schemas';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useSaveAccount } from '@/api/account';
+import { Card, PillButton, TextField, Txt } from '@/components/common';
+import { useConnection } from '@/store/connection';
+import { showToast } from '@/store/toast';
+
+const formSchema = z.object({ displayName: displayNameSchema, defaultPayHandle: payHandleSchema });
+
+export function ProfileForm({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const offline = useConnection((state) => state.offline);
+  const save = useSaveAccount();
+  const { control, handleSubmit, formState, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    values: { displayName: user.displayName, defaultPayHandle: user.defaultPayHandle ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const submit = handleSubmit((changes) =>
+    save.mutate(changes, { onSuccess: () => showToast(t('settings.saved')) }),
+  );
+
+  return (
+    <Card className="gap-4">
+      <Controller
+        control={control}
+        name="displayName"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('settings.name')}
+            error={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => setFocus('defaultPayHandle')}
+            autoCapitalize="words"
+            autoComplete="name"
+            returnKeyType="next"
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="defaultPayHandle"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('settings.payHandle')}
+            placeholder={t('settings.payHandleExample')}
+            hint={t('settings.payHandleHint')}
+            error={fieldState.error?.message}
+            value={field.value ?? ''}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => void submit()}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        )}
+      />
+      {save.error ? (
+        <Txt role="alert" variant="small" tone="danger">
+          {save.error.message}
+        </Txt>
+      ) : null}
+      <PillButton
+        label={t('settings.save')}
+        loading={save.isPending}
+        disabled={offline || !formState.isDirty}
+        onPress={submit}
+      />
+    </Card>
+  );
+}

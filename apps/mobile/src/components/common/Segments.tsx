@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Txt } from './Txt';
+
+export interface SegmentsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Names the group for screen readers. */
+  label?: string;
+  disabled?: boolean;
+}
+
+export function Segments<Value extends string>({
+  options,
+  value,
+  onChange,
+  label,
+  disabled,
+}: SegmentsProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-full border border-divider bg-card p-1 ${disabled ? 'opacity-50' : ''}`}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 flex-1 items-center justify-center rounded-full px-2 active:opacity-70 ${chosen ? 'bg-brand' : ''}`}
+          >
+            <Txt
+              variant="small"
+              weight={chosen ? 'bold' : 'medium'}
+              tone={chosen ? 'onBrand' : 'muted'}
+              className="text-center"
+            >
+              {option.label}
+            </Txt>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Txt } from './Txt';
+
+const FILLS = {
+  accent: 'bg-tint',
+  warning: 'bg-warning-tint',
+  danger: 'border border-danger',
+  muted: 'bg-page',
+} as const;
+
+export type ChipTone = keyof typeof FILLS;
+
+export interface StatusChipProps {
+  tone: ChipTone;
+  label: string;
+  className?: string;
+}
+
+export function StatusChip({ tone, label, className = '' }: StatusChipProps): ReactElement {
+  return (
+    <View className={`shrink flex-row ${className}`}>
+      <View className={`shrink rounded-card px-2.5 py-1 ${FILLS[tone]}`}>
+        <Txt variant="caption" weight="medium" tone={tone}>
+          {label}
+        </Txt>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+export { Avatar } from './Avatar';
+export { Card } from './Card';
+export { Frame } from './Frame';
+export { Glyph, type IconType } from './Glyph';
+export { IconBadge } from './IconBadge';
+export { IconButton } from './IconButton';
+export { PillButton } from './PillButton';
+export { Segments } from './Segments';
+export { Sheet } from './Sheet';
+export { Spinner } from './Spinner';
+export { StateNotice } from './StateNotice';
+export { StatusChip, type ChipTone } from './StatusChip';
+export { Stepper } from './Stepper';
+export { TextField } from './TextField';
+export { Txt } from './Txt';

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import bill from './en/bill';
+import common from './en/common';
+import editor from './en/editor';
+
+const en = { common, editor, bill };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,55 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { BillLiveScreen } from '@/screens/bill/BillLiveScreen';
+import { BreakdownScreen } from '@/screens/bill/BreakdownScreen';
+import { ShareScreen } from '@/screens/bill/ShareScreen';
+import { EditItemsScreen } from '@/screens/editor/EditItemsScreen';
+import { NewBillScreen } from '@/screens/editor/NewBillScreen';
+import { useSession } from '@/store/session';
+import { linkingOptions } from './linking';
+import { Tabs } from './Tabs';
+import type { SignedInRoutes, SignedOutRoutes } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const SignedIn = createNativeStackNavigator<SignedInRoutes>();
+const SignedOut = createNativeStackNavigator<SignedOutRoutes>();
+const OWN_HEADER = { headerShown: false };
+
+/**
+ * Each stack has its own container. Only the signed-in one reads links, so a link opened while
+ * signed out stays untouched and is followed after sign-in.
+ */
+export function Navigation(): ReactElement {
+  const { t } = useTranslation();
+  const signedIn = useSession((state) => state.token !== null);
+  const linking = useMemo(linkingOptions, []);
+  const shared = { theme: useNavigationTheme(), documentTitle: { formatter: () => t('appName') } };
+
+  if (!signedIn) {
+    return (
+      <NavigationContainer key="signed-out" {...shared}>
+        <StatusBar style="auto" />
+        <SignedOut.Navigator screenOptions={OWN_HEADER}>
+          <SignedOut.Screen name="SignIn" component={SignInScreen} />
+        </SignedOut.Navigator>
+      </NavigationContainer>
+    );
+  }
+  return (
+    <NavigationContainer key="signed-in" linking={linking} {...shared}>
+      <StatusBar style="light" />
+      <SignedIn.Navigator screenOptions={OWN_HEADER}>
+        <SignedIn.Screen name="Tabs" component={Tabs} />
+        <SignedIn.Screen name="NewBill" component={NewBillScreen} />
+        <SignedIn.Screen name="EditItems" component={EditItemsScreen} />
+        <SignedIn.Screen name="Share" component={ShareScreen} />
+        <SignedIn.Screen name="BillLive" component={BillLiveScreen} />
+        <SignedIn.Screen name="Breakdown" component={BreakdownScreen} />
+      </SignedIn.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { SignedInRoutes } from './types';
+
+export function linkingOptions(): LinkingOptions<SignedInRoutes> {
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      // A screen opened by its address still has the dashboard to go back to.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: { Bills: '', Settings: 'settings' } },
+        NewBill: 'new',
+        EditItems: 'bills/:shareCode/edit',
+        Share: 'bills/:shareCode/share',
+        BillLive: 'bills/:shareCode',
+        Breakdown: 'bills/:shareCode/people/:participantId',
+      },
+    },
+  };
+}

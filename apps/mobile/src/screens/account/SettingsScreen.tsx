@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { ArrowRightStartOnRectangleIcon } from 'react-native-heroicons/outline';
+import { useAccount } from '@/api/account';
+import { ProfileForm } from '@/components/account/ProfileForm';
+import { Avatar, Frame, PillButton, Txt } from '@/components/common';
+import { endSession } from '@/store/session';
+
+export function SettingsScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const user = useAccount();
+  if (!user) return null;
+  return (
+    <Frame title={t('settings.title')}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-6 p-6">
+        <View className="items-center">
+          <Avatar name={user.displayName} colorIndex={0} size={88} />
+          <Txt variant="title" className="mt-3 text-center">
+            {user.displayName}
+          </Txt>
+          {user.provider === 'local' && (
+            <Txt variant="small" tone="muted">
+              {t('settings.localAccount')}
+            </Txt>
+          )}
+        </View>
+        <View className="gap-2">
+          <Txt role="heading" variant="section" className="px-2">
+            {t('settings.profile')}
+          </Txt>
+          <ProfileForm user={user} />
+        </View>
+        <PillButton
+          label={t('settings.signOut')}
+          variant="danger"
+          icon={ArrowRightStartOnRectangleIcon}
+          onPress={endSession}
+        />
+      </ScrollView>
+    </Frame>
+  );
+}
