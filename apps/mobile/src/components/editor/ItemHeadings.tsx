@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Txt } from '@/components/common';
+import type { Columns } from '@/hooks/editor/useColumns';
+
+/** The visible labels of the item rows. Each input carries its own for screen readers. */
+export function ItemHeadings({ columns }: { columns: Columns }): ReactElement {
+  const { t } = useTranslation('editor');
+  return (
+    <View aria-hidden className="flex-row gap-1.5 pb-2 pl-4 pr-12 pt-5">
+      {columns.stacked ? (
+        <Txt variant="section" className="flex-1">
+          {[t('items.name'), t('items.quantity'), t('items.price')].join(' · ')}
+        </Txt>
+      ) : (
+        <>
+          <Txt variant="section" className={columns.name}>
+            {t('items.name')}
+          </Txt>
+          <Txt variant="section" className={`text-center ${columns.quantity}`}>
+            {t('items.quantity')}
+          </Txt>
+          <Txt variant="section" className={`text-right ${columns.price}`}>
+            {t('items.price')}
+          </Txt>
+        </>
+      )}
+    </View>
+  );
+}
