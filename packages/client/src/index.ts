@@ -1,0 +1,25 @@
+export { createApi, createBillApi } from './api/api';
+export type { Api, BillApi, BillPage, Credentials } from './api/api';
+export { ApiError } from './api/error';
+export type { ApiOptions } from './api/request';
+export type { BillCommand } from './api/routes';
+export { createLiveBill } from './live/liveBill';
+export type * from './live/types';
+export type { Timers } from './timers';
+export { breakdownOf, type Breakdown, type BreakdownLine } from './view/breakdown';
+export { createRowFilter, ITEM_FILTERS, offersFilters, type ItemFilter } from './view/filters';
+export { createItemRows } from './view/itemRows';
+export type { Chip, CountChoice, ItemRow, ItemRowsOf } from './view/itemRows';
+export { lockPrompt, type LockPrompt } from './view/lockPrompt';
+export {
+  avatarColorIndex,
+  headCount,
+  initials,
+  paidText,
+  peopleOf,
+  peopleRows,
+} from './view/people';
+export type { Person, PersonRow } from './view/people';
+export { progressOf, totalCaveat, type Progress } from './view/progress';
+export { summaryText } from './view/summary';
+export { countCommand, shareCommand, sharedCommand, tapCommand } from './view/taps';

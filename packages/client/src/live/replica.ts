@@ -1,0 +1,56 @@
+import {
+  applyEvents,
+  type BillEvent,
+  type BillMessage,
+  type BillView,
+} from '@receipt-splitting/core';
+
+/** The server's bill as far as this client knows it. Its shares are not kept up to date. */
+export interface Replica {
+  bill(): BillView | null;
+  /** The server has spoken of a version that the messages at hand cannot reach. */
+  isBehind(): boolean;
+  wasRemoved(): boolean;
+  /** Takes messages in any order, any number of times. */
+  receive(message: BillMessage): void;
+  /** Takes a whole bill, unless a newer one is at hand. The viewer is set either way. */
+  adopt(snapshot: BillView, viewerId: string | null): void;
+}
+
+const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
+
+export function createReplica(initial: BillView | null): Replica {
+  const waiting = new Map<number, BillEvent[]>();
+  let bill = initial;
+  let newest = 0;
+  let removed = false;
+
+  function advance(from: BillView, claimedViewerId: string | null): void {
+    let next = from;
+    for (let events; (events = waiting.get(next.version + 1));) {
+      next = { ...applyEvents(next, events), version: next.version + 1 };
+    }
+    for (const version of waiting.keys()) if (version <= next.version) waiting.delete(version);
+
+    const present = next.participants.some(({ id }) => id === claimedViewerId);
+    const viewerId = present ? claimedViewerId : null;
+    removed = !present && (removed || !!bill?.viewerId);
+    bill = next.viewerId === viewerId ? next : { ...next, viewerId };
+  }
+
+  if (initial) advance(initial, initial.viewerId);
+
+  return {
+    bill: () => bill,
+    isBehind: () => !!bill && bill.version < newest,
+    wasRemoved: () => removed,
+    receive({ version, events }) {
+      newest = Math.max(newest, version);
+      if (events.length && !events.some(needsRefetch)) waiting.set(version, events);
+      if (bill) advance(bill, bill.viewerId);
+    },
+    adopt(snapshot, viewerId) {
+      advance(bill && bill.version >= snapshot.version ? bill : snapshot, viewerId);
+    },
+  };
+}

@@ -1,0 +1,147 @@
+import type { BillMessage, BillView } from '@receipt-splitting/core';
+import { toApiError, type ApiError } from '../api/error';
+import { createAlarm } from '../timers';
+import { createChannel } from './channel';
+import { createReplica } from './replica';
+import type { LiveBill, LiveBillOptions, LiveState } from './types';
+
+export const POLL_MS = 10_000;
+/** While offline or behind, so that the screen recovers soon after the network does. */
+export const RECOVERY_MS = 2000;
+
+export interface Sync extends Pick<LiveBill, 'start' | 'stop' | 'wake' | 'setOnline'> {
+  read(): Omit<LiveState, 'slowItemIds' | 'slowPersonIds'>;
+  /** Takes a write's answer, and resolves once the bill includes it or a refetch has failed. */
+  confirm(message: BillMessage): Promise<void>;
+  joined(bill: BillView): void;
+  /** Resolves after a fetch that began no earlier than this call. Never rejects. */
+  refetch(): Promise<void>;
+  isLive(): boolean;
+}
+
+/** Keeps a replica in step with the server, by socket where it can and by polling where not. */
+export function createSync(options: LiveBillOptions, onChange: () => void): Sync {
+  const { api, shareCode, timers } = options;
+  const replica = createReplica(options.initial ?? null);
+  const poll = createAlarm(timers);
+  const channel = createChannel({
+    open: () => options.openSocket(api.socketUrl(shareCode)),
+    timers,
+    random: options.random ?? Math.random,
+    onMessage(message) {
+      receive(message);
+      if (!fetching && (offline || replica.isBehind())) void refetch();
+    },
+    onLost: () => void refetch(),
+  });
+  let running = false;
+  let gone = false;
+  let offline = false;
+  let error: ApiError | null = null;
+  let joins = 0;
+  let fetches = 0;
+  let fetching = false;
+
+  function changed(): void {
+    const status = replica.bill()?.status;
+    if (gone) stop();
+    else if (running && status && status !== 'draft') channel.open();
+    onChange();
+  }
+
+  function receive(message: BillMessage): void {
+    if (message.events.some(({ type }) => type === 'bill.deleted')) gone = true;
+    else replica.receive(message);
+    changed();
+  }
+
+  function planPoll(): void {
+    if (!running) return;
+    const urgent = offline || replica.isBehind();
+    poll.set(
+      () => {
+        if (error || offline || replica.isBehind() || !channel.isLive()) void refetch();
+      },
+      urgent ? RECOVERY_MS : POLL_MS,
+    );
+  }
+
+  async function refetch(): Promise<void> {
+    if (gone) return;
+    const turn = ++fetches;
+    const joinsBefore = joins;
+    let failure: ApiError | null = null;
+    fetching = true;
+    poll.clear();
+    try {
+      const snapshot = await api.getBill(shareCode);
+      // An answer that set out before a join does not know the new viewer.
+      const viewer = joins === joinsBefore ? snapshot : replica.bill();
+      replica.adopt(snapshot, viewer?.viewerId ?? null);
+    } catch (thrown) {
+      failure = toApiError(thrown);
+      gone ||= failure.code === 'bill_not_found';
+    }
+    // A fetch that hung while the phone slept says nothing about the network now.
+    if (turn === fetches) {
+      fetching = false;
+      // Back from an outage, the socket need not sit out its retry delay.
+      if (offline && !failure && !channel.isLive()) channel.close();
+      error = failure;
+      offline = failure?.status === 0;
+      planPoll();
+    }
+    changed();
+  }
+
+  function stop(): void {
+    running = false;
+    poll.clear();
+    channel.close();
+  }
+
+  function wake(): void {
+    if (!running) return;
+    channel.close();
+    void refetch();
+    changed();
+  }
+
+  return {
+    read() {
+      const bill = gone ? null : replica.bill();
+      const phase = gone ? 'gone' : bill ? 'ready' : error ? 'failed' : 'loading';
+      return {
+        phase,
+        bill,
+        error: phase === 'failed' ? error : null,
+        offline: offline && !gone,
+        removed: replica.wasRemoved(),
+      };
+    },
+    async confirm(message) {
+      receive(message);
+      if ((replica.bill()?.version ?? -1) < message.version) await refetch();
+    },
+    joined(bill) {
+      joins++;
+      replica.adopt(bill, bill.viewerId);
+      changed();
+    },
+    refetch,
+    isLive: channel.isLive,
+    start() {
+      if (running) return;
+      running = true;
+      wake();
+    },
+    stop,
+    wake,
+    setOnline(online) {
+      if (online) return wake();
+      offline = true;
+      planPoll();
+      onChange();
+    },
+  };
+}

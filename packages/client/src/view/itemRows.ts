@@ -1,0 +1,188 @@
+import {
+  claimsByItem,
+  formatAmount,
+  isolateName,
+  LIMITS,
+  splitItem,
+} from '@receipt-splitting/core';
+import type { BillView, Claim, Item } from '@receipt-splitting/core';
+import { peopleOf, type Person } from './people';
+
+export interface Chip extends Person {
+  /** "Sam", or "Sam ×2" with a stated count. */
+  label: string;
+}
+
+/** The stepper that a claimed row offers. Pass its new value to `countCommand`. */
+export interface CountChoice {
+  kind: 'units' | 'portions';
+  /** "How many did you have?" or "Portions". */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  /** False while the claim is plain, when `value` is only the nearest whole count. */
+  stated: boolean;
+}
+
+/** One line of the bill, as seen by or for one person: the subject. */
+export interface ItemRow {
+  id: string;
+  name: string;
+  /** "4 × Margarita", or just the name. */
+  title: string;
+  quantity: number;
+  price: string;
+  shared: boolean;
+  subjectId: string | null;
+  /** The subject has a claim. */
+  mine: boolean;
+  /** What the line costs the subject, when that is only part of it. */
+  myAmount: string | null;
+  /** Someone else has it and it is not shared: a tap is refused, then `shareCommand` splits it. */
+  taken: boolean;
+  /** All or some of it is nobody's. */
+  unclaimed: boolean;
+  /** In claim order. */
+  claimerIds: string[];
+  /** The subject's chip comes first, so it is never among the collapsed ones. */
+  chips: Chip[];
+  /** "+9". */
+  more: string | null;
+  /** "Unclaimed", "3 of 4 taken" or "Split 3 ways". */
+  status: string | null;
+  /** Price, claimers and status in one sentence, for a screen reader. */
+  description: string;
+  count: CountChoice | null;
+  /** The bill is open and there is a subject. */
+  editable: boolean;
+}
+
+/** `subjectId` is the viewer, unless the host is claiming for someone else. */
+export type ItemRowsOf = (bill: BillView, locale: string, subjectId?: string | null) => ItemRow[];
+
+interface Context {
+  people: Map<string, Person>;
+  subjectId: string | null;
+  open: boolean;
+  money(cents: number): string;
+}
+
+function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): CountChoice | null {
+  const units = item.quantity > 1;
+  if (!units && !item.shared) return null;
+  const value = own.portions ?? Math.max(1, Math.round((item.quantity * part) / whole));
+  return {
+    kind: units ? 'units' : 'portions',
+    label: units ? 'How many did you have?' : 'Portions',
+    value,
+    min: 1,
+    max: Math.max(value, units ? item.quantity : LIMITS.portions),
+    stated: own.portions !== null,
+  };
+}
+
+function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string | null {
+  if (!claims.length) return 'Unclaimed';
+  const counted = claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
+  if (unclaimedUnits || (item.quantity > 1 && counted === item.quantity)) {
+    return `${counted} of ${item.quantity} taken`;
+  }
+  return claims.length > 1 ? `Split ${claims.length} ways` : null;
+}
+
+function buildRow(item: Item, claims: Claim[], context: Context, maxChips: number): ItemRow {
+  const { people, subjectId, money } = context;
+  const split = splitItem(item, claims);
+  const place = claims.findIndex((claim) => claim.participantId === subjectId);
+  const own = claims[place];
+  const others = claims.filter(
+    (claim) => claim !== own && !people.get(claim.participantId)!.withdrawn,
+  );
+  const visible = own ? [own, ...others] : others;
+  const chips = visible.slice(0, maxChips).map(({ participantId, portions }) => {
+    const person = people.get(participantId)!;
+    const worthSaying = portions !== null && (portions > 1 || item.quantity > 1);
+    return { ...person, label: worthSaying ? `${person.name} ×${portions}` : person.name };
+  });
+  const hidden = visible.length - chips.length;
+  const price = money(item.priceCents);
+  const status = visible.length ? statusOf(item, claims, split.unclaimedUnits) : 'Unclaimed';
+  const claimers =
+    chips.map((chip) => chip.label).join(', ') + (hidden ? ` and ${hidden} more` : '');
+  const editable = context.open && !!subjectId;
+  const myCents = split.cents[place] ?? item.priceCents;
+  return {
+    id: item.id,
+    name: item.name,
+    title: item.quantity > 1 ? `${item.quantity} × ${isolateName(item.name)}` : item.name,
+    quantity: item.quantity,
+    price,
+    shared: item.shared,
+    subjectId,
+    mine: !!own,
+    myAmount: myCents === item.priceCents ? null : money(myCents),
+    taken: !own && !item.shared && others.length > 0,
+    unclaimed: !visible.length || split.unclaimedUnits > 0,
+    claimerIds: claims.map((claim) => claim.participantId),
+    chips,
+    more: hidden ? `+${hidden}` : null,
+    status,
+    description: [price, claimers && `Claimed by ${claimers}`, status].filter(Boolean).join('. '),
+    count: own && editable ? countChoice(item, own, split.fractions[place]!) : null,
+    editable,
+  };
+}
+
+const sameItem = (a: Item, b: Item): boolean =>
+  a.name === b.name &&
+  a.quantity === b.quantity &&
+  a.priceCents === b.priceCents &&
+  a.shared === b.shared;
+
+const sameClaims = (a: Claim[], b: Claim[]): boolean =>
+  a.length === b.length &&
+  a.every(
+    (claim, at) =>
+      claim.participantId === b[at]!.participantId && claim.portions === b[at]!.portions,
+  );
+
+/**
+ * Make one per list. A row keeps its identity until its own content changes, even across a
+ * refetch, so a memoised row component redraws only the row that was tapped.
+ */
+export function createItemRows(maxChips = 3): ItemRowsOf {
+  let cache = new Map<string, { item: Item; claims: Claim[]; row: ItemRow }>();
+  let people = new Map<string, Person>();
+  let setting = '';
+  let rows: ItemRow[] = [];
+
+  return (bill, locale, subjectId = bill.viewerId) => {
+    const before = people;
+    people = peopleOf(bill);
+    const open = bill.status === 'open';
+    const nextSetting = [bill.currency, locale, open, subjectId, bill.viewerId].join();
+    const relabelled = [...people.values()].some(({ id, name, withdrawn }) => {
+      const was = before.get(id);
+      return was && (was.name !== name || was.withdrawn !== withdrawn);
+    });
+    const reusable = setting === nextSetting && !relabelled ? cache : null;
+    setting = nextSetting;
+    cache = new Map();
+
+    const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
+    const groups = claimsByItem(bill.claims);
+    const next = bill.items.map((item) => {
+      const claims = groups.get(item.id) ?? [];
+      const old = reusable?.get(item.id);
+      const row =
+        old && sameItem(old.item, item) && sameClaims(old.claims, claims)
+          ? old.row
+          : buildRow(item, claims, { people, subjectId, open, money }, maxChips);
+      cache.set(item.id, { item, claims, row });
+      return row;
+    });
+    if (next.length !== rows.length || next.some((row, at) => row !== rows[at])) rows = next;
+    return rows;
+  };
+}

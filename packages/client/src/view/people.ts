@@ -1,0 +1,108 @@
+import { formatAmount, isolateName, paidTally, uniqueNames } from '@receipt-splitting/core';
+import type { BillView, Participant } from '@receipt-splitting/core';
+
+const AVATAR_COLORS = 8;
+
+/** How one participant appears anywhere. */
+export interface Person {
+  id: string;
+  /** "Sam (2)", safe to put in a sentence. */
+  name: string;
+  initials: string;
+  /** 0–7, for the theme's `avatar-n`. */
+  colorIndex: number;
+  isViewer: boolean;
+  isHost: boolean;
+  withdrawn: boolean;
+}
+
+export interface PersonRow extends Person {
+  totalCents: number;
+  amount: string;
+  hasClaim: boolean;
+  paid: boolean;
+  /** "$2.00 still due" or "$2.00 overpaid", when the bill changed after the paid mark. */
+  balance: string | null;
+}
+
+/** A letter with its marks, a flag, or a whole emoji sequence. Hermes has no `Intl.Segmenter`. */
+const FIRST_GLYPH = /^(?:[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*)/u;
+
+/** Of the first and last word, leaving out a "(2)". */
+export function initials(name: string): string {
+  const words = name
+    .replace(/[\u2068\u2069]| \(\d+\)/g, '')
+    .trim()
+    .split(/\s+/);
+  return words
+    .filter((_, index) => index === 0 || index === words.length - 1)
+    .map((word) => FIRST_GLYPH.exec(word)?.[0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+/** From the id alone, so that a colour stays with its person when others leave. */
+export function avatarColorIndex(participantId: string): number {
+  let hash = 0;
+  for (const character of participantId) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
+  return hash % AVATAR_COLORS;
+}
+
+/** By id, in joining order. */
+export function peopleOf(bill: Pick<BillView, 'participants' | 'viewerId'>): Map<string, Person> {
+  const names = uniqueNames(bill.participants);
+  return new Map(
+    bill.participants.map(({ id, displayName, isHost, withdrawn }) => [
+      id,
+      {
+        id,
+        name: isolateName(names.get(id) ?? displayName),
+        initials: initials(displayName),
+        colorIndex: avatarColorIndex(id),
+        isViewer: id === bill.viewerId,
+        isHost,
+        withdrawn,
+      },
+    ]),
+  );
+}
+
+function balanceOf(
+  entry: Participant,
+  owedCents: number,
+  money: (cents: number) => string,
+): string | null {
+  if (!entry.paid || entry.paidCents === null || entry.withdrawn) return null;
+  const due = owedCents - entry.paidCents;
+  return due === 0 ? null : `${money(Math.abs(due))} ${due > 0 ? 'still due' : 'overpaid'}`;
+}
+
+/** In joining order. */
+export function peopleRows(bill: BillView, locale: string): PersonRow[] {
+  const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
+  const people = peopleOf(bill);
+  const claiming = new Set(bill.claims.map((claim) => claim.participantId));
+  const totals = new Map(bill.shares.map((share) => [share.participantId, share.totalCents]));
+  return bill.participants.map((entry) => {
+    const totalCents = totals.get(entry.id) ?? 0;
+    return {
+      ...people.get(entry.id)!,
+      totalCents,
+      amount: money(totalCents),
+      hasClaim: claiming.has(entry.id),
+      paid: entry.paid,
+      balance: balanceOf(entry, totalCents, money),
+    };
+  });
+}
+
+/** "1 person", "12 people". */
+export function headCount(count: number): string {
+  return `${count} ${count === 1 ? 'person' : 'people'}`;
+}
+
+/** "1/2 paid". */
+export function paidText(bill: BillView): string {
+  const { paidCount, payerCount } = paidTally(bill.participants, bill.shares);
+  return `${paidCount}/${payerCount} paid`;
+}
