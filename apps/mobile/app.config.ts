@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+const CAMERA_REASON = 'Photograph a receipt to read its items.';
+
 const config: ExpoConfig = {
   name: 'Receipt Splitting',
   slug: 'receipt-splitting',
@@ -13,6 +15,24 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-font',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo of a receipt to read its items.',
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     'expo-localization',
     [
       'expo-splash-screen',

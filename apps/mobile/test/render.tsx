@@ -16,7 +16,7 @@ export const testUser = {
   defaultPayHandle: null,
 };
 
-const ROUTES = ['Tabs', 'NewBill', 'EditItems', 'Share', 'BillLive', 'Breakdown'];
+const ROUTES = ['Tabs', 'NewBill', 'Scan', 'EditItems', 'Share', 'BillLive', 'Breakdown'];
 const Stack = createNativeStackNavigator();
 
 /** Renders inside the app's providers, signed in unless `user` is null. */

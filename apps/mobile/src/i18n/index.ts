@@ -5,8 +5,9 @@ import { initReactI18next } from 'react-i18next';
 import bill from './en/bill';
 import common from './en/common';
 import editor from './en/editor';
+import scan from './en/scan';
 
-const en = { common, editor, bill };
+const en = { common, editor, bill, scan };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -9,6 +9,7 @@ import { BreakdownScreen } from '@/screens/bill/BreakdownScreen';
 import { ShareScreen } from '@/screens/bill/ShareScreen';
 import { EditItemsScreen } from '@/screens/editor/EditItemsScreen';
 import { NewBillScreen } from '@/screens/editor/NewBillScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { useSession } from '@/store/session';
 import { linkingOptions } from './linking';
 import { Tabs } from './Tabs';
@@ -45,6 +46,7 @@ export function Navigation(): ReactElement {
       <SignedIn.Navigator screenOptions={OWN_HEADER}>
         <SignedIn.Screen name="Tabs" component={Tabs} />
         <SignedIn.Screen name="NewBill" component={NewBillScreen} />
+        <SignedIn.Screen name="Scan" component={ScanScreen} />
         <SignedIn.Screen name="EditItems" component={EditItemsScreen} />
         <SignedIn.Screen name="Share" component={ShareScreen} />
         <SignedIn.Screen name="BillLive" component={BillLiveScreen} />

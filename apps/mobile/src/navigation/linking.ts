@@ -11,6 +11,7 @@ export function linkingOptions(): LinkingOptions<SignedInRoutes> {
       screens: {
         Tabs: { screens: { Bills: '', Settings: 'settings' } },
         NewBill: 'new',
+        Scan: 'bills/:shareCode/scan',
         EditItems: 'bills/:shareCode/edit',
         Share: 'bills/:shareCode/share',
         BillLive: 'bills/:shareCode',

@@ -10,6 +10,7 @@ export type TabRoutes = {
 export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewBill: undefined;
+  Scan: { shareCode: string };
   EditItems: { shareCode: string };
   Share: { shareCode: string };
   BillLive: { shareCode: string };

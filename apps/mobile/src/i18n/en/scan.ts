@@ -1,0 +1,27 @@
+export default {
+  heading: 'Scan receipt',
+  hint: 'Fit the whole receipt in the frame',
+  capture: 'Take photo',
+  captureFailed: 'The camera took no photo. Try again.',
+  choose: 'Choose a photo',
+  notAPhoto: 'That file can’t be opened as a photo.',
+  manual: 'Enter manually',
+  retake: 'Retake',
+  retry: 'Try again',
+  cancel: 'Cancel',
+  reading: 'Reading the receipt…',
+  onDevice: 'The text is read on this device.',
+  denied: 'Camera access is off',
+  deniedMessage:
+    'The camera is used only to photograph a receipt, so that you don’t have to type it. You can allow it in Settings.',
+  deniedInBrowser:
+    'The camera is used only to photograph a receipt, so that you don’t have to type it. You can allow it in this site’s settings, beside the address bar.',
+  openSettings: 'Open Settings',
+  unreadable: "Couldn't read receipt",
+  unreadableMessage: 'Lay it flat in good light, with every line in view.',
+  failed: 'The scan didn’t finish',
+  failedMessage: 'Check your connection and try again.',
+  uploadFailed: 'The photo couldn’t be stored. The bill will save without it.',
+  viewPhoto: 'View receipt photo',
+  photo: 'Receipt photo',
+} as const;

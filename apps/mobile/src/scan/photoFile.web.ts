@@ -1,0 +1,3 @@
+export async function photoFile(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
