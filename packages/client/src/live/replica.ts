@@ -13,8 +13,8 @@ export interface Replica {
   wasRemoved(): boolean;
   /** Takes messages in any order, any number of times. */
   receive(message: BillMessage): void;
-  /** Takes a whole bill, unless a newer one is at hand. The viewer is set either way. */
-  adopt(snapshot: BillView, viewerId: string | null): void;
+  /** Takes a whole bill, unless a newer one is at hand. */
+  adopt(snapshot: BillView): void;
 }
 
 const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
@@ -23,6 +23,7 @@ export function createReplica(initial: BillView | null): Replica {
   const waiting = new Map<number, BillEvent[]>();
   let bill = initial;
   let newest = 0;
+  let viewerKnownAt = -1;
   let removed = false;
 
   function advance(from: BillView, claimedViewerId: string | null): void {
@@ -49,8 +50,11 @@ export function createReplica(initial: BillView | null): Replica {
       if (events.length && !events.some(needsRefetch)) waiting.set(version, events);
       if (bill) advance(bill, bill.viewerId);
     },
-    adopt(snapshot, viewerId) {
-      advance(bill && bill.version >= snapshot.version ? bill : snapshot, viewerId);
+    adopt(snapshot) {
+      // Events never say who the viewer is, so the newest snapshot does, even one behind the bill.
+      if (snapshot.version < viewerKnownAt) return;
+      viewerKnownAt = snapshot.version;
+      advance(bill && bill.version >= snapshot.version ? bill : snapshot, snapshot.viewerId);
     },
   };
 }

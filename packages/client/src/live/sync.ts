@@ -30,7 +30,8 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
     random: options.random ?? Math.random,
     onMessage(message) {
       receive(message);
-      if (!fetching && (offline || replica.isBehind())) void refetch();
+      if (fetching) heardSinceFetch = true;
+      else if (offline || replica.isBehind()) void refetch();
     },
     onLost: () => void refetch(),
   });
@@ -38,9 +39,9 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
   let gone = false;
   let offline = false;
   let error: ApiError | null = null;
-  let joins = 0;
   let fetches = 0;
   let fetching = false;
+  let heardSinceFetch = false;
 
   function changed(): void {
     const status = replica.bill()?.status;
@@ -69,15 +70,12 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
   async function refetch(): Promise<void> {
     if (gone) return;
     const turn = ++fetches;
-    const joinsBefore = joins;
     let failure: ApiError | null = null;
     fetching = true;
+    heardSinceFetch = false;
     poll.clear();
     try {
-      const snapshot = await api.getBill(shareCode);
-      // An answer that set out before a join does not know the new viewer.
-      const viewer = joins === joinsBefore ? snapshot : replica.bill();
-      replica.adopt(snapshot, viewer?.viewerId ?? null);
+      replica.adopt(await api.getBill(shareCode));
     } catch (thrown) {
       failure = toApiError(thrown);
       gone ||= failure.code === 'bill_not_found';
@@ -89,7 +87,8 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
       if (offline && !failure && !channel.isLive()) channel.close();
       error = failure;
       offline = failure?.status === 0;
-      planPoll();
+      if (!failure && heardSinceFetch && replica.isBehind()) void refetch();
+      else planPoll();
     }
     changed();
   }
@@ -124,8 +123,7 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
       if ((replica.bill()?.version ?? -1) < message.version) await refetch();
     },
     joined(bill) {
-      joins++;
-      replica.adopt(bill, bill.viewerId);
+      replica.adopt(bill);
       changed();
     },
     refetch,
