@@ -1,0 +1,33 @@
+import type { LiveBill } from '@receipt-splitting/client';
+import type { VNode } from 'preact';
+import { useLayoutEffect, useRef } from 'preact/hooks';
+import { useLiveState } from './hooks/useLiveState';
+import { BillScreen } from './screens/BillScreen';
+import { NameScreen } from './screens/NameScreen';
+import { NotFoundScreen } from './screens/NotFoundScreen';
+
+interface Props {
+  live: LiveBill;
+  storageBlocked: boolean;
+}
+
+export function GuestPage({ live, storageBlocked }: Props): VNode {
+  const state = useLiveState(live);
+  const { bill } = state;
+  const needsName = bill?.status === 'open' && !bill.viewerId;
+
+  // A new screen starts at its top, for the eye and for a screen reader. The form takes its own focus.
+  const firstScreen = useRef(true);
+  const found = !!bill;
+  useLayoutEffect(() => {
+    if (!firstScreen.current) {
+      scrollTo(0, 0);
+      if (!needsName) document.querySelector('h1')?.focus();
+    }
+    firstScreen.current = false;
+  }, [found, needsName]);
+
+  if (!bill) return <NotFoundScreen />;
+  if (needsName) return <NameScreen bill={bill} state={state} onJoin={live.join} />;
+  return <BillScreen bill={bill} state={state} live={live} storageBlocked={storageBlocked} />;
+}

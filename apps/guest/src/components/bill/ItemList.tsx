@@ -1,0 +1,76 @@
+import {
+  createRowFilter,
+  ITEM_FILTERS,
+  offersFilters,
+  progressOf,
+  type ItemFilter,
+  type ItemRow,
+  type LiveState,
+} from '@receipt-splitting/client';
+import type { BillView } from '@receipt-splitting/core';
+import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
+import { locale } from '../../platform/locale';
+import { Segments } from '../common/Segments';
+import { ItemCard } from './ItemCard';
+
+interface Props {
+  bill: BillView;
+  rows: ItemRow[];
+  state: LiveState;
+  onTap: (row: ItemRow) => void;
+  onOpen: (itemId: string) => void;
+}
+
+export function ItemList({ bill, rows, state, onTap, onOpen }: Props): VNode {
+  const [applyFilter] = useState(createRowFilter);
+  const [chosen, setChosen] = useState<ItemFilter>('all');
+  const filterable = !!bill.viewerId && offersFilters(rows.length);
+  const filter = filterable ? chosen : 'all';
+  const shown = applyFilter(rows, filter);
+  const progress = progressOf(bill, locale);
+
+  return (
+    <section class="item-list flex flex-col gap-3">
+      <div class="px-1">
+        <div class="stacks-when-tight flex items-baseline justify-between gap-x-3">
+          <h2 class="shrink-0 text-small font-semibold">
+            {bill.status === 'open' ? 'Tap what you had' : 'Items'}
+          </h2>
+          <p
+            class={`max-w-full truncate text-caption ${progress.done ? 'text-accent' : 'text-muted'}`}
+          >
+            {progress.text}
+          </p>
+        </div>
+        <div aria-hidden="true" class="mt-2 h-1.5 overflow-hidden rounded-full bg-ink/10">
+          <div
+            class="h-full rounded-full bg-accent transition-transform duration-300"
+            style={{ transform: `translateX(${(progress.fraction - 1) * 100}%)` }}
+          />
+        </div>
+      </div>
+      {filterable && (
+        <Segments label="Show" options={ITEM_FILTERS} value={filter} onChange={setChosen} />
+      )}
+      {shown.length > 0 ? (
+        <ul class="flex flex-col gap-2">
+          {shown.map((row) => (
+            <ItemCard
+              key={row.id}
+              row={row}
+              slow={state.slowItemIds.has(row.id)}
+              offline={state.offline}
+              onTap={onTap}
+              onOpen={onOpen}
+            />
+          ))}
+        </ul>
+      ) : (
+        <p class="rounded-card border border-dashed border-divider px-6 py-10 text-center text-small text-muted">
+          {ITEM_FILTERS.find(({ value }) => value === filter)?.empty}
+        </p>
+      )}
+    </section>
+  );
+}

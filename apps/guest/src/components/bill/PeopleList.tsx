@@ -1,0 +1,82 @@
+import { headCount, paidText, type PersonRow } from '@receipt-splitting/client';
+import type { BillView } from '@receipt-splitting/core';
+import type { VNode } from 'preact';
+import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
+import { PaidChip } from './PaidChip';
+
+const HEADING_ID = 'people';
+
+function goToPeople(): void {
+  const heading = document.getElementById(HEADING_ID);
+  heading?.scrollIntoView();
+  heading?.focus({ preventScroll: true });
+}
+
+export function HeadCountButton({ count }: { count: number }): VNode {
+  return (
+    <button
+      type="button"
+      aria-label={headCount(count)}
+      onClick={goToPeople}
+      class="pressable flex h-11 w-16 shrink-0 items-center justify-center gap-1.5 rounded-full bg-scrim/20 text-[14px] font-semibold outline-on-brand"
+    >
+      <Icon name="people" />
+      {count}
+    </button>
+  );
+}
+
+function roleOf(person: PersonRow): string {
+  const roles = [
+    person.isViewer && 'You',
+    person.isHost && 'Host',
+    !person.hasClaim && 'Nothing claimed',
+  ];
+  return roles.filter(Boolean).join(' · ');
+}
+
+interface Props {
+  bill: BillView;
+  people: PersonRow[];
+  onOpen: (participantId: string) => void;
+}
+
+export function PeopleList({ bill, people, onOpen }: Props): VNode {
+  const settling = bill.status === 'locked' || people.some((person) => person.paid);
+  return (
+    <section class="my-2">
+      <div class="mb-3 flex flex-wrap items-baseline justify-between px-1">
+        <h2 id={HEADING_ID} tabIndex={-1} class="scroll-mt-4 text-small font-semibold">
+          Who owes what
+        </h2>
+        {settling && <p class="text-caption text-muted">{paidText(bill)}</p>}
+      </div>
+      <ul class="divide-y divide-divider rounded-card border border-divider bg-card">
+        {people.map((person) => (
+          <li key={person.id}>
+            <button
+              type="button"
+              aria-haspopup="dialog"
+              onClick={() => onOpen(person.id)}
+              class="flex w-full items-center gap-3 rounded-card p-3 text-left active:opacity-70"
+            >
+              <Avatar initials={person.initials} colorIndex={person.colorIndex} size="row" />
+              <span class="flex flex-1 flex-wrap items-center gap-x-3">
+                <span class="flex-1 basis-[5rem]">
+                  {person.name}
+                  <span class="block text-caption text-muted">{roleOf(person)}</span>
+                </span>
+                <span class="flex flex-col items-end font-semibold text-accent">
+                  {person.amount}
+                  <PaidChip person={person} />
+                </span>
+              </span>
+              <Icon name="chevron" class="size-4 text-muted" />
+            </button>
+          </li>
+        ))}
+      </ul>
+    </section>
+  );
+}

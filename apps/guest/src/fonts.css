@@ -1,0 +1,28 @@
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  font-display: swap;
+  src: url('@fontsource/poppins/files/poppins-latin-400-normal.woff2');
+  unicode-range: U+0-FF, U+131, U+152-153, U+2000-206F, U+20AC, U+2212;
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  font-display: swap;
+  src: url('@fontsource/poppins/files/poppins-latin-ext-400-normal.woff2');
+  unicode-range: U+100-130, U+132-151, U+154-2BA, U+20A0-20AB, U+20AD-20C0;
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/poppins/files/poppins-latin-600-normal.woff2');
+  unicode-range: U+0-FF, U+131, U+152-153, U+2000-206F, U+20AC, U+2212;
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/poppins/files/poppins-latin-ext-600-normal.woff2');
+  unicode-range: U+100-130, U+132-151, U+154-2BA, U+20A0-20AB, U+20AD-20C0;
+}

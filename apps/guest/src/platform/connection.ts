@@ -1,0 +1,45 @@
+import { createBillApi, createLiveBill, type LiveBill } from '@receipt-splitting/client';
+import type { BillView } from '@receipt-splitting/core';
+import type { Identity } from './identity';
+
+/** Makes the bill that came with the page live, as seen by whoever this browser last was. */
+export function connect(bill: BillView, identity: Identity): LiveBill {
+  const live = createLiveBill({
+    api: createBillApi<AbortSignal>({
+      baseUrl: location.origin,
+      fetch: (url, init) => fetch(url, init),
+      headers: () => ({ 'X-Guest-Token': identity.token }),
+      createAbort: () => new AbortController(),
+      timers: window,
+    }),
+    shareCode: bill.shareCode,
+    initial: { ...bill, viewerId: identity.participantId },
+    openSocket: (url) => new WebSocket(url),
+    timers: window,
+  });
+
+  let remembered = identity.participantId;
+  live.subscribe(() => {
+    const viewerId = live.getState().bill?.viewerId ?? null;
+    if (viewerId !== remembered) identity.remember((remembered = viewerId));
+  });
+  return live;
+}
+
+/** Starts the live bill, and has it catch up whenever the page comes back. */
+export function followPageLifecycle(live: LiveBill): void {
+  // Safari can kill a background page's socket without a word, so a return replaces it.
+  document.addEventListener('visibilitychange', () => {
+    if (document.visibilityState === 'visible') live.wake();
+  });
+  // An open socket keeps a page out of the back-forward cache.
+  addEventListener('pagehide', live.stop);
+  addEventListener('pageshow', ({ persisted }) => {
+    if (!persisted) return;
+    live.stop();
+    live.start();
+  });
+  addEventListener('online', () => live.setOnline(true));
+  addEventListener('offline', () => live.setOnline(false));
+  live.start();
+}

@@ -1,0 +1,100 @@
+import {
+  breakdownOf,
+  createItemRows,
+  peopleRows,
+  type LiveBill,
+  type LiveState,
+} from '@receipt-splitting/client';
+import type { BillView } from '@receipt-splitting/core';
+import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
+import { BillNotes } from '../components/bill/BillNotes';
+import { BreakdownSheet } from '../components/bill/BreakdownSheet';
+import { FollowUpTray } from '../components/bill/FollowUpTray';
+import { hostLine } from '../components/bill/hostLine';
+import { ItemList } from '../components/bill/ItemList';
+import { ItemSheet } from '../components/bill/ItemSheet';
+import { OfflineBanner } from '../components/bill/OfflineBanner';
+import { HeadCountButton, PeopleList } from '../components/bill/PeopleList';
+import { TotalBar } from '../components/bill/TotalBar';
+import { Frame } from '../components/common/Frame';
+import { useItemActions } from '../hooks/useItemActions';
+import { locale } from '../platform/locale';
+
+const CHIPS_PER_ROW = 2;
+
+interface Props {
+  bill: BillView;
+  state: LiveState;
+  live: LiveBill;
+  storageBlocked: boolean;
+}
+
+export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode {
+  const [rowsOf] = useState(() => createItemRows(CHIPS_PER_ROW));
+  const [followUp, actions] = useItemActions(live);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [openPersonId, setOpenPersonId] = useState<string | null>(null);
+
+  const rows = rowsOf(bill, locale);
+  const people = peopleRows(bill, locale);
+  const viewer = people.find((person) => person.isViewer);
+  const openRow = rows.find((row) => row.id === openItemId);
+  const followedRow = !openRow && rows.find((row) => row.id === followUp?.itemId);
+  const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
+  const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
+  const peopleList = <PeopleList bill={bill} people={people} onOpen={setOpenPersonId} />;
+
+  const footer = (
+    <>
+      {/* Laid over the page, so that its coming and going moves no row. */}
+      <div class="absolute inset-x-3 bottom-full mb-2 flex flex-col gap-2">
+        {followUp && followedRow && (
+          <FollowUpTray
+            row={followedRow}
+            refusal={followUp.refusal}
+            held={isHeld(followedRow.id)}
+            actions={actions}
+          />
+        )}
+        <OfflineBanner offline={state.offline} />
+      </div>
+      {viewer && <TotalBar bill={bill} viewer={viewer} onOpen={() => setOpenPersonId(viewer.id)} />}
+    </>
+  );
+
+  return (
+    <Frame
+      title={bill.title}
+      subtitle={hostLine(bill)}
+      action={<HeadCountButton count={people.length} />}
+      footer={footer}
+    >
+      <BillNotes bill={bill} removed={state.removed} storageBlocked={storageBlocked} />
+      {/* Someone with no entry of their own has come to look a name up. */}
+      {!viewer && peopleList}
+      <ItemList bill={bill} rows={rows} state={state} onTap={actions.tap} onOpen={setOpenItemId} />
+      {viewer && peopleList}
+      {openRow && (
+        <ItemSheet
+          row={openRow}
+          people={people}
+          refusal={followUp?.itemId === openRow.id ? followUp.refusal : null}
+          held={isHeld(openRow.id)}
+          actions={actions}
+          onClose={() => {
+            setOpenItemId(null);
+            actions.dismiss();
+          }}
+        />
+      )}
+      {breakdown && (
+        <BreakdownSheet
+          breakdown={breakdown}
+          payHandle={bill.payHandle}
+          onClose={() => setOpenPersonId(null)}
+        />
+      )}
+    </Frame>
+  );
+}

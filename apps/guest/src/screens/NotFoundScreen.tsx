@@ -1,0 +1,20 @@
+import type { VNode } from 'preact';
+import { Frame } from '../components/common/Frame';
+import { Icon } from '../components/common/Icon';
+
+export function NotFoundScreen(): VNode {
+  return (
+    <Frame title="Split the bill">
+      <div role="alert" class="my-auto px-4 pb-20 text-center">
+        <span class="mx-auto mb-5 grid size-20 place-items-center rounded-full bg-tint text-accent">
+          <Icon name="receipt" class="size-10" />
+        </span>
+        <h2 class="text-title font-semibold">Bill not found</h2>
+        <p class="mt-2 text-muted">
+          The link may be incomplete, or the host may have deleted the bill. Ask them to show you
+          the code again.
+        </p>
+      </div>
+    </Frame>
+  );
+}

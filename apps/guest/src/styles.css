@@ -1,0 +1,77 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  html {
+    /* A row reached by keyboard stays clear of the total footer. */
+    scroll-padding-bottom: 9rem;
+  }
+  html:has(dialog[open]) {
+    overflow: hidden;
+  }
+  body {
+    @apply bg-page text-body text-ink antialiased;
+    overflow-wrap: anywhere;
+    touch-action: manipulation;
+  }
+  :focus-visible {
+    outline: 3px solid rgb(var(--accent));
+    outline-offset: 2px;
+  }
+  [tabindex='-1']:focus-visible {
+    outline: none;
+  }
+}
+
+@layer components {
+  .pressable {
+    transition: transform 0.12s;
+  }
+  .pressable:active:not([aria-disabled='true']) {
+    transform: scale(0.96);
+  }
+  .section-label {
+    @apply text-caption font-semibold uppercase tracking-widest text-muted;
+  }
+  .clear-of-home-bar {
+    padding-bottom: max(16px, env(safe-area-inset-bottom));
+  }
+  .lifted {
+    box-shadow: 0 0 24px rgb(var(--scrim) / 0.14);
+  }
+  .rising {
+    animation: rise 0.2s ease-out;
+  }
+}
+
+dialog::backdrop {
+  background: rgb(var(--scrim, 0 0 0) / 0.55);
+}
+
+@keyframes rise {
+  from {
+    transform: translateY(24px);
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation: none !important;
+    transition: none !important;
+  }
+}
+
+/* With large text, a line's two ends no longer fit side by side. */
+.item-list,
+.total-bar {
+  container-type: inline-size;
+}
+@container (max-width: 15rem) {
+  .stacks-when-tight {
+    flex-direction: column;
+  }
+  .hides-when-tight {
+    display: none;
+  }
+}
