@@ -1,0 +1,210 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { serveBill, SHARE_CODE } from '../../../test/billServer';
+import { renderScreen } from '../../../test/render';
+import { EditItemsScreen } from './EditItemsScreen';
+
+const item = (name, priceCents, position = 0) => ({
+  id: `item-${position}`,
+  name,
+  quantity: 1,
+  priceCents,
+  shared: false,
+  position,
+});
+const OPEN = { status: 'open', items: [item('Nachos', 1200)] };
+
+const field = (label) => screen.getByLabelText(label);
+const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
+const press = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const total = () => screen.getByTestId('editor-total');
+const shared = () => screen.findByText(`At Share ${SHARE_CODE}`);
+const render = () =>
+  renderScreen(EditItemsScreen, { name: 'EditItems', params: { shareCode: SHARE_CODE } });
+
+async function open() {
+  const rendered = render();
+  await screen.findByLabelText('Item 1 name', {}, { timeout: 10_000 });
+  return rendered;
+}
+
+async function typeRow(row, name, price) {
+  await screen.findByLabelText(`Item ${row} name`);
+  await type(`Item ${row} name`, name);
+  await type(`Item ${row} price`, price);
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+test('typed rows and tax open the bill, without the blank last row', async () => {
+  const server = serveBill();
+  await open();
+  await typeRow(1, 'Margarita', '48');
+  await type('Item 1 quantity', '4');
+  await typeRow(2, 'Nachos', '12.50');
+  await type('Tax', '5');
+  expect(field('Item 1 price')).toHaveProp('inputMode', 'decimal');
+  expect(total()).toHaveTextContent('$65.50');
+
+  await press('Save & share');
+  await shared();
+  expect(server.bill).toMatchObject({
+    status: 'open',
+    taxCents: 500,
+    items: [
+      { name: 'Margarita', quantity: 4, priceCents: 4800 },
+      { name: 'Nachos', quantity: 1, priceCents: 1250 },
+    ],
+  });
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('a saved tip percent comes back and follows the items', async () => {
+  const server = serveBill({ ...OPEN, tipPercent: 18, tipCents: 216 });
+  await open();
+  expect(screen.getByRole('radio', { name: '18%' })).toBeChecked();
+  await type('Item 1 price', '50');
+  expect(total()).toHaveTextContent('$59.00');
+
+  await press('20%', 'radio');
+  await press('Even', 'radio');
+  await press('Save & share');
+  await shared();
+  expect(server.bill).toMatchObject({ tipPercent: 20, tipCents: 1000, tipMode: 'even' });
+});
+
+test('service and discount appear on demand, and a discount stays within the subtotal', async () => {
+  const server = serveBill(OPEN);
+  await open();
+  expect(screen.queryByLabelText('Discount')).toBeNull();
+  await press('Add discount');
+  await press('Add service charge');
+  await type('Service charge', '1.50');
+  await type('Discount', '13');
+  await press('Save & share');
+  await screen.findByText('The discount can’t be more than the subtotal');
+
+  await type('Discount', '2');
+  await press('Save & share');
+  await shared();
+  expect(server.bill).toMatchObject({ serviceCents: 150, discountCents: 200 });
+});
+
+test('bad fields are named, kept and not sent', async () => {
+  const server = serveBill();
+  await open();
+  await press('Save & share');
+  await screen.findByText('Add at least one item');
+
+  await typeRow(1, 'Soup', '4.999');
+  await type('Item 1 quantity', '100');
+  await press('Save & share');
+  await screen.findByText(/from 1 to 99\s+USD has 2 decimals/);
+  expect(field('Item 1 price')).toHaveDisplayValue('4.999');
+  expect(server.bill.items).toEqual([]);
+});
+
+test('warns of a difference from the receipt beyond one cent', async () => {
+  serveBill({ ...OPEN, receiptTotalCents: 1201 });
+  await open();
+  expect(screen.queryByText(/than the receipt/)).toBeNull();
+  await type('Item 1 price', '10');
+  screen.getByText('$2.01 less than the receipt');
+  await type('Item 1 price', '12.01');
+  await type('Tip', '3');
+  screen.getByText('$3.00 more than the receipt, the same as the tip');
+});
+
+test('a removed row can be put back with its claims', async () => {
+  const claims = [{ itemId: 'item-0', participantId: 'host', portions: null }];
+  const server = serveBill({ ...OPEN, claims });
+  await open();
+  await press('Remove item 1');
+  screen.getByText('Removed Nachos. Saving drops its claims.');
+  expect(total()).toHaveTextContent('$0.00');
+
+  await press('Undo');
+  await press('Save');
+  await screen.findByText(`At BillLive ${SHARE_CODE}`);
+  expect(server.bill).toMatchObject({ items: OPEN.items, claims });
+});
+
+test('typing survives leaving the screen, until it is discarded', async () => {
+  serveBill(OPEN);
+  const first = await open();
+  await typeRow(2, 'Half a thou', '');
+  first.unmount();
+
+  await open();
+  expect(field('Item 2 name')).toHaveDisplayValue('Half a thou');
+  await press('Discard');
+  await screen.findByDisplayValue('Nachos');
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('a save that stops halfway can be edited and sent again', async () => {
+  const server = serveBill();
+  server.failing.add('status');
+  await open();
+  await typeRow(1, 'Soup', '4');
+  await press('Save & share');
+  await screen.findByRole('alert');
+
+  server.failing.clear();
+  await type('Item 1 price', '5');
+  await press('Save & share');
+  await shared();
+  expect(server.bill).toMatchObject({ status: 'open', items: [{ priceCents: 500 }] });
+});
+
+describe('when another device has saved', () => {
+  async function collide() {
+    const server = serveBill(OPEN);
+    await open();
+    await type('Item 1 name', 'Mine');
+    server.bill = { ...server.bill, items: [item('Theirs', 900)], contentsVersion: 7 };
+    await press('Save & share');
+    await screen.findByText('This bill changed elsewhere');
+    expect(server.bill.items[0].name).toBe('Theirs');
+    return server;
+  }
+
+  test('the host can keep what they typed', async () => {
+    const server = await collide();
+    await press('Save my version');
+    await shared();
+    expect(server.bill.items[0].name).toBe('Mine');
+  });
+
+  test('or load the other version', async () => {
+    await collide();
+    await press('Discard mine and load theirs');
+    await screen.findByDisplayValue('Theirs');
+  });
+});
+
+test('refreshing the app’s data leaves the form alone', async () => {
+  serveBill(OPEN);
+  const { queryClient } = await open();
+  await act(() => queryClient.invalidateQueries());
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('200 items mount a screenful of rows and are all saved', async () => {
+  const items = Array.from({ length: 200 }, (_, at) => item(`Dish ${at}`, 100, at));
+  const server = serveBill({ ...OPEN, items });
+  await open();
+  expect(screen.getAllByLabelText(/^Item \d+ name$/).length).toBeLessThan(40);
+  screen.getByText('A bill holds up to 200 items.');
+  await type('Item 1 price', '2');
+  await press('Save & share');
+  await shared();
+  expect(server.bill.items).toEqual([item('Dish 0', 200), ...items.slice(1)]);
+});
+
+test('a locked bill says how to edit it', async () => {
+  serveBill({ ...OPEN, status: 'locked' });
+  render();
+  await screen.findByText('Unlock it to change its items.');
+});
