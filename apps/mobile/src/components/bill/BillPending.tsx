@@ -1,0 +1,39 @@
+import type { LiveState } from '@receipt-splitting/client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MagnifyingGlassIcon, SignalSlashIcon } from 'react-native-heroicons/outline';
+import { Frame, Spinner, StateNotice } from '@/components/common';
+
+interface BillPendingProps {
+  state: LiveState;
+  onRetry: () => void;
+  onLeave: () => void;
+}
+
+/** Stands in for a screen whose bill is loading, failed to load or no longer exists. */
+export function BillPending({ state, onRetry, onLeave }: BillPendingProps): ReactElement {
+  const { t } = useTranslation(['bill', 'common']);
+  return (
+    <Frame title={t('pending.title')} onBack={onLeave}>
+      {state.phase === 'loading' && <Spinner />}
+      {state.phase === 'gone' && (
+        <StateNotice
+          icon={MagnifyingGlassIcon}
+          title={t('pending.gone')}
+          message={t('pending.goneHint')}
+          actionLabel={t('pending.toBills')}
+          onAction={onLeave}
+        />
+      )}
+      {state.phase === 'failed' && (
+        <StateNotice
+          icon={SignalSlashIcon}
+          title={t('pending.failed')}
+          message={state.error?.message}
+          actionLabel={t('common:retry')}
+          onAction={onRetry}
+        />
+      )}
+    </Frame>
+  );
+}

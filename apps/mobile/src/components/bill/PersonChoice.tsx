@@ -1,0 +1,43 @@
+import type { Person } from '@receipt-splitting/client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { UsersIcon } from 'react-native-heroicons/outline';
+import { Avatar, IconBadge, Txt } from '@/components/common';
+import { Tick } from './Tick';
+
+interface PersonChoiceProps {
+  person: Person | 'everyone';
+  kind: 'checkbox' | 'radio';
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export function PersonChoice({ person, kind, chosen, onPress }: PersonChoiceProps): ReactElement {
+  const { t } = useTranslation('bill');
+  const everyone = person === 'everyone';
+  const name = everyone ? t('item.everyone') : person.name;
+  return (
+    <Pressable
+      role={kind}
+      aria-label={name}
+      aria-checked={chosen}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center gap-3 rounded-card border px-3 py-2 active:opacity-60 ${chosen ? 'border-accent bg-tint' : 'border-divider'}`}
+    >
+      {everyone ? (
+        <IconBadge icon={UsersIcon} size={32} />
+      ) : (
+        <Avatar name={name} colorIndex={person.colorIndex} size={32} />
+      )}
+      <Txt weight="medium" className="flex-1">
+        {!everyone && person.isViewer ? t('you', { name }) : name}
+      </Txt>
+      {chosen || kind === 'checkbox' ? (
+        <Tick on={chosen} />
+      ) : (
+        <View className="m-0.5 h-6 w-6 rounded-full border-2 border-field" />
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,75 @@
+import { createLiveBill, type LiveBill, type LiveState } from '@receipt-splitting/client';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { api } from '@/api/client';
+import { useConnection } from '@/store/connection';
+import { openSocket } from './bill/openSocket';
+
+interface Held {
+  live: LiveBill;
+  holders: number;
+  disconnect?: () => void;
+}
+
+const held = new Map<string, Held>();
+
+/** Ties a live bill to the app: its foreground state, its connection and the signed-in account. */
+function connect(live: LiveBill): () => void {
+  let wasOffline = live.getState().offline;
+  let askedToJoin = false;
+
+  const stopFollowing = live.subscribe(() => {
+    const { bill, offline, removed } = live.getState();
+    if (offline !== wasOffline) {
+      wasOffline = offline;
+      askedToJoin = false;
+      useConnection.getState().setOffline(offline);
+    }
+    // Someone whom the host removed comes back only by asking to.
+    if (bill && !bill.viewerId && !removed && !offline && !askedToJoin) {
+      askedToJoin = true;
+      void live.join();
+    }
+  });
+  const stopConnection = useConnection.subscribe(({ offline }, before) => {
+    if (offline !== before.offline && offline !== wasOffline) live.setOnline(!offline);
+  });
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') live.wake();
+  });
+  live.start();
+
+  return () => {
+    stopFollowing();
+    stopConnection();
+    appState.remove();
+    live.stop();
+  };
+}
+
+function heldFor(shareCode: string): Held {
+  const entry = held.get(shareCode) ?? {
+    live: createLiveBill({ api, shareCode, openSocket, timers: globalThis, signedIn: true }),
+    holders: 0,
+  };
+  held.set(shareCode, entry);
+  return entry;
+}
+
+/** All screens that show one bill share one copy of it and one socket, closed with the last. */
+export function useLiveBill(shareCode: string): { live: LiveBill; state: LiveState } {
+  const entry = useMemo(() => heldFor(shareCode), [shareCode]);
+
+  useEffect(() => {
+    held.set(shareCode, entry);
+    if (entry.holders++ === 0) entry.disconnect = connect(entry.live);
+    return () => {
+      if (--entry.holders > 0) return;
+      entry.disconnect?.();
+      held.delete(shareCode);
+    };
+  }, [entry, shareCode]);
+
+  const { live } = entry;
+  return { live, state: useSyncExternalStore(live.subscribe, live.getState) };
+}

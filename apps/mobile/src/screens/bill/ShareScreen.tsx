@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { ArrowUpOnSquareIcon, DocumentDuplicateIcon } from 'react-native-heroicons/outline';
+import { BillPending } from '@/components/bill/BillPending';
+import { QrTile } from '@/components/bill/QrTile';
+import { Card, Frame, IconButton, PillButton, TextField, Txt } from '@/components/common';
+import { useHandOff } from '@/hooks/bill/useHandOff';
+import { usePayHandleField } from '@/hooks/bill/usePayHandleField';
+import { useLiveBill } from '@/hooks/useLiveBill';
+import type { SignedInProps } from '@/navigation/types';
+
+export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): ReactElement {
+  const { shareCode } = route.params;
+  const { t } = useTranslation('bill');
+  const { live, state } = useLiveBill(shareCode);
+  const { bill } = state;
+  const handOff = useHandOff();
+  const handle = usePayHandleField(live, bill?.payHandle ?? null);
+  const [warned, setWarned] = useState<string | null>(null);
+
+  if (!bill)
+    return (
+      <BillPending state={state} onRetry={live.wake} onLeave={() => navigation.popTo('Tabs')} />
+    );
+
+  const hosting = bill.participants.some(({ id, isHost }) => isHost && id === bill.viewerId);
+  const locked = bill.status === 'locked';
+  const joined = bill.participants.length - 1;
+
+  // A handle that cannot be saved holds the screen once, so that its error is seen.
+  async function leave(): Promise<void> {
+    if (warned === handle.text || (await handle.save()))
+      navigation.popTo('BillLive', { shareCode });
+    else setWarned(handle.text);
+  }
+
+  return (
+    <Frame
+      title={t('share.title')}
+      subtitle={bill.title}
+      onBack={() => void leave()}
+      footer={<PillButton label={t('share.next')} onPress={() => void leave()} />}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-5 p-6">
+        <View className="gap-1">
+          <Txt variant="heading" className="text-center">
+            {t(locked ? 'share.headlineLocked' : 'share.headline')}
+          </Txt>
+          <Txt aria-live="polite" variant="small" tone="muted" className="text-center">
+            {joined > 0 ? t('share.joined', { count: joined }) : t('share.pitch')}
+          </Txt>
+        </View>
+        <QrTile url={bill.shareUrl} />
+        <Card padded={false} className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+          <Txt selectable variant="small" weight="medium" className="flex-1">
+            {bill.shareUrl}
+          </Txt>
+          <IconButton
+            tone="tinted"
+            icon={DocumentDuplicateIcon}
+            label={t('share.copy')}
+            onPress={() => void handOff.copy(bill.shareUrl, t('share.copied'))}
+          />
+          <IconButton
+            tone="tinted"
+            icon={ArrowUpOnSquareIcon}
+            label={t('share.send')}
+            onPress={() => void handOff.share(bill.shareUrl, t('share.copied'))}
+          />
+        </Card>
+        {hosting && (
+          <TextField
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+            label={t('share.handle')}
+            placeholder={t('share.handleExample')}
+            hint={t(locked ? 'share.handleLocked' : 'share.handleHint')}
+            editable={!locked && !state.offline}
+            error={handle.error}
+            value={handle.text}
+            onChangeText={handle.setText}
+            onBlur={() => void handle.save()}
+          />
+        )}
+      </ScrollView>
+    </Frame>
+  );
+}
