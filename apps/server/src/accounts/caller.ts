@@ -1,0 +1,60 @@
+import type { User } from '@receipt-splitting/core';
+import type { FastifyRequest } from 'fastify';
+import { badInput, signInRequired } from '../http/errors';
+import { hashToken } from '../secrets';
+import type { Services } from '../services';
+import { LOCAL_PROVIDER } from './localSignIn';
+import { userOfSession } from './store';
+
+/** Someone who sent a token. A guest has no `user`. */
+export interface Caller {
+  tokenHash: string;
+  user?: User;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+const GUEST_TOKEN = /^[A-Za-z0-9_-]{32,256}$/;
+
+/** Reads the request's token. A session wins over a guest token; a dead session is refused. */
+export async function identify(
+  services: Services,
+  request: FastifyRequest,
+): Promise<Caller | null> {
+  const { authorization, 'x-guest-token': guestToken } = request.headers;
+  if (authorization !== undefined && /^Bearer\b/i.test(authorization)) {
+    const tokenHash = hashToken(authorization.slice('Bearer'.length).trim());
+    const user = await userOfSession(services.db, tokenHash);
+    if (!user) {
+      await services.limits.count('unknownToken', request);
+      throw signInRequired('Your session has ended. Sign in again.');
+    }
+    if (user.provider === LOCAL_PROVIDER && services.settings.localSignIn === 'off') {
+      throw signInRequired('Sign-in by name is off on this server (LOCAL_SIGN_IN).');
+    }
+    return { tokenHash, user };
+  }
+  if (guestToken === undefined) return null;
+  if (typeof guestToken !== 'string' || !GUEST_TOKEN.test(guestToken)) {
+    throw badInput('X-Guest-Token', 'Use 32 to 256 random hex or base64url characters');
+  }
+  return { tokenHash: hashToken(guestToken) };
+}
+
+export function memberOf({ caller }: FastifyRequest): Required<Caller> {
+  if (!caller?.user) throw signInRequired();
+  return { tokenHash: caller.tokenHash, user: caller.user };
+}
+
+/** An `onRequest` hook for routes that need an account. */
+export function membersOnly(services: Services): (request: FastifyRequest) => Promise<void> {
+  return async (request) => {
+    request.caller = await identify(services, request);
+    await services.limits.count(request.caller?.user ? 'caller' : 'stranger', request);
+    memberOf(request);
+  };
+}

@@ -1,0 +1,53 @@
+import { splitBill, type BillView } from '@receipt-splitting/core';
+import type { FastifyRequest } from 'fastify';
+import { identify, type Caller } from '../accounts/caller';
+import { billNotFound } from '../http/errors';
+import type { Services } from '../services';
+import { actorOn, type StoredBill } from './stored';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The bill that the route's `:shareCode` names, as it was when the request arrived. */
+    stored: StoredBill | null;
+  }
+}
+
+/** Finds the bill that the URL names and counts the request: for page, API and socket alike. */
+export async function lookUpBill(
+  { bills, limits }: Services,
+  request: FastifyRequest,
+): Promise<StoredBill | undefined> {
+  const { shareCode } = request.params as { shareCode: string };
+  const stored = await bills.find(shareCode, request.caller);
+  if (!stored) {
+    await limits.count('unknownCode', request);
+    return undefined;
+  }
+  // Anyone can invent a guest token, so it earns its own allowance only once it has joined.
+  const { signedIn, participantId } = actorOn(stored, request.caller);
+  await limits.count(signedIn || participantId ? 'caller' : 'stranger', request);
+  return stored;
+}
+
+/** An `onRequest` hook for the API routes under one bill. */
+export function readersOnly(services: Services): (request: FastifyRequest) => Promise<void> {
+  return async (request) => {
+    request.caller = await identify(services, request);
+    request.stored = (await lookUpBill(services, request)) ?? null;
+    billOf(request);
+  };
+}
+
+export function billOf(request: FastifyRequest): StoredBill {
+  if (!request.stored) throw billNotFound();
+  return request.stored;
+}
+
+export function viewOf(services: Services, stored: StoredBill, caller: Caller | null): BillView {
+  return {
+    ...stored.bill,
+    ...splitBill(stored.bill),
+    viewerId: actorOn(stored, caller).participantId,
+    shareUrl: services.shareUrl(stored.bill.shareCode),
+  };
+}

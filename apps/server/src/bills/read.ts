@@ -1,0 +1,76 @@
+import { inBatches } from '../db/batches';
+import type { Db } from '../db/tables';
+import { billFromRow, itemFromRow, participantFromRow } from './rows';
+import type { StoredBill } from './stored';
+
+/** The current version of each of these bills that exists. */
+export async function readVersions(db: Db, shareCodes: string[]): Promise<Map<string, number>> {
+  const versions = new Map<string, number>();
+  for (const batch of inBatches(shareCodes)) {
+    const rows = await db
+      .selectFrom('bills')
+      .select(['share_code', 'version'])
+      .where('share_code', 'in', batch)
+      .execute();
+    for (const row of rows) versions.set(row.share_code, row.version);
+  }
+  return versions;
+}
+
+/**
+ * Holds the bill's row until the transaction ends, and returns its version. An update that changes
+ * nothing locks on both databases, whereas SQLite has no FOR UPDATE.
+ */
+export async function lockBill(trx: Db, shareCode: string): Promise<number | undefined> {
+  const row = await trx
+    .updateTable('bills')
+    .set((column) => ({ version: column.ref('version') }))
+    .where('share_code', '=', shareCode)
+    .returning('version')
+    .executeTakeFirst();
+  return row?.version;
+}
+
+/** Reads a whole bill. The caller holds its lock, so the four queries agree. */
+export async function readBill(trx: Db, shareCode: string): Promise<StoredBill> {
+  const row = await trx
+    .selectFrom('bills')
+    .selectAll()
+    .where('share_code', '=', shareCode)
+    .executeTakeFirstOrThrow();
+  const items = await trx
+    .selectFrom('items')
+    .selectAll()
+    .where('bill_id', '=', row.id)
+    .orderBy('position')
+    .execute();
+  const people = await trx
+    .selectFrom('participants')
+    .selectAll()
+    .where('bill_id', '=', row.id)
+    .orderBy('added_in_version')
+    .orderBy('ordinal')
+    .execute();
+  const claims = await trx
+    .selectFrom('claims')
+    .select(['item_id as itemId', 'participant_id as participantId', 'portions'])
+    .where('bill_id', '=', row.id)
+    .orderBy('added_in_version')
+    .orderBy('ordinal')
+    .execute();
+
+  const owners = new Map<string, string>();
+  for (const person of people) {
+    const owner = person.user_id ?? person.guest_token_hash;
+    if (owner) owners.set(owner, person.id);
+  }
+  return {
+    bill: {
+      ...billFromRow(row),
+      items: items.map(itemFromRow),
+      participants: people.map(participantFromRow),
+      claims,
+    },
+    owners,
+  };
+}

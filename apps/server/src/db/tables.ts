@@ -1,0 +1,80 @@
+import type { BillStatus, TipMode } from '@receipt-splitting/core';
+import type { ColumnType, Kysely } from 'kysely';
+
+/** A `bigint` column, which PostgreSQL drivers read as a string. */
+type Money<Empty = never> = ColumnType<number | string | Empty, number | Empty, number | Empty>;
+
+/** 0 or 1: SQLite binds no booleans. Times are ISO 8601 text for the same reason. */
+type Flag = number;
+
+/** Orders rows by the write that added them, then by their place within that write. */
+interface Sequenced {
+  added_in_version: number;
+  ordinal: number;
+}
+
+export interface Tables {
+  users: {
+    id: string;
+    provider: string;
+    auth_subject: string;
+    display_name: string;
+    default_pay_handle: string | null;
+    created_at: string;
+  };
+  sessions: { token_hash: string; user_id: string; created_at: string };
+  bills: {
+    id: string;
+    share_code: string;
+    host_user_id: string;
+    title: string;
+    currency: string;
+    status: BillStatus;
+    tax_cents: Money;
+    tip_cents: Money;
+    tip_mode: TipMode;
+    tip_percent: number | null;
+    service_cents: Money;
+    discount_cents: Money;
+    receipt_total_cents: Money<null>;
+    pay_handle: string | null;
+    created_at: string;
+    locked_at: string | null;
+    version: number;
+    contents_version: number;
+    total_cents: Money;
+    paid_count: number;
+    payer_count: number;
+  };
+  items: {
+    bill_id: string;
+    id: string;
+    name: string;
+    quantity: number;
+    price_cents: Money;
+    shared: Flag;
+    position: number;
+  };
+  participants: Sequenced & {
+    bill_id: string;
+    id: string;
+    user_id: string | null;
+    guest_token_hash: string | null;
+    display_name: string;
+    is_host: Flag;
+    paid: Flag;
+    paid_at: string | null;
+    paid_cents: Money<null>;
+    withdrawn: Flag;
+    joined_at: string;
+  };
+  claims: Sequenced & {
+    bill_id: string;
+    item_id: string;
+    participant_id: string;
+    portions: number | null;
+  };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,67 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+export const BODY_LIMIT_BYTES = 256 * 1024;
+
+export interface Problem {
+  status: number;
+  code: string;
+  message: string;
+  field?: string;
+  claimedBy?: string;
+  retryAfterSeconds?: number;
+}
+
+/** A refusal whose message is fit to show. */
+export class Refused extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem) {
+    super(problem.message);
+    this.problem = problem;
+  }
+}
+
+export function billNotFound(): Refused {
+  return new Refused({ status: 404, code: 'bill_not_found', message: 'Bill not found' });
+}
+
+export function badInput(field: string, reason: string): Refused {
+  return new Refused({ status: 400, code: 'invalid', field, message: `${field}: ${reason}` });
+}
+
+export function signInRequired(message = 'Sign in to continue'): Refused {
+  return new Refused({ status: 401, code: 'unauthorized', message });
+}
+
+/** Fastify's own messages can quote the URL or the body, so none is passed on. */
+function problemOf(error: FastifyError): Problem {
+  if (error instanceof Refused) return error.problem;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const path = issue.instancePath.slice(1).replaceAll('/', '.');
+    return badInput(path || 'body', issue.message ?? 'Not valid').problem;
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    const message = `A request can hold at most ${BODY_LIMIT_BYTES / 1024} kB`;
+    return { status, code: 'too_large', field: 'body', message };
+  }
+  if (status === 415)
+    return { ...badInput('Content-Type', 'Use application/json').problem, status };
+  if (status >= 500) {
+    return { status: 500, code: 'internal', message: 'Something went wrong. Try again.' };
+  }
+  if (error.code?.startsWith('FST_ERR_CTP_')) return badInput('body', 'Not valid JSON').problem;
+  return { status, code: 'invalid', message: 'This address or request is not valid' };
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, retryAfterSeconds, ...body } = problemOf(error);
+  if (status === 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  void reply.code(status).type('application/json').send(body);
+}

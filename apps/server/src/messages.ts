@@ -1,0 +1,46 @@
+import { isIPv6 } from 'node:net';
+import { isLoopbackAddress, publicOrigin } from './addresses';
+import type { Settings } from './settings';
+
+export const HELP = `Usage: receipt-splitting [--help] [--version]
+
+Serves the bill splitter: its API, its guest page and the app's web build.
+
+Settings are environment variables:
+  PORT            Port to listen on (3000)
+  HOST            Address to listen on (all; loopback when PUBLIC_URL is)
+  DATA_DIR        Folder for the database (your user's data folder)
+  PUBLIC_URL      Address in share links (this machine's network address)
+  LOCAL_SIGN_IN   Sign-in by name, with no password: off, loopback or network (off)
+  TRUST_PROXY     true, or the addresses of your proxies (false)
+  RATE_LIMITS     on or off (on)
+  LOG_LEVEL       silent, error, warn or info (warn)`;
+
+const SIGN_IN_NOTES: Record<Settings['localSignIn'], string> = {
+  off: 'off. Set LOCAL_SIGN_IN=loopback to sign in by name on this computer',
+  loopback: 'by name, on this computer only (LOCAL_SIGN_IN=loopback)',
+  network: 'by name. Anyone who reaches this server can sign in as anyone (LOCAL_SIGN_IN=network)',
+};
+
+function browsableHost(host: string): string {
+  if (host === '0.0.0.0' || host === '::' || isLoopbackAddress(host)) return 'localhost';
+  return isIPv6(host) ? `[${host}]` : host;
+}
+
+export function startNotice(settings: Settings, port: number): string {
+  return `Receipt Splitting is running.
+  App          http://${browsableHost(settings.host)}:${port}
+  Share links  ${publicOrigin(settings.publicUrl, port)}
+  Data         ${settings.dataDir}
+  Sign-in      ${SIGN_IN_NOTES[settings.localSignIn]}`;
+}
+
+/** Why the server did not start, and which setting to change. */
+export function startFailure(error: unknown): string {
+  const { code, syscall, message } = error as NodeJS.ErrnoException;
+  if (code === 'EADDRINUSE')
+    return 'That port is in use. Choose another with PORT, such as PORT=3001.';
+  if (syscall === 'listen' || syscall === 'getaddrinfo') return `Check HOST and PORT: ${message}`;
+  if (syscall === 'mkdir' || code?.startsWith('SQLITE_')) return `Check DATA_DIR: ${message}`;
+  return message;
+}

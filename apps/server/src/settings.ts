@@ -1,0 +1,110 @@
+import { isIP } from 'node:net';
+import { basename, dirname, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { isLoopbackHostname } from './addresses';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  /** An origin, without a trailing slash. */
+  publicUrl: string | undefined;
+  trustProxy: boolean | string[];
+  rateLimits: boolean;
+  localSignIn: 'off' | 'loopback' | 'network';
+  logLevel: string;
+  /** Holds the web builds, `guest` and `app`. */
+  webDir: string;
+  heartbeatMs: number;
+}
+
+export class SettingsError extends Error {}
+
+function isOrigin(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const url = new URL(text);
+  return /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+function isAddressRange(text: string): boolean {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const family = isIP(address);
+  return family !== 0 && Number(bits) >= 1 && Number(bits) <= (family === 4 ? 32 : 128);
+}
+
+function readTrustProxy(text: string): Settings['trustProxy'] {
+  if (text === 'true' || text === 'false') return text === 'true';
+  return text.split(',').map((part) => part.trim());
+}
+
+function oneOf<const T extends [string, ...string[]]>(...values: T) {
+  return z.enum(values, `must be one of ${values.join(', ')}`);
+}
+
+const environmentSchema = z.object({
+  PORT: z
+    .string()
+    .refine((text) => /^\d+$/.test(text) && Number(text) < 65536, 'must be from 0 to 65535')
+    .transform(Number)
+    .default(3000),
+  HOST: z.string().optional(),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .never('is not supported: this version stores bills in SQLite, in DATA_DIR')
+    .optional(),
+  PUBLIC_URL: z
+    .string()
+    .refine(isOrigin, 'must be an address with no path, such as https://split.example.com')
+    .transform((text) => new URL(text).origin)
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(readTrustProxy)
+    .refine(
+      (value) => !Array.isArray(value) || value.every(isAddressRange),
+      'must be true, false, or the addresses of your proxies separated by commas',
+    )
+    .default(false),
+  RATE_LIMITS: oneOf('on', 'off').default('on'),
+  LOCAL_SIGN_IN: oneOf('off', 'loopback', 'network').default('off'),
+  LOG_LEVEL: oneOf('silent', 'error', 'warn', 'info').default('warn'),
+});
+
+/** A server whose links point at loopback has no reason to listen to the network. */
+function defaultHost(publicUrl: string | undefined): string {
+  const hostname = publicUrl ? new URL(publicUrl).hostname : '';
+  if (!isLoopbackHostname(hostname)) return '0.0.0.0';
+  return hostname === 'localhost' ? '127.0.0.1' : hostname.replace(/^\[|\]$/g, '');
+}
+
+/** This module runs bundled in `dist/server`, or from `apps/server/src`. */
+function defaultWebDir(): string {
+  const here = dirname(fileURLToPath(import.meta.url));
+  return resolve(here, basename(here) === 'src' ? '../../../dist' : '..');
+}
+
+/** Throws a `SettingsError` that names every bad variable. An empty variable counts as unset. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const parsed = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`);
+    throw new SettingsError(problems.join('\n'));
+  }
+  const given = parsed.data;
+  return {
+    port: given.PORT,
+    host: given.HOST ?? defaultHost(given.PUBLIC_URL),
+    dataDir: resolve(given.DATA_DIR ?? envPaths('receipt-splitting', { suffix: '' }).data),
+    publicUrl: given.PUBLIC_URL,
+    trustProxy: given.TRUST_PROXY,
+    rateLimits: given.RATE_LIMITS === 'on',
+    localSignIn: given.LOCAL_SIGN_IN,
+    logLevel: given.LOG_LEVEL,
+    webDir: defaultWebDir(),
+    heartbeatMs: 15_000,
+  };
+}

@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import staticFiles from '@fastify/static';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Refused } from '../http/errors';
+import type { Routes } from '../services';
+import { notBuilt, readIndex } from './builds';
+import { contentPolicy, inlineHashes } from './policy';
+
+/** The app routes in the browser: any other path that is not a file's is one of its screens. */
+function isScreen({ method, url }: FastifyRequest): boolean {
+  const path = url.replace(/\?.*/, '');
+  return ['GET', 'HEAD'].includes(method) && !/^\/(api|b)(\/|$)|\.\w+$/.test(path);
+}
+
+/** The app's web build, and the answer to every address that nothing else serves. */
+export const appPages: Routes = async (app, { services }) => {
+  const root = join(services.settings.webDir, 'app');
+  const index = readIndex(root);
+  const sources = {
+    'script-src': ["'self'", ...inlineHashes(index ?? '', 'script')],
+    // react-native-web writes its styles as it runs.
+    'style-src': ["'self'", "'unsafe-inline'"],
+    'font-src': ["'self'", 'data:'],
+    'img-src': ["'self'", 'data:', 'blob:'],
+  };
+
+  async function sendIndex(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    if (!index) throw notBuilt('The app');
+    return reply
+      .code(200)
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', contentPolicy(request, sources))
+      .send(index);
+  }
+
+  if (index) await app.register(staticFiles, { root, index: false, preCompressed: true });
+  app.get('/', sendIndex);
+  app.get('/index.html', sendIndex);
+  app.setNotFoundHandler(async (request, reply) => {
+    if (isScreen(request)) return sendIndex(request, reply);
+    throw new Refused({ status: 404, code: 'not_found', message: 'Nothing is at this address' });
+  });
+};
