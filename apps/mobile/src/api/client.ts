@@ -4,6 +4,9 @@ import { serverUrl } from '@/config/server';
 import { useConnection } from '@/store/connection';
 import { endSession, useSession } from '@/store/session';
 
+// What a proxy answers for a server that is down.
+const GATEWAY_FAILURES = [502, 503, 504];
+
 export function authHeaders(): Record<string, string> {
   const { token } = useSession.getState();
   return token ? { Authorization: `Bearer ${token}` } : {};
@@ -17,7 +20,7 @@ async function observedFetch(url: string, init?: RequestInit): Promise<Response>
     setOffline(true);
     throw error;
   });
-  setOffline(false);
+  setOffline(GATEWAY_FAILURES.includes(response.status));
   // A late answer to an earlier session must not end the present one.
   if (response.status === 401 && token && token === useSession.getState().token) {
     endSession({ expired: true });
@@ -30,6 +33,7 @@ export const api = createApi({
   fetch: observedFetch,
   headers: authHeaders,
   timers: globalThis,
+  createAbort: () => new AbortController(),
 });
 
 /** Not `randomUUID`, which a browser withholds from a plain-HTTP page on a home network. */

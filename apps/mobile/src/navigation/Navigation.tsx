@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { BillLiveScreen } from '@/screens/bill/BillLiveScreen';
@@ -19,6 +19,20 @@ import { useNavigationTheme } from './useNavigationTheme';
 const SignedIn = createNativeStackNavigator<SignedInRoutes>();
 const SignedOut = createNativeStackNavigator<SignedOutRoutes>();
 const OWN_HEADER = { headerShown: false };
+const DASHBOARD = { routes: [{ name: 'Tabs' }] };
+
+/** Whoever signs in after a sign-out starts at the dashboard, not at the last person's address. */
+function useSignedOutByChoice(): boolean {
+  const [byChoice, setByChoice] = useState(false);
+  useEffect(
+    () =>
+      useSession.subscribe((now, before) => {
+        if (before.token && !now.token) setByChoice(!now.expired);
+      }),
+    [],
+  );
+  return byChoice;
+}
 
 /**
  * Each stack has its own container. Only the signed-in one reads links, so a link opened while
@@ -27,6 +41,7 @@ const OWN_HEADER = { headerShown: false };
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const signedIn = useSession((state) => state.token !== null);
+  const initialState = useSignedOutByChoice() ? DASHBOARD : undefined;
   const linking = useMemo(linkingOptions, []);
   const shared = { theme: useNavigationTheme(), documentTitle: { formatter: () => t('appName') } };
 
@@ -41,7 +56,7 @@ export function Navigation(): ReactElement {
     );
   }
   return (
-    <NavigationContainer key="signed-in" linking={linking} {...shared}>
+    <NavigationContainer key="signed-in" linking={linking} initialState={initialState} {...shared}>
       <StatusBar style="light" />
       <SignedIn.Navigator screenOptions={OWN_HEADER}>
         <SignedIn.Screen name="Tabs" component={Tabs} />

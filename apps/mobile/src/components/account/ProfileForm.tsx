@@ -12,17 +12,27 @@ import { showToast } from '@/store/toast';
 
 const formSchema = z.object({ displayName: displayNameSchema, defaultPayHandle: payHandleSchema });
 
+const fieldsOf = (user: User): z.input<typeof formSchema> => ({
+  displayName: user.displayName,
+  defaultPayHandle: user.defaultPayHandle ?? '',
+});
+
 export function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const offline = useConnection((state) => state.offline);
   const save = useSaveAccount();
-  const { control, handleSubmit, formState, setFocus } = useForm({
+  const { control, handleSubmit, formState, setFocus, reset } = useForm({
     resolver: zodResolver(formSchema),
-    values: { displayName: user.displayName, defaultPayHandle: user.defaultPayHandle ?? '' },
+    values: fieldsOf(user),
     resetOptions: { keepDirtyValues: true },
   });
   const submit = handleSubmit((changes) =>
-    save.mutate(changes, { onSuccess: () => showToast(t('settings.saved')) }),
+    save.mutate(changes, {
+      onSuccess: (saved) => {
+        reset(fieldsOf(saved), { keepDirtyValues: false });
+        showToast(t('settings.saved'));
+      },
+    }),
   );
 
   return (
