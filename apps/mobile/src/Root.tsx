@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { restoreDashboard } from '@/api/persistence';
 import { keepQueriesFresh, queryClient } from '@/api/queryClient';
 import { watchReachability } from '@/api/reachability';
 import { CrashBoundary } from '@/components/global/CrashBoundary';
@@ -22,7 +23,9 @@ export function Root(): ReactElement | null {
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void restoreSession().then(() => setRestored(true));
+    void restoreSession()
+      .then(restoreDashboard)
+      .then(() => setRestored(true));
   }, []);
   useEffect(() => watchReachability(), []);
   useEffect(() => keepQueriesFresh(), []);

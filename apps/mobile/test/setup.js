@@ -35,6 +35,16 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+jest.mock('react-native-passkeys', () => ({ create: jest.fn(), get: jest.fn() }));
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signOut: jest.fn(),
+    signIn: jest.fn(),
+  },
+}));
+
 // No test reaches a network: one that expects an answer supplies its own.
 beforeEach(() => {
   globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));

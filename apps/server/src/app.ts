@@ -1,7 +1,8 @@
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes';
+import { signInRoutes } from './accounts/signInRoutes';
 import { publicOrigin } from './addresses';
 import { dashboardRoutes } from './bills/dashboardRoutes';
 import { billRoutes } from './bills/routes';
@@ -15,9 +16,11 @@ import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { createRateLimits } from './http/rateLimits';
 import { createMemoryRooms } from './live/rooms';
 import { liveRoutes } from './live/routes';
+import { photoRoutes } from './photos/routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { appPages } from './web/appPages';
+import { associations } from './web/associations';
 import { guestPage } from './web/guestPage';
 
 /** How long a stopping server waits for open requests and sockets. */
@@ -54,7 +57,7 @@ export async function buildServer(
   const db = await openSqlite(settings.dataDir);
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60_000,
@@ -87,9 +90,17 @@ export async function buildServer(
     await db.selectFrom('bills').select('id').limit(1).execute();
     return { status: 'ok' };
   });
-  for (const routes of [accountRoutes, dashboardRoutes, billRoutes, liveRoutes]) {
+  for (const routes of [
+    signInRoutes,
+    accountRoutes,
+    photoRoutes,
+    dashboardRoutes,
+    billRoutes,
+    liveRoutes,
+  ]) {
     await app.register(routes, { prefix: '/api', services });
   }
+  await app.register(associations, { services });
   await app.register(guestPage, { services });
   await app.register(appPages, { services });
   return app;

@@ -3,6 +3,11 @@ import { basename, dirname, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import {
+  providerSettings,
+  providerVariables,
+  type ProviderSettings,
+} from './accounts/providerSettings';
 import { isLoopbackHostname } from './addresses';
 
 export interface Settings {
@@ -14,6 +19,7 @@ export interface Settings {
   trustProxy: boolean | string[];
   rateLimits: boolean;
   localSignIn: 'off' | 'loopback' | 'network';
+  providers: ProviderSettings;
   logLevel: string;
   /** Holds the web builds, `guest` and `app`. */
   webDir: string;
@@ -43,7 +49,7 @@ function oneOf<const T extends [string, ...string[]]>(...values: T) {
   return z.enum(values, `must be one of ${values.join(', ')}`);
 }
 
-const environmentSchema = z.object({
+const environmentSchema = providerVariables.extend({
   PORT: z
     .string()
     .refine((text) => /^\d+$/.test(text) && Number(text) < 65536, 'must be from 0 to 65535')
@@ -103,6 +109,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     trustProxy: given.TRUST_PROXY,
     rateLimits: given.RATE_LIMITS === 'on',
     localSignIn: given.LOCAL_SIGN_IN,
+    providers: providerSettings(given),
     logLevel: given.LOG_LEVEL,
     webDir: defaultWebDir(),
     heartbeatMs: 15_000,

@@ -1,5 +1,6 @@
 export { createApi, createBillApi } from './api/api';
-export type { Api, BillApi, BillPage, Credentials } from './api/api';
+export type { Api, BillApi, BillPage } from './api/api';
+export type { Credentials, Session } from './api/account';
 export { ApiError } from './api/error';
 export type { ApiOptions } from './api/request';
 export type { BillCommand } from './api/routes';

@@ -13,3 +13,4 @@ export { parseAmount, parsePercent } from './money/parse';
 export { checkText } from './text';
 export { parseReceipt } from './receipt/parse';
 export type * from './receipt/types';
+export { withdrawal } from './bill/withdraw';

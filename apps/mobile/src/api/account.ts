@@ -5,30 +5,26 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { beginSession, rememberUser, useSession } from '@/store/session';
+import { createPasskey } from '@/signIn/passkeys';
+import { endSession, updateUser, useSession } from '@/store/session';
 import { api } from './client';
 
 const ACCOUNT_KEY = ['account'];
 
 type AccountChanges = Pick<User, 'displayName' | 'defaultPayHandle'>;
 
-/** The stand-in sign-in, where the typed name is also the account's subject. */
-export function useLocalSignIn(): UseMutationResult<{ token: string; user: User }, Error, string> {
-  return useMutation({
-    mutationFn: (name: string) =>
-      api.signIn({ provider: 'local', subject: name, displayName: name }),
-    onSuccess: beginSession,
-  });
-}
-
 /** The remembered account, brought up to date from the server. */
 export function useAccount(): User | null {
   const user = useSession((state) => state.user);
-  const { data } = useQuery({ queryKey: ACCOUNT_KEY, queryFn: () => api.me(), enabled: !!user });
-  useEffect(() => {
-    if (data) rememberUser(data);
-  }, [data]);
+  useQuery({
+    queryKey: ACCOUNT_KEY,
+    enabled: user !== null,
+    queryFn: async ({ signal }) => {
+      const fresh = await api.me();
+      if (!signal.aborted) updateUser(fresh);
+      return fresh;
+    },
+  });
   return user;
 }
 
@@ -37,8 +33,23 @@ export function useSaveAccount(): UseMutationResult<User, Error, AccountChanges>
   return useMutation({
     mutationFn: (changes: AccountChanges) => api.updateMe(changes),
     onSuccess: async (user) => {
+      // A read that began before the save would bring the old values back.
       await queryClient.cancelQueries({ queryKey: ACCOUNT_KEY });
-      queryClient.setQueryData(ACCOUNT_KEY, user);
+      updateUser(user);
     },
   });
+}
+
+export function useAddPasskey(): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => createPasskey() });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession() });
+}
+
+/** The device forgets its token even when the server cannot be told to revoke it. */
+export function signOut(): void {
+  api.signOut().catch(() => undefined);
+  endSession();
 }

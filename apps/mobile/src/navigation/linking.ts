@@ -1,10 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { serverUrl } from '@/config/server';
 import type { SignedInRoutes } from './types';
 
 export function linkingOptions(): LinkingOptions<SignedInRoutes> {
   return {
-    prefixes: [createURL('/')],
+    prefixes: [createURL('/'), serverUrl],
     config: {
       // A screen opened by its address still has the dashboard to go back to.
       initialRouteName: 'Tabs',
@@ -14,7 +15,7 @@ export function linkingOptions(): LinkingOptions<SignedInRoutes> {
         Scan: 'bills/:shareCode/scan',
         EditItems: 'bills/:shareCode/edit',
         Share: 'bills/:shareCode/share',
-        BillLive: 'bills/:shareCode',
+        BillLive: { path: 'bills/:shareCode', alias: ['b/:shareCode'] },
         Breakdown: 'bills/:shareCode/people/:participantId',
       },
     },

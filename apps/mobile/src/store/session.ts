@@ -3,9 +3,11 @@ import type { User } from '@receipt-splitting/core';
 import { create } from 'zustand';
 import { reportError } from '@/config/reportError';
 import { eraseToken, readToken, writeToken } from './tokenVault';
+import { UNSAVED_PREFIX } from './unsavedEdits';
 
 // The account is kept beside the token so that the app opens signed in without a connection.
 const USER_KEY = 'receipt-splitting.user';
+export const DASHBOARD_KEY = 'receipt-splitting.dashboard';
 
 interface SessionState {
   user: User | null;
@@ -26,9 +28,14 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
-export function rememberUser(user: User): void {
+function rememberUser(user: User): void {
   useSession.setState({ user });
   AsyncStorage.setItem(USER_KEY, JSON.stringify(user)).catch(reportError);
+}
+
+/** Ignores an answer that arrives after its account has signed out. */
+export function updateUser(user: User): void {
+  if (useSession.getState().user?.id === user.id) rememberUser(user);
 }
 
 export function beginSession({ token, user }: { token: string; user: User }): void {
@@ -37,7 +44,19 @@ export function beginSession({ token, user }: { token: string; user: User }): vo
   writeToken(token).catch(reportError);
 }
 
+/** On the web, the guest page shares this storage, so only the app's own entries go. */
+async function eraseStored(prefixes: string[]): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => prefixes.some((start) => key.startsWith(start))),
+  );
+}
+
+/** An expired session keeps half-typed bills, which only their host can open again. */
 export function endSession({ expired = false } = {}): void {
   useSession.setState({ user: null, token: null, expired });
-  Promise.all([eraseToken(), AsyncStorage.removeItem(USER_KEY)]).catch(reportError);
+  Promise.all([
+    eraseToken(),
+    eraseStored([USER_KEY, DASHBOARD_KEY, ...(expired ? [] : [UNSAVED_PREFIX])]),
+  ]).catch(reportError);
 }

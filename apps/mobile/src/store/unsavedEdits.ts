@@ -9,12 +9,12 @@ export interface UnsavedEdit {
   contentsVersion: number;
 }
 
-const PREFIX = 'unsaved-edit.v1.';
+export const UNSAVED_PREFIX = 'unsaved-edit.v1.';
 
 // Storage may be full or blocked. The editor works without it, so failures are dropped.
 export async function readUnsavedEdit(billId: string): Promise<UnsavedEdit | null> {
   try {
-    const stored = await AsyncStorage.getItem(PREFIX + billId);
+    const stored = await AsyncStorage.getItem(UNSAVED_PREFIX + billId);
     return stored ? (JSON.parse(stored) as UnsavedEdit) : null;
   } catch {
     return null;
@@ -23,8 +23,8 @@ export async function readUnsavedEdit(billId: string): Promise<UnsavedEdit | nul
 
 export async function writeUnsavedEdit(billId: string, edit: UnsavedEdit | null): Promise<void> {
   try {
-    if (edit) await AsyncStorage.setItem(PREFIX + billId, JSON.stringify(edit));
-    else await AsyncStorage.removeItem(PREFIX + billId);
+    if (edit) await AsyncStorage.setItem(UNSAVED_PREFIX + billId, JSON.stringify(edit));
+    else await AsyncStorage.removeItem(UNSAVED_PREFIX + billId);
   } catch {
     return;
   }

@@ -22,9 +22,13 @@ function isDirectLoopback({ headers, socket }: FastifyRequest): boolean {
   );
 }
 
+export function offersLocalSignIn(mode: Settings['localSignIn'], request: FastifyRequest): boolean {
+  return mode === 'network' || (mode === 'loopback' && isDirectLoopback(request));
+}
+
 /** The stand-in accepts any subject, so it must never be open to strangers. */
 export function guardLocalSignIn(mode: Settings['localSignIn'], request: FastifyRequest): void {
-  if (mode === 'network' || (mode === 'loopback' && isDirectLoopback(request))) return;
+  if (offersLocalSignIn(mode, request)) return;
   throw new Refused({
     status: 403,
     code: 'local_sign_in_refused',

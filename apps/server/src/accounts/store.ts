@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@receipt-splitting/core';
 import type { Db } from '../db/tables';
 import { hashToken, newSessionToken } from '../secrets';
+import type { AppleGrant } from './apple';
+
+const DAY_MS = 24 * 60 * 60_000;
+const SESSION_IDLE_DAYS = 90;
 
 const USER_COLUMNS = [
   'id',
@@ -11,51 +15,96 @@ const USER_COLUMNS = [
 ] as const;
 
 export interface Identity {
-  provider: string;
+  provider: User['provider'];
   subject: string;
   displayName: string;
+  appleGrant?: AppleGrant;
 }
 
-/** Finds or creates the account. A subject is unique only within its provider. */
-export function startSession(db: Db, identity: Identity): Promise<{ token: string; user: User }> {
-  const now = new Date().toISOString();
+export interface Session {
+  token: string;
+  user: User;
+}
+
+const daysAgo = (days: number): string => new Date(Date.now() - days * DAY_MS).toISOString();
+
+/** Finds or creates the account, and gives its id. A subject is unique only within its provider. */
+export async function createUser(db: Db, identity: Identity): Promise<string> {
+  const grant = {
+    apple_client_id: identity.appleGrant?.clientId ?? null,
+    apple_refresh_token: identity.appleGrant?.refreshToken ?? null,
+  };
+  const { id } = await db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      provider: identity.provider,
+      auth_subject: identity.subject,
+      display_name: identity.displayName,
+      created_at: daysAgo(0),
+      ...grant,
+    })
+    .onConflict((conflict) => conflict.columns(['provider', 'auth_subject']).doUpdateSet(grant))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function openSession(db: Db, userId: string): Promise<Session> {
   const token = newSessionToken();
-  return db.transaction().execute(async (trx) => {
-    await trx
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        provider: identity.provider,
-        auth_subject: identity.subject,
-        display_name: identity.displayName,
-        created_at: now,
-      })
-      .onConflict((conflict) => conflict.columns(['provider', 'auth_subject']).doNothing())
-      .execute();
-    const user = await trx
-      .selectFrom('users')
-      .select(USER_COLUMNS)
-      .where('provider', '=', identity.provider)
-      .where('auth_subject', '=', identity.subject)
-      .executeTakeFirstOrThrow();
-    await trx
-      .insertInto('sessions')
-      .values({ token_hash: hashToken(token), user_id: user.id, created_at: now })
-      .execute();
-    return { token, user };
-  });
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('used_at', '<', daysAgo(SESSION_IDLE_DAYS))
+    .execute();
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: hashToken(token), user_id: userId, used_at: daysAgo(0) })
+    .execute();
+  const user = await db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return { token, user };
+}
+
+export function startSession(db: Db, identity: Identity): Promise<Session> {
+  return db.transaction().execute(async (trx) => openSession(trx, await createUser(trx, identity)));
 }
 
 export async function endSession(db: Db, tokenHash: string): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
 }
 
-export function userOfSession(db: Db, tokenHash: string): Promise<User | undefined> {
-  return db
+/** A session lapses when long unused. Its use is recorded at most once a day. */
+export async function userOfSession(db: Db, tokenHash: string): Promise<User | undefined> {
+  const found = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(USER_COLUMNS)
+    .select([...USER_COLUMNS, 'used_at as usedAt'])
     .where('token_hash', '=', tokenHash)
+    .where('used_at', '>', daysAgo(SESSION_IDLE_DAYS))
+    .executeTakeFirst();
+  if (!found) return undefined;
+  const { usedAt, ...user } = found;
+  if (usedAt < daysAgo(1)) {
+    await db
+      .updateTable('sessions')
+      .set({ used_at: daysAgo(0) })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return user;
+}
+
+export async function appleGrantOf(db: Db, userId: string): Promise<AppleGrant | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['apple_client_id as clientId', 'apple_refresh_token as refreshToken'])
+    .where('id', '=', userId)
+    .where('apple_refresh_token', 'is not', null)
+    .$castTo<AppleGrant>()
     .executeTakeFirst();
 }
 

@@ -4,6 +4,7 @@ import {
   canRead,
   decide,
   newBill,
+  withdrawal,
   type Bill,
   type BillEvent,
   type BillMessage,
@@ -131,6 +132,38 @@ export class BillService {
     else this.#cache.keep(outcome.stored);
     if (outcome.message.events.length > 0) this.#rooms.publish(shareCode, outcome.message);
     return outcome;
+  }
+
+  /** Deletes a user with the bills that they host, and withdraws them from everyone else's. */
+  async eraseAccount(userId: string): Promise<void> {
+    const messages = await this.#db.transaction().execute(async (trx) => {
+      const entries = await trx
+        .selectFrom('participants')
+        .innerJoin('bills', 'bills.id', 'participants.bill_id')
+        .select(['participants.id', 'is_host as isHost', 'share_code as shareCode', 'version'])
+        .where('user_id', '=', userId)
+        .orderBy('share_code')
+        .execute();
+      const told = new Map<string, BillMessage>();
+      for (const { id, isHost, shareCode, version } of entries) {
+        const before = isHost ? undefined : (await this.#lock(trx, shareCode))?.bill;
+        const events: BillEvent[] = before ? withdrawal(before, id) : [{ type: 'bill.deleted' }];
+        const next = (before?.version ?? version) + 1;
+        if (before) await writeBill(trx, before, { ...applyEvents(before, events), version: next });
+        told.set(shareCode, messageOf(next, events));
+      }
+      await trx
+        .updateTable('participants')
+        .set({ user_id: null })
+        .where('user_id', '=', userId)
+        .execute();
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+      return told;
+    });
+    for (const [shareCode, message] of messages) {
+      this.#cache.drop(shareCode);
+      this.#rooms.publish(shareCode, message);
+    }
   }
 
   async #lock(trx: Db, shareCode: string): Promise<StoredBill | undefined> {

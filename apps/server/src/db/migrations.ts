@@ -14,6 +14,8 @@ async function createAccounts({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('auth_subject', 'text', required)
     .addColumn('display_name', 'text', required)
     .addColumn('default_pay_handle', 'text')
+    .addColumn('apple_client_id', 'text')
+    .addColumn('apple_refresh_token', 'text')
     .addColumn('created_at', 'text', required)
     .addUniqueConstraint('users_subject', ['provider', 'auth_subject'])
     .execute();
@@ -21,7 +23,7 @@ async function createAccounts({ schema }: Kysely<unknown>): Promise<void> {
     .createTable('sessions')
     .addColumn('token_hash', 'text', key)
     .addColumn('user_id', 'text', ownedBy('users.id'))
-    .addColumn('created_at', 'text', required)
+    .addColumn('used_at', 'text', required)
     .execute();
   await schema.createIndex('sessions_by_user').on('sessions').column('user_id').execute();
 }
@@ -117,10 +119,43 @@ async function createBills({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function createSignIns({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('passkeys')
+    .addColumn('id', 'text', key)
+    .addColumn('user_id', 'text', ownedBy('users.id'))
+    .addColumn('public_key', 'text', required)
+    .addColumn('counter', 'bigint', required)
+    .execute();
+  await schema.createIndex('passkeys_by_user').on('passkeys').column('user_id').execute();
+  await schema
+    .createTable('challenges')
+    .addColumn('hash', 'text', key)
+    .addColumn('user_id', 'text', (column) => column.references('users.id').onDelete('cascade'))
+    .addColumn('display_name', 'text')
+    .addColumn('expires_at', 'text', required)
+    .execute();
+  await schema
+    .createTable('spent_tokens')
+    .addColumn('hash', 'text', key)
+    .addColumn('expires_at', 'text', required)
+    .execute();
+}
+
+async function createPhotos({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('photos')
+    .addColumn('bill_id', 'text', (column) => ownedBy('bills.id')(column).primaryKey())
+    .addColumn('jpeg', 'bytea', required)
+    .execute();
+}
+
 /** They run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
   '001-accounts': { up: createAccounts },
   '002-bills': { up: createBills },
+  '003-sign-ins': { up: createSignIns },
+  '004-photos': { up: createPhotos },
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,4 +1,4 @@
-import type { BillStatus, TipMode } from '@receipt-splitting/core';
+import type { BillStatus, TipMode, User } from '@receipt-splitting/core';
 import type { ColumnType, Kysely } from 'kysely';
 
 /** A `bigint` column, which PostgreSQL drivers read as a string. */
@@ -16,13 +16,24 @@ interface Sequenced {
 export interface Tables {
   users: {
     id: string;
-    provider: string;
+    provider: User['provider'];
     auth_subject: string;
     display_name: string;
     default_pay_handle: string | null;
+    apple_client_id: string | null;
+    apple_refresh_token: string | null;
     created_at: string;
   };
-  sessions: { token_hash: string; user_id: string; created_at: string };
+  sessions: { token_hash: string; user_id: string; used_at: string };
+  passkeys: { id: string; user_id: string; public_key: string; counter: number | string };
+  challenges: {
+    hash: string;
+    user_id: string | null;
+    display_name: string | null;
+    expires_at: string;
+  };
+  spent_tokens: { hash: string; expires_at: string };
+  photos: { bill_id: string; jpeg: Buffer };
   bills: {
     id: string;
     share_code: string;

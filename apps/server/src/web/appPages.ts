@@ -20,6 +20,8 @@ export const appPages: Routes = async (app, { services }) => {
     'script-src': ["'self'", ...inlineHashes(index ?? '', 'script')],
     // react-native-web writes its styles as it runs.
     'style-src': ["'self'", "'unsafe-inline'"],
+    // A chosen or captured photo is read back from its local address.
+    'connect-src': ['data:', 'blob:'],
     'font-src': ["'self'", 'data:'],
     'img-src': ["'self'", 'data:', 'blob:'],
   };
@@ -33,6 +35,15 @@ export const appPages: Routes = async (app, { services }) => {
       .send(index);
   }
 
+  // A worker obeys the policy of its own file. The recogniser's loads its models and compiles them.
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.url === '/scanner/worker.js') {
+      reply.header(
+        'content-security-policy',
+        contentPolicy(request, { 'script-src': ["'self'", "'wasm-unsafe-eval'"] }),
+      );
+    }
+  });
   if (index) await app.register(staticFiles, { root, index: false, preCompressed: true });
   app.get('/', sendIndex);
   app.get('/index.html', sendIndex);

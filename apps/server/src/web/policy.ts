@@ -23,8 +23,8 @@ export function contentPolicy(request: FastifyRequest, sources: Record<string, s
     'base-uri': [],
     'form-action': [],
     'frame-ancestors': [],
-    'connect-src': ["'self'", ...sockets],
     ...sources,
+    'connect-src': ["'self'", ...sockets, ...(sources['connect-src'] ?? [])],
   };
   return Object.entries(directives)
     .map(([name, allowed]) => `${name} ${allowed.join(' ') || "'none'"}`)

@@ -1,16 +1,7 @@
-import type { BillMessage, BillSummary, BillView, User } from '@receipt-splitting/core';
+import type { BillMessage, BillSummary, BillView } from '@receipt-splitting/core';
+import { accountCalls, type AccountApi } from './account';
 import { createRequest, type ApiOptions } from './request';
 import { routeOf, type BillCommand } from './routes';
-
-export type Credentials =
-  | { provider: 'local'; subject: string; displayName: string }
-  | {
-      provider: string;
-      idToken: string;
-      nonce?: string;
-      authorizationCode?: string;
-      displayName?: string;
-    };
 
 export interface BillPage {
   bills: BillSummary[];
@@ -26,10 +17,7 @@ export interface BillApi {
   socketUrl(shareCode: string): string;
 }
 
-export interface Api extends BillApi {
-  signIn(credentials: Credentials): Promise<{ token: string; user: User }>;
-  me(): Promise<User>;
-  updateMe(fields: Partial<Pick<User, 'displayName' | 'defaultPayHandle'>>): Promise<User>;
+export interface Api extends BillApi, AccountApi {
   listBills(role: 'hosted' | 'joined', cursor?: string | null): Promise<BillPage>;
   createBill(bill: { id: string; title: string; currency: string }): Promise<BillView>;
 }
@@ -57,9 +45,7 @@ export function createApi<Signal = undefined>(options: ApiOptions<Signal>): Api 
   const request = createRequest(options);
   return {
     ...createBillApi(options),
-    signIn: (credentials) => request('POST', '/sessions', credentials),
-    me: () => request('GET', '/me'),
-    updateMe: (fields) => request('PATCH', '/me', fields),
+    ...accountCalls(request),
     listBills: (role, cursor) =>
       request('GET', `/bills?role=${role}${cursor ? `&cursor=${encodeURIComponent(cursor)}` : ''}`),
     createBill: (bill) => request('POST', '/bills', bill),

@@ -32,9 +32,7 @@ export type Command =
   | { type: 'setDetails'; title?: string; payHandle?: string | null; currency?: string }
   | { type: 'delete' };
 
-export type BillFields = Partial<
-  Omit<Bill, 'id' | 'shareCode' | 'createdAt' | 'version' | 'participants'>
->;
+export type BillFields = Partial<Omit<Bill, 'id' | 'shareCode' | 'createdAt' | 'version'>>;
 
 export type BillEvent =
   /** A new claim goes last; an existing one takes the new count and keeps its place. */

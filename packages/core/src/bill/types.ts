@@ -113,6 +113,15 @@ export interface BillSummary {
 export interface User {
   id: string;
   displayName: string;
-  provider: string;
+  provider: 'local' | 'passkey' | 'google' | 'apple' | 'microsoft';
   defaultPayHandle: string | null;
+}
+
+/** The ways of signing in that a server offers. Null is one that it is not set up for. */
+export interface SignInOptions {
+  local: boolean;
+  passkey: { rpId: string } | null;
+  google: { clientId: string } | null;
+  apple: { servicesId: string | null } | null;
+  microsoft: { clientId: string } | null;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { CheckIcon } from 'react-native-heroicons/outline';
 import { Frame, IconButton, Txt } from '@/components/common';
+import { ReceiptPhoto } from '@/components/scan/ReceiptPhoto';
 import { cellKey, FieldFocus, firstInvalid } from '@/forms/fieldFocus';
 import { useContentsEditor } from '@/hooks/editor/useContentsEditor';
 import type { EditableBill } from '@/hooks/editor/useEditableBill';
@@ -69,14 +70,17 @@ export function ContentsEditor({
       subtitle={bill.title}
       onBack={onBack}
       actions={
-        bill.status === 'open' && (
-          <IconButton
-            label={t('save.only')}
-            icon={CheckIcon}
-            disabled={offline || editing.saving}
-            onPress={() => submit('bill')}
-          />
-        )
+        <>
+          <ReceiptPhoto bill={bill} />
+          {bill.status === 'open' && (
+            <IconButton
+              label={t('save.only')}
+              icon={CheckIcon}
+              disabled={offline || editing.saving}
+              onPress={() => submit('bill')}
+            />
+          )}
+        </>
       }
       footer={
         <>

@@ -7,7 +7,6 @@ export default {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   offline: 'You’re offline. Reconnecting…',
-  unexpected: 'Something went wrong. Try again.',
   crash: {
     title: 'Something went wrong',
     message: 'Your saved bills are safe.',
@@ -31,7 +30,7 @@ export default {
     empty: 'No bills yet',
     emptyHint: {
       hosted: 'Type in a receipt, share the link, and everyone claims what they had.',
-      joined: 'Bills that you join in this app show up here.',
+      joined: 'Bills you join in the app appear here.',
     },
     loadFailed: 'Couldn’t load your bills',
     refreshFailed: 'Couldn’t update this list.',
@@ -42,7 +41,6 @@ export default {
   },
   settings: {
     title: 'Settings',
-    localAccount: 'Signed in with a local account',
     profile: 'Profile',
     name: 'Your name',
     payHandle: 'Default payment handle',

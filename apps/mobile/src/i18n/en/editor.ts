@@ -3,7 +3,7 @@ export default {
     heading: 'New bill',
     title: 'Title',
     titleHint: 'Dinner at Luigi’s',
-    how: 'Next, add the items from the receipt. Nobody sees the bill until you share it.',
+    how: 'Next, scan the receipt or type its items. Nobody sees the bill until you share it.',
     manual: 'Enter manually',
   },
   currency: {

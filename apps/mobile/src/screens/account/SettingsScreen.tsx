@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ArrowRightStartOnRectangleIcon } from 'react-native-heroicons/outline';
 import { useAccount } from '@/api/account';
+import { AccountActions } from '@/components/account/AccountActions';
 import { ProfileForm } from '@/components/account/ProfileForm';
-import { Avatar, Frame, PillButton, Txt } from '@/components/common';
-import { endSession } from '@/store/session';
+import { Avatar, Frame, Txt } from '@/components/common';
 
 export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
@@ -19,11 +18,9 @@ export function SettingsScreen(): ReactElement | null {
           <Txt variant="title" className="mt-3 text-center">
             {user.displayName}
           </Txt>
-          {user.provider === 'local' && (
-            <Txt variant="small" tone="muted">
-              {t('settings.localAccount')}
-            </Txt>
-          )}
+          <Txt variant="small" tone="muted">
+            {t(`signedInWith.${user.provider}`, { ns: 'account' })}
+          </Txt>
         </View>
         <View className="gap-2">
           <Txt role="heading" variant="section" className="px-2">
@@ -31,12 +28,7 @@ export function SettingsScreen(): ReactElement | null {
           </Txt>
           <ProfileForm user={user} />
         </View>
-        <PillButton
-          label={t('settings.signOut')}
-          variant="danger"
-          icon={ArrowRightStartOnRectangleIcon}
-          onPress={endSession}
-        />
+        <AccountActions />
       </ScrollView>
     </Frame>
   );

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@receipt-splitting/client';
 import { useLocales } from 'expo-localization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { PencilSquareIcon } from 'react-native-heroicons/outline';
+import { CameraIcon, PencilSquareIcon } from 'react-native-heroicons/outline';
 import { Frame, PillButton, TextField, Txt } from '@/components/common';
 import { CurrencyField } from '@/components/editor/CurrencyField';
 import { defaultCurrency } from '@/forms/currencies';
@@ -29,12 +29,15 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
   } = useController({ control, name: 'title' });
   const { field: currency } = useController({ control, name: 'currency' });
 
-  const submit = handleSubmit((values) => {
-    if (offline || create.isPending) return;
-    create.mutate(values, {
-      onSuccess: ({ shareCode }) => navigation.replace('EditItems', { shareCode }),
-    });
-  });
+  const [next, setNext] = useState<'Scan' | 'EditItems'>('EditItems');
+  const submit = (route: typeof next) =>
+    handleSubmit((values) => {
+      if (offline || create.isPending) return;
+      setNext(route);
+      create.mutate(values, {
+        onSuccess: ({ shareCode }) => navigation.replace(route, { shareCode }),
+      });
+    })();
 
   return (
     <Frame
@@ -48,11 +51,19 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
             </Txt>
           )}
           <PillButton
+            label={t('heading', { ns: 'scan' })}
+            icon={CameraIcon}
+            loading={create.isPending && next === 'Scan'}
+            disabled={offline}
+            onPress={() => void submit('Scan')}
+          />
+          <PillButton
+            variant="outline"
             label={t('newBill.manual')}
             icon={PencilSquareIcon}
-            loading={create.isPending}
+            loading={create.isPending && next === 'EditItems'}
             disabled={offline}
-            onPress={() => void submit()}
+            onPress={() => void submit('EditItems')}
           />
         </>
       }
@@ -65,7 +76,7 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
           value={title}
           error={titleError?.message}
           onChangeText={setTitle}
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submit('EditItems')}
           autoFocus
           autoComplete="off"
           returnKeyType="go"

@@ -1,0 +1,4 @@
+/** The web build sends no reports. */
+export function reportError(error: unknown): void {
+  console.error(error);
+}

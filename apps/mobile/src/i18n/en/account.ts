@@ -1,0 +1,35 @@
+export default {
+  provider: { google: 'Google', apple: 'Apple', microsoft: 'Microsoft', passkey: 'Passkey' },
+  signInWith: {
+    passkey: 'Sign in with a passkey',
+    google: 'Sign in with Google',
+    apple: 'Sign in with Apple',
+    microsoft: 'Sign in with Microsoft',
+  },
+  signedInWith: {
+    local: 'Signed in with a local account',
+    passkey: 'Signed in with a passkey',
+    google: 'Signed in with Google',
+    apple: 'Signed in with Apple',
+    microsoft: 'Signed in with Microsoft',
+  },
+  failure: {
+    cancelled: '{{provider}} sign-in was cancelled.',
+    failed: '{{provider}} sign-in didn’t work.',
+    notConfigured: '{{provider}} sign-in isn’t set up on this server.',
+    phoneOnly: '{{provider}} sign-in works in the phone app. Here, use a passkey.',
+  },
+  newAccount: 'New here? Create a passkey',
+  newAccountTitle: 'Create an account',
+  newAccountName: 'Name on your bills',
+  newAccountHint: 'You’ll sign in with your fingerprint, face or screen lock.',
+  createPasskey: 'Create passkey',
+  section: 'Account',
+  addPasskey: 'Add a passkey',
+  passkeyAdded: 'Passkey added',
+  delete: 'Delete account',
+  deleteWarning:
+    'This deletes the bills that you host, with their links and photos, and takes your name off other people’s bills. It can’t be undone.',
+  deleteConfirmation: 'Type DELETE to confirm',
+  deleteForGood: 'Delete my account',
+} as const;

@@ -1,0 +1,46 @@
+import type { Db } from '../db/tables';
+import { hashToken, newSessionToken } from '../secrets';
+import { signInFailed } from './refusals';
+
+const LIFETIME_MS = 10 * 60_000;
+
+/** Whom a passkey under construction is for: an account, or a new one with this name. */
+export interface Purpose {
+  user_id: string | null;
+  display_name: string | null;
+}
+
+/** A random value that is good for one sign-in or one new passkey. */
+export async function issueChallenge(db: Db, purpose?: Purpose): Promise<string> {
+  const challenge = newSessionToken();
+  const expires_at = new Date(Date.now() + LIFETIME_MS).toISOString();
+  await db.deleteFrom('challenges').where('expires_at', '<', new Date().toISOString()).execute();
+  await db
+    .insertInto('challenges')
+    .values({ hash: hashToken(challenge), expires_at, ...purpose })
+    .execute();
+  return challenge;
+}
+
+/** Uses the challenge up, whatever becomes of the attempt. */
+export function spendChallenge(db: Db, challenge: string): Promise<Purpose> {
+  return db
+    .deleteFrom('challenges')
+    .where('hash', '=', hashToken(challenge))
+    .where('expires_at', '>', new Date().toISOString())
+    .returning(['user_id', 'display_name'])
+    .executeTakeFirstOrThrow(signInFailed);
+}
+
+/** Remembers a provider's token until it expires, and refuses it the second time. */
+export async function spendIdToken(db: Db, idToken: string, expires: Date): Promise<void> {
+  // One signature has several spellings, so only the signed part identifies a token.
+  const hash = hashToken(idToken.slice(0, idToken.lastIndexOf('.')));
+  await db.deleteFrom('spent_tokens').where('expires_at', '<', new Date().toISOString()).execute();
+  await db
+    .insertInto('spent_tokens')
+    .values({ hash, expires_at: expires.toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('hash')
+    .executeTakeFirstOrThrow(signInFailed);
+}
