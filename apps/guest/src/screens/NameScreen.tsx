@@ -46,7 +46,7 @@ export function NameScreen({ bill, state, onJoin }: Props): VNode {
       ) : (
         <ReceiptPicture />
       )}
-      <div class="px-2 text-center">
+      <div class="text-balance px-2 text-center">
         <h2 class="text-title font-semibold">Pay for what you had</h2>
         <p class="mt-1 text-small text-muted">
           Tap your items and see your share, with tax and tip.
@@ -75,6 +75,12 @@ export function NameScreen({ bill, state, onJoin }: Props): VNode {
         </div>
         <PillButton label="Join the bill" loading={joining} disabled={state.offline} />
         <p class="mt-4 text-center text-caption text-muted">No app or account needed.</p>
+        <a
+          href={`receipt-splitting://bills/${bill.shareCode}`}
+          class="flex min-h-11 items-center self-center px-3 text-small font-semibold text-accent"
+        >
+          Open in the app
+        </a>
       </form>
     </Frame>
   );

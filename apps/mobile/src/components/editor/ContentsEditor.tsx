@@ -12,6 +12,7 @@ import { useItemRows } from '@/hooks/editor/useItemRows';
 import { useConnection } from '@/store/connection';
 import { ChargeFields } from './ChargeFields';
 import { CurrencyField } from './CurrencyField';
+import { DeleteDraft } from './DeleteDraft';
 import { InlineNotice } from './InlineNotice';
 import { ItemTable } from './ItemTable';
 import { SaveBar } from './SaveBar';
@@ -130,7 +131,14 @@ export function ContentsEditor({
               receiptTotalCents={bill.receiptTotalCents}
             />
             {bill.status === 'draft' && (
-              <CurrencyField value={notation.currency} onChange={editing.setCurrency} />
+              <>
+                <CurrencyField value={notation.currency} onChange={editing.setCurrency} />
+                <DeleteDraft
+                  shareCode={bill.shareCode}
+                  disabled={offline}
+                  onDeleted={() => void editing.discard().then(onBack)}
+                />
+              </>
             )}
           </View>
         }

@@ -58,6 +58,12 @@ export default {
     overByTip: '{{amount}} more than the receipt, the same as the tip',
     underByTip: '{{amount}} less than the receipt, the same as the tip',
   },
+  draft: {
+    delete: 'Delete draft',
+    question: 'Delete this draft?',
+    warning: 'Its items and photo go with it.',
+    confirm: 'Delete',
+  },
   save: {
     share: 'Save & share',
     only: 'Save',
