@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { seedBill, startServer, tempDir } from './support';
+
+const SCRIPT = `document.title = '<style>';${' '.repeat(2000)}`;
+const STYLE = 'body{margin:0}';
+const FILES = {
+  'guest/index.html': `<script type="module">${SCRIPT}</script><style>${STYLE}</style><script type="application/json" id="bill"><!--bill--></script>`,
+  'guest/assets/font.woff2': 'font',
+  'app/index.html': '<div id="root"></div>',
+  'app/static/main.js': 'start()',
+};
+
+function startWithPages() {
+  const webDir = tempDir();
+  for (const [name, text] of Object.entries(FILES)) {
+    mkdirSync(dirname(join(webDir, name)), { recursive: true });
+    writeFileSync(join(webDir, name), text);
+  }
+  return startServer({}, { webDir });
+}
+
+const embedded = (html) => JSON.parse(/id="bill">(.*?)<\/script>/.exec(html)[1]);
+const source = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+
+test('the guest page holds its bill, whatever people are called', async () => {
+  const server = await startWithPages();
+  const bill = await seedBill(server);
+  await bill.join("</script><!-- $& $'");
+  const page = await server.app.inject(`/b/${bill.shareCode}`);
+
+  expect(embedded(page.body)).toEqual(await bill.read(null));
+  expect(page.headers).toMatchObject({
+    'cache-control': 'no-store',
+    'referrer-policy': 'no-referrer',
+    'x-robots-tag': 'noindex, nofollow',
+  });
+  const policy = page.headers['content-security-policy'];
+  expect(policy.split('; ')).toEqual(
+    expect.arrayContaining([
+      "default-src 'none'",
+      `script-src ${source(SCRIPT)}`,
+      `style-src ${source(STYLE)}`,
+    ]),
+  );
+  expect(policy).not.toMatch(/unsafe|upgrade/);
+});
+
+test.each([
+  ['gzip, deflate, br', 'br', brotliDecompressSync],
+  ['gzip, br;q=0', 'gzip', gunzipSync],
+  ['identity', undefined, (bytes) => bytes],
+])('a browser that accepts "%s" gets %s', async (accepted, encoding, decode) => {
+  const server = await startWithPages();
+  const { shareCode } = await seedBill(server);
+  const headers = { 'accept-encoding': accepted };
+  const page = await server.app.inject({ url: `/b/${shareCode}`, headers });
+  expect(page.headers['content-encoding']).toBe(encoding);
+  expect(embedded(String(decode(page.rawPayload))).shareCode).toBe(shareCode);
+});
+
+test('a draft, an unknown code and a cut-off link all get the page with no bill', async () => {
+  const server = await startWithPages();
+  const draft = await seedBill(server, { draft: true });
+  for (const code of [draft.shareCode, 'AAAAAAAAAA', 'AAA', 'AAAAAAAAAA/']) {
+    const page = await server.app.inject(`/b/${code}`);
+    expect([page.statusCode, embedded(page.body)]).toEqual([404, null]);
+  }
+});
+
+test('the app’s screens get its page, files get themselves, and the rest 404', async () => {
+  const { app } = await startWithPages();
+  for (const path of ['/', '/new', '/bills/AAAAAAAAAA/edit?from=a.b', '/static', '/static/']) {
+    const page = await app.inject(path);
+    expect([path, page.statusCode, page.body]).toEqual([path, 200, FILES['app/index.html']]);
+    expect(page.headers['content-security-policy']).toContain("script-src 'self'");
+  }
+  expect((await app.inject('/static/main.js')).body).toBe('start()');
+  expect((await app.inject('/b/assets/font.woff2')).headers['cache-control']).toContain(
+    'immutable',
+  );
+  for (const path of ['/api/nothing', '/static/gone.js', '/b/assets/gone.woff2']) {
+    expect((await app.inject(path)).statusCode).toBe(404);
+  }
+});
+
+test('without the web builds the server is healthy and says what is missing', async () => {
+  const { app } = await startServer();
+  expect((await app.inject('/healthz')).statusCode).toBe(200);
+  expect((await app.inject('/')).json().code).toBe('not_built');
+});
