@@ -1,13 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-/** Refetches whenever the screen is focused again. The query itself fetches the first time. */
+/**
+ * Refetches whenever the screen comes into focus, except as it mounts, when the query fetches by
+ * itself. A screen that mounts under a linked one does refetch at its first focus.
+ */
 export function useRefetchOnReturn(refetch: () => unknown): void {
-  const seen = useRef(false);
+  const mountingInFocus = useRef(useNavigation().isFocused());
   useFocusEffect(
     useCallback(() => {
-      if (seen.current) refetch();
-      seen.current = true;
+      if (!mountingInFocus.current) refetch();
+      mountingInFocus.current = false;
     }, [refetch]),
   );
 }
