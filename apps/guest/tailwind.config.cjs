@@ -1,12 +1,15 @@
 const PIXEL_STEPS = [0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20];
+const UNUSED_PLUGINS =
+  'backdropFilter backgroundOpacity borderOpacity borderSpacing boxShadow contain container divideOpacity filter fontVariantNumeric gradientColorStops ringWidth scrollSnapType textOpacity touchAction transform'.split(
+    ' ',
+  );
 
 module.exports = {
   presets: [require('@receipt-splitting/theme/preset')],
   content: { relative: true, files: ['./src/**/*.tsx'] },
   future: { hoverOnlyWhenSupported: true },
-  experimental: { optimizeUniversalDefaults: true },
-  // Opacity is written as `bg-ink/10`, which needs no variable in every colour rule.
-  corePlugins: { textOpacity: false, backgroundOpacity: false, borderOpacity: false },
+  // Unused here, and each would add variables to every element or colour rule.
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     extend: {
       fontFamily: { sans: ['Poppins', 'system-ui', 'sans-serif'] },

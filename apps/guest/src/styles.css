@@ -3,9 +3,9 @@
 @tailwind utilities;
 
 @layer base {
-  html {
+  section button {
     /* A row reached by keyboard stays clear of the total footer. */
-    scroll-padding-bottom: 9rem;
+    scroll-margin-bottom: 9rem;
   }
   html:has(dialog[open]) {
     overflow: hidden;
@@ -62,10 +62,19 @@ dialog::backdrop {
   }
 }
 
-/* With large text, a line's two ends no longer fit side by side. */
+/* These widths are in rem, so large text counts as a narrow screen. */
 .item-list,
 .total-bar {
   container-type: inline-size;
+}
+@container (max-width: 20rem) {
+  /* Names matter more than their avatars. */
+  .claimer:not(:only-child) > [data-initials] {
+    display: none;
+  }
+  .claimer:not(:last-child) > :last-child::after {
+    content: ',';
+  }
 }
 @container (max-width: 15rem) {
   .stacks-when-tight {

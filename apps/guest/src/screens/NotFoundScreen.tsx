@@ -5,7 +5,7 @@ import { Icon } from '../components/common/Icon';
 export function NotFoundScreen(): VNode {
   return (
     <Frame title="Split the bill">
-      <div role="alert" class="my-auto px-4 pb-20 text-center">
+      <div role="alert" class="my-auto text-balance px-4 pb-20 text-center">
         <span class="mx-auto mb-5 grid size-20 place-items-center rounded-full bg-tint text-accent">
           <Icon name="receipt" class="size-10" />
         </span>

@@ -67,7 +67,7 @@ export function BreakdownSheet({ breakdown, payHandle, onClose }: Props): VNode 
           />
         )}
       </div>
-      {caveat && <p class="mt-3 text-center text-caption text-muted">{caveat}</p>}
+      {caveat && <p class="mt-3 text-balance text-center text-caption text-muted">{caveat}</p>}
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export function CountControl({ row, hint, held, actions }: Props): VNode | null 
   if (!count) return null;
   return (
     <div class="flex flex-1 flex-wrap items-center gap-x-2 gap-y-1">
-      <p class="min-w-0 flex-1 basis-[8rem] text-small font-semibold">
+      <p class="min-w-0 flex-1 basis-[5.5rem] text-small font-semibold">
         {count.label}
         <span class="line-clamp-2 text-caption font-normal text-muted">{hint}</span>
       </p>

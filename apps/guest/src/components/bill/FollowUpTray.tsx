@@ -36,7 +36,7 @@ export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | nu
     <div
       ref={tray}
       tabIndex={-1}
-      class="rising lifted flex items-start rounded-card border border-divider bg-card py-3 pl-4"
+      class="rising flex items-start rounded-card border-2 border-accent [box-shadow:0_0_24px_16px_rgb(var(--panel))] bg-card py-3 pl-4"
     >
       {refusal ? (
         <div class="flex flex-1 flex-col items-start gap-2">

@@ -12,8 +12,8 @@ interface Props {
   onOpen: (itemId: string) => void;
 }
 
-function ClaimMark({ row, slow }: Pick<Props, 'row' | 'slow'>): VNode {
-  const inviting = row.editable && !row.taken;
+function ClaimMark({ row, slow, offline }: Pick<Props, 'row' | 'slow' | 'offline'>): VNode {
+  const inviting = row.editable && !row.taken && !offline;
   const icon = slow ? 'spinner' : row.mine ? 'check' : inviting && 'plus';
   const look = row.mine
     ? 'bg-brand text-on-brand'
@@ -46,7 +46,7 @@ export class ItemCard extends Component<Props> {
   render(): VNode {
     const { row, slow, offline, onTap, onOpen } = this.props;
     const disabled = !row.editable || slow || offline;
-    const hasSheet = row.editable || !!row.more;
+    const hasSheet = row.editable || row.chips.length > 0;
     return (
       <li
         class={`flex items-center rounded-card border transition-colors ${row.mine ? 'border-accent/40 bg-tint' : 'border-divider bg-card'}`}
@@ -60,9 +60,9 @@ export class ItemCard extends Component<Props> {
           aria-disabled={disabled}
           aria-busy={slow}
           onClick={() => disabled || onTap(row)}
-          class={`flex min-w-0 flex-1 items-center gap-3 rounded-card py-3 pl-3 text-left ${hasSheet ? '' : 'pr-4'} ${disabled ? 'cursor-default' : 'active:opacity-70'}`}
+          class={`flex min-w-0 flex-1 items-center gap-3 rounded-card py-3 pl-3 text-left ${hasSheet ? '' : 'pr-11'} ${disabled ? 'cursor-default' : 'active:opacity-70'}`}
         >
-          {row.subjectId && <ClaimMark row={row} slow={slow} />}
+          {row.subjectId && <ClaimMark row={row} slow={slow} offline={offline} />}
           <span class="min-w-0 flex-1">
             <span class="stacks-when-tight flex justify-between gap-x-3">
               <bdi>{row.title}</bdi>
@@ -71,7 +71,7 @@ export class ItemCard extends Component<Props> {
             <span class="stacks-when-tight mt-0.5 flex justify-between gap-x-2 whitespace-nowrap text-caption text-muted">
               <span class="flex h-[1.25rem] min-w-0 max-w-full items-center gap-2">
                 {row.chips.map((chip) => (
-                  <span key={chip.id} class="flex min-w-5 items-center gap-1">
+                  <span key={chip.id} class="claimer flex min-w-5 items-center gap-1">
                     <Avatar initials={chip.initials} colorIndex={chip.colorIndex} size="chip" />
                     <span class="truncate">{chip.label}</span>
                   </span>

@@ -19,7 +19,7 @@ export function Frame({ title, subtitle, action, footer, children }: Props): VNo
           <h1 tabIndex={-1} class="text-title font-semibold">
             <bdi>{title}</bdi>
           </h1>
-          {subtitle && <p class="truncate text-small">{subtitle}</p>}
+          {subtitle && <p class="text-small">{subtitle}</p>}
         </div>
         {action}
       </header>

@@ -25,9 +25,7 @@ export function Switch({ label, hint, on, disabled, onToggle }: Props): VNode {
       <span
         class={`w-12 shrink-0 rounded-full p-0.5 transition-colors ${on ? 'bg-brand' : 'bg-field'} ${disabled ? 'opacity-50' : ''}`}
       >
-        <span
-          class={`block size-6 rounded-full bg-on-brand transition-transform ${on ? 'translate-x-5' : ''}`}
-        />
+        <span class={`block size-6 rounded-full bg-on-brand transition-all ${on ? 'ml-5' : ''}`} />
       </span>
     </button>
   );
