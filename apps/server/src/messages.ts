@@ -14,7 +14,11 @@ Settings are environment variables:
   LOCAL_SIGN_IN   Sign-in by name, with no password: off, loopback or network (off)
   TRUST_PROXY     true, or the addresses of your proxies (false)
   RATE_LIMITS     on or off (on)
-  LOG_LEVEL       silent, error, warn or info (warn)`;
+  LOG_LEVEL       silent, error, warn or info (warn)
+
+Sign-in providers and app links, each off until set:
+  GOOGLE_CLIENT_IDS, MICROSOFT_CLIENT_ID, APP_ID, ANDROID_CERTIFICATES,
+  APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY, APPLE_SERVICES_ID`;
 
 const SIGN_IN_NOTES: Record<Settings['localSignIn'], string> = {
   off: 'off. Set LOCAL_SIGN_IN=loopback to sign in by name on this computer',
