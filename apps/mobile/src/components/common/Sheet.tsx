@@ -86,7 +86,7 @@ export function Sheet({
                 <IconToneContext value="accent">
                   <View className="flex-row items-center gap-3 pb-2 pl-6 pr-3">
                     {icon && <IconBadge icon={icon} size={40} />}
-                    <Txt role="heading" variant="heading" className="flex-1">
+                    <Txt role="heading" variant="heading" className="min-w-0 flex-1">
                       {title}
                     </Txt>
                     <IconButton
