@@ -59,7 +59,7 @@ test('switching to an even tip leaves the tax in proportion', async ({ seedBill,
   await button(host, 'Bill options').click();
   await button(host, 'Edit items').click();
   await host.getByRole('radio', { name: /even/i }).click();
-  await button(host, /^Save/).click();
+  await button(host, 'Save').click();
   await expectBreakdown(host, 'Ana', ['Tax, $2.00', 'Tip, $3.00']);
   await expectBreakdown(host, 'Ben', ['Tax, $1.00', 'Tip, $3.00']);
 });

@@ -1,7 +1,9 @@
 import { createLiveBill, type LiveBill, type LiveState } from '@receipt-splitting/client';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { billKeys } from '@/api/bills';
 import { api } from '@/api/client';
+import { queryClient } from '@/api/queryClient';
 import { useConnection } from '@/store/connection';
 import { openSocket } from './bill/openSocket';
 
@@ -47,11 +49,19 @@ function connect(live: LiveBill): () => void {
   };
 }
 
-function heldFor(shareCode: string): Held {
-  const entry = held.get(shareCode) ?? {
-    live: createLiveBill({ api, shareCode, openSocket, timers: globalThis, signedIn: true }),
-    holders: 0,
+function createHeld(shareCode: string): Held {
+  const live = createLiveBill({ api, shareCode, openSocket, timers: globalThis, signedIn: true });
+  const run: LiveBill['run'] = async (command) => {
+    const outcome = await live.run(command);
+    // A write that outlasts its screen may land after the dashboard has refetched.
+    if (!held.has(shareCode)) void queryClient.invalidateQueries({ queryKey: billKeys.all });
+    return outcome;
   };
+  return { live: { ...live, run }, holders: 0 };
+}
+
+function heldFor(shareCode: string): Held {
+  const entry = held.get(shareCode) ?? createHeld(shareCode);
   held.set(shareCode, entry);
   return entry;
 }

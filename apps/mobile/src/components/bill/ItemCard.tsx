@@ -89,7 +89,7 @@ export const ItemCard = memo(function ItemCard({
         {row.editable && (
           <TogglePill
             label={t('item.sharedLabel', { name })}
-            text={t('item.shared')}
+            text={t(row.shared ? 'item.shared' : 'item.share')}
             on={row.shared}
             disabled={disabled}
             onChange={() => onCommand(sharedCommand(row))}
@@ -109,7 +109,7 @@ export const ItemCard = memo(function ItemCard({
       </View>
       {count?.kind === 'units' && (
         <View className="mx-4 flex-row items-center gap-2 border-t border-accent/20 py-1">
-          <Txt variant="small" className="flex-1">
+          <Txt variant="small" className="min-w-0 flex-1">
             {standInFor ? t('item.theirCount', { name: standInFor }) : count.label}
           </Txt>
           <Stepper

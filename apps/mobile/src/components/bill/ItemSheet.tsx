@@ -63,7 +63,7 @@ export function ItemSheet({ row, people, hosting, live, onClose }: ItemSheetProp
       )}
       {count && subject && (
         <View className="flex-row items-center gap-2">
-          <Txt className="flex-1">{t('item.portionsFor', { name: subject.name })}</Txt>
+          <Txt className="min-w-0 flex-1">{t('item.portionsFor', { name: subject.name })}</Txt>
           <Stepper
             label={count.label}
             value={portions ?? count.value}

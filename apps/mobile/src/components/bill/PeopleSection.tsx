@@ -72,7 +72,11 @@ export function PeopleSection({
         {totalCents > 0 && (
           <AmountLine
             label={t(open ? 'people.unclaimed' : 'people.unassigned')}
-            detail={totalCents === itemsCents ? null : t('people.withCharges')}
+            detail={
+              totalCents === itemsCents
+                ? null
+                : t('people.withCharges', { amount: money(itemsCents) })
+            }
             amount={money(totalCents)}
           />
         )}

@@ -30,7 +30,7 @@ export function PersonChoice({ person, kind, chosen, onPress }: PersonChoiceProp
       ) : (
         <Avatar name={name} colorIndex={person.colorIndex} size={32} />
       )}
-      <Txt weight="medium" className="flex-1">
+      <Txt weight="medium" className="min-w-0 flex-1">
         {!everyone && person.isViewer ? t('you', { name }) : name}
       </Txt>
       {chosen || kind === 'checkbox' ? (

@@ -16,10 +16,10 @@ export function PersonTotal({ breakdown }: { breakdown: Breakdown }): ReactEleme
     <>
       <View className="items-center gap-1">
         <Avatar name={person.name} colorIndex={person.colorIndex} size={56} />
-        <Txt role="heading" variant="heading" className="text-center">
+        <Txt role="heading" variant="heading" className="max-w-full text-center">
           {person.isViewer ? t('you', { name: person.name }) : person.name}
         </Txt>
-        <View className="flex-row items-center pl-11">
+        <View className="max-w-full flex-row items-center pl-11">
           <Txt selectable variant="amount" tone="accent" className="shrink">
             {person.amount}
           </Txt>

@@ -17,7 +17,7 @@ export const QrTile = memo(function QrTile({ url }: { url: string }) {
       className="self-center rounded-panel border border-divider p-7"
       style={{ backgroundColor: card }}
     >
-      <QRCode value={url} size={200} color={ink} backgroundColor={card} />
+      <QRCode value={url} size={184} color={ink} backgroundColor={card} />
     </View>
   );
 });

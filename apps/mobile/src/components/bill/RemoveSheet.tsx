@@ -59,6 +59,7 @@ export function RemoveSheet({
           ))}
         </ScrollView>
       )}
+      {!mergeable && <Txt tone="muted">{t('remove.harmless')}</Txt>}
       <Refusal message={error} />
       <PillButton
         variant={heir ? 'primary' : 'danger'}

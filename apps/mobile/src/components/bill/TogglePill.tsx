@@ -33,7 +33,7 @@ export function TogglePill({
       className={`min-h-11 justify-center active:opacity-60 ${disabled ? 'opacity-50' : ''}`}
     >
       <View
-        className={`flex-row items-center gap-1 rounded-full border px-2.5 py-1 ${on ? 'border-brand bg-brand' : 'border-divider'}`}
+        className={`flex-row items-center gap-1 rounded-full border px-2.5 py-1 ${on ? 'border-brand bg-brand' : 'border-field/60'}`}
       >
         {icon && <Glyph icon={icon} size={14} color={on ? palette['on-brand'] : palette.muted} />}
         <Txt variant="caption" weight="medium" tone={on ? 'onBrand' : 'muted'}>

@@ -119,6 +119,7 @@ export function TotalFooter({
             loading={busy}
             disabled={state.offline}
             onPress={toggleLock}
+            className="ml-auto"
           />
         )}
       </View>

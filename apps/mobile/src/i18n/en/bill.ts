@@ -45,6 +45,7 @@ export default {
     join: 'Join this bill',
   },
   item: {
+    share: 'Share',
     shared: 'Shared',
     sharedLabel: 'Shared: {{name}}',
     options: 'Who had {{name}}?',
@@ -66,7 +67,7 @@ export default {
     paidLabel: 'Paid: {{name}}',
     unclaimed: 'Unclaimed',
     unassigned: 'Unassigned',
-    withCharges: 'With its part of tax and tip',
+    withCharges: '{{amount}} of items, with their part of the charges',
     billTotal: 'Bill total',
   },
   claimFor: {
@@ -119,6 +120,7 @@ export default {
     title: 'Remove {{name}}?',
     message:
       'If they joined twice, choose their other entry: it takes over their claims and payments.',
+    harmless: 'They have claimed nothing, so no amount changes. They can join again by the link.',
     heir: 'Merge into',
     release: 'Remove and release claims',
     plain: 'Remove',

@@ -42,7 +42,7 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
       onBack={() => void leave()}
       footer={<PillButton label={t('share.next')} onPress={() => void leave()} />}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-5 p-6">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-6">
         <View className="gap-1">
           <Txt variant="heading" className="text-center">
             {t(locked ? 'share.headlineLocked' : 'share.headline')}
@@ -53,7 +53,13 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
         </View>
         <QrTile url={bill.shareUrl} />
         <Card padded={false} className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-          <Txt selectable variant="small" weight="medium" className="flex-1">
+          <Txt
+            selectable
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            variant="small"
+            className="min-w-0 flex-1"
+          >
             {bill.shareUrl}
           </Txt>
           <IconButton
@@ -62,13 +68,13 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
             label={t('share.copy')}
             onPress={() => void handOff.copy(bill.shareUrl, t('share.copied'))}
           />
-          <IconButton
-            tone="tinted"
-            icon={ArrowUpOnSquareIcon}
-            label={t('share.send')}
-            onPress={() => void handOff.share(bill.shareUrl, t('share.copied'))}
-          />
         </Card>
+        <PillButton
+          variant="outline"
+          icon={ArrowUpOnSquareIcon}
+          label={t('share.send')}
+          onPress={() => void handOff.share(bill.shareUrl, t('share.copied'))}
+        />
         {hosting && (
           <TextField
             autoCapitalize="none"
