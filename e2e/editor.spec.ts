@@ -128,6 +128,18 @@ test('bad input is explained beside its field and kept, even through a reload', 
   });
 });
 
+test('a tap that leaves a bad field still lands', async ({ seedBill, openHost, server }) => {
+  const bill = await seedBill({
+    items: ['Soup', 'Tea'].map((name) => ({ name, priceCents: 600 })),
+  });
+  const host = await openHost();
+  await host.goto(`${server.url}/bills/${bill.shareCode}/edit`);
+  await field(host, 'Item 1 price').fill('6.005');
+  await button(host, 'Remove item 2').click();
+  await expect(host.getByText('Removed Tea.')).toBeVisible();
+  await expect(field(host, 'Item 1 price')).toHaveAccessibleDescription(/2 decimals/);
+});
+
 test('an edit outlasts an outage and a save from another device', async ({
   seedBill,
   openHost,

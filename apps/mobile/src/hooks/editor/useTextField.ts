@@ -4,6 +4,9 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { ContentsValues, TypedContents } from '@/forms/contents';
 import type { FieldFocus } from '@/forms/fieldFocus';
 
+/** A message shown at once would push the next tap's target out from under the finger. */
+const CHECK_AFTER_MS = 300;
+
 export type ContentsControl = Control<ContentsValues, unknown, TypedContents>;
 
 export interface BoundField {
@@ -29,7 +32,7 @@ export function useTextField(
       onFocus: () => focus.focused(key),
       onBlur: () => {
         focus.blurred(key);
-        field.onBlur();
+        setTimeout(field.onBlur, CHECK_AFTER_MS);
       },
       autoComplete: 'off',
       returnKeyType: 'next',
