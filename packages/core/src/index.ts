@@ -1,4 +1,4 @@
-export { applyEvent, applyEvents } from './bill/apply';
+export { applyEvents } from './bill/apply';
 export { newBill } from './bill/create';
 export { canRead, decide } from './bill/decide';
 export { isolateName, uniqueNames } from './bill/names';

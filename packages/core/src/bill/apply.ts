@@ -1,28 +1,36 @@
 import type { BillEvent } from './protocol';
 import type { Bill, Claim } from './types';
 
-const sameClaim = (a: Omit<Claim, 'portions'>, b: Omit<Claim, 'portions'>): boolean =>
-  a.itemId === b.itemId && a.participantId === b.participantId;
+type ClaimEvent = Extract<BillEvent, { type: 'claim.added' | 'claim.removed' }>;
 
-function upsert<T>(list: T[], entry: T, matches: (other: T) => boolean): T[] {
-  const index = list.findIndex(matches);
-  const next = list.slice();
-  next[index < 0 ? list.length : index] = entry;
-  return next;
+/** One pass for any number of events: a bulk action on the largest bill has thousands. */
+function withClaimEvents<B extends Bill>(bill: B, events: readonly ClaimEvent[]): B {
+  if (events.length === 0) return bill;
+  const keyOf = (claim: Omit<Claim, 'portions'>): string =>
+    `${claim.itemId} ${claim.participantId}`;
+  const touched = new Set(events.map((event) => event.itemId));
+  const places = new Map<string, number>();
+  const claims: (Claim | null)[] = bill.claims.map((claim, place) => {
+    if (touched.has(claim.itemId)) places.set(keyOf(claim), place);
+    return claim;
+  });
+  for (const event of events) {
+    const key = keyOf(event);
+    const place = places.get(key) ?? claims.length;
+    if (event.type === 'claim.added') {
+      const { itemId, participantId, portions } = event;
+      claims[place] = { itemId, participantId, portions };
+      places.set(key, place);
+    } else {
+      claims[place] = null;
+      places.delete(key);
+    }
+  }
+  return { ...bill, claims: claims.filter((claim) => claim !== null) };
 }
 
-function changesOf(bill: Bill, event: BillEvent): Partial<Bill> {
+function changesOf(bill: Bill, event: Exclude<BillEvent, ClaimEvent>): Partial<Bill> {
   switch (event.type) {
-    case 'claim.added': {
-      const claim = {
-        itemId: event.itemId,
-        participantId: event.participantId,
-        portions: event.portions,
-      };
-      return { claims: upsert(bill.claims, claim, (other) => sameClaim(other, claim)) };
-    }
-    case 'claim.removed':
-      return { claims: bill.claims.filter((claim) => !sameClaim(claim, event)) };
     case 'item.changed':
       return { items: bill.items.map((item) => (item.id === event.item.id ? event.item : item)) };
     case 'bill.locked':
@@ -37,12 +45,10 @@ function changesOf(bill: Bill, event: BillEvent): Partial<Bill> {
         ),
       };
     }
-    case 'participant.joined': {
-      const { participant } = event;
-      return {
-        participants: upsert(bill.participants, participant, ({ id }) => id === participant.id),
-      };
-    }
+    case 'participant.joined':
+      return bill.participants.some(({ id }) => id === event.participant.id)
+        ? {}
+        : { participants: [...bill.participants, event.participant] };
     case 'participant.removed':
       return {
         participants: bill.participants.filter((person) => person.id !== event.participantId),
@@ -58,11 +64,18 @@ function changesOf(bill: Bill, event: BillEvent): Partial<Bill> {
   }
 }
 
-/** The bill after an event. What the event leaves alone keeps its identity, as does `version`. */
-export function applyEvent<B extends Bill>(bill: B, event: BillEvent): B {
-  return { ...bill, ...changesOf(bill, event) };
-}
-
+/** The bill after these events. What they leave alone keeps its identity, as does `version`. */
 export function applyEvents<B extends Bill>(bill: B, events: readonly BillEvent[]): B {
-  return events.reduce(applyEvent, bill);
+  let next = bill;
+  const waiting: ClaimEvent[] = [];
+  for (const event of events) {
+    if (event.type === 'claim.added' || event.type === 'claim.removed') {
+      waiting.push(event);
+      continue;
+    }
+    // An item's change never touches claims, so a run of them can wait across it.
+    if (event.type !== 'item.changed') next = withClaimEvents(next, waiting.splice(0));
+    next = { ...next, ...changesOf(next, event) };
+  }
+  return withClaimEvents(next, waiting);
 }
