@@ -24,7 +24,8 @@ export function ReceiptPhoto({ bill }: { bill: Bill }): ReactElement | null {
       <Sheet visible={open} title={t('photo')} onClose={() => setOpen(false)}>
         <Image
           source={{ uri }}
-          alt={t('photo')}
+          accessible
+          aria-label={t('photo')}
           resizeMode="contain"
           style={{ width: '100%', aspectRatio }}
         />
