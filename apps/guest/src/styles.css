@@ -84,3 +84,12 @@ dialog::backdrop {
     display: none;
   }
 }
+
+/* In a long list, rows far from the screen skip layout and paint. 70px is a one-line row. */
+section li:nth-child(n + 13) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 70px;
+}
+section li :focus-visible {
+  outline-offset: -3px;
+}

@@ -41,5 +41,6 @@ export function followPageLifecycle(live: LiveBill): void {
   });
   addEventListener('online', () => live.setOnline(true));
   addEventListener('offline', () => live.setOnline(false));
-  live.start();
+  // The bill came with the page, so its first paint goes before any call.
+  requestAnimationFrame(() => setTimeout(live.start));
 }
