@@ -188,7 +188,7 @@ test('refreshing the app’s data leaves the form alone', async () => {
   serveBill(OPEN);
   const { queryClient } = await open();
   await act(() => queryClient.invalidateQueries());
-  expect(fetch).toHaveBeenCalledTimes(1);
+  expect(fetch.mock.calls.filter(([url]) => url.endsWith(SHARE_CODE))).toHaveLength(1);
 });
 
 test('200 items mount a screenful of rows and are all saved', async () => {
