@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ArrowUpOnSquareIcon, DocumentDuplicateIcon } from 'react-native-heroicons/outline';
@@ -18,6 +18,8 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
   const handOff = useHandOff();
   const handle = usePayHandleField(live, bill?.payHandle ?? null);
   const [warned, setWarned] = useState<string | null>(null);
+  // The system's back gesture neither blurs the field nor presses a button.
+  useEffect(() => navigation.addListener('beforeRemove', () => void handle.save()));
 
   if (!bill)
     return (
