@@ -5,7 +5,7 @@ import {
   type PersonRow,
 } from '@receipt-splitting/client';
 import { totalOf, type BillView } from '@receipt-splitting/core';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UserPlusIcon } from 'react-native-heroicons/outline';
@@ -37,6 +37,8 @@ export function PeopleSection({
   const money = useMoney(bill.currency);
   const open = bill.status === 'open';
   const { itemsCents, totalCents } = bill.unassigned;
+  // One tap can change everybody's total. The tapped row paints first, and these cards after it.
+  const cards = useDeferredValue(people);
 
   return (
     <View className="gap-2 pt-4">
@@ -48,7 +50,7 @@ export function PeopleSection({
           {people.some((person) => person.paid || person.totalCents > 0) ? paidText(bill) : ' '}
         </Txt>
       </View>
-      {people.map((person) => (
+      {cards.map((person) => (
         <PersonCard
           key={person.id}
           {...person}
