@@ -31,8 +31,10 @@ const banner = (page: Page): Locator =>
   page.getByRole('alert').filter({ hasText: 'You’re offline' });
 
 async function join(page: Page, bill: SeededBill): Promise<void> {
-  const checked = page.waitForResponse(`**/api/bills/${bill.shareCode}`);
   await page.goto(bill.url);
+  // The page makes its first call after its first frame.
+  const checked = page.waitForResponse(`**/api/bills/${bill.shareCode}`);
+  await page.clock.runFor(100);
   await (await checked).finished();
   await page.getByLabel('Your name').fill('Sam');
   await page.getByRole('button', { name: 'Join the bill' }).click();
