@@ -93,8 +93,8 @@ test('on the largest bill chips collapse, and only a changed row is rebuilt', ()
   };
   const rowsOf = createItemRows();
   const rows = rowsOf(bill, 'en-US');
-  expect(rows[0].chips.map((chip) => chip.label)).toEqual(['Sam', 'Ana', 'G0']);
-  expect(rows[0].more).toBe('+47');
+  expect(rows[0].chips.map((chip) => chip.label)).toEqual(['Sam', 'Ana']);
+  expect(rows[0].more).toBe('+48');
   expect(rowsOf(structuredClone(bill), 'en-US')).toBe(rows);
   const next = rowsOf(after(bill, tapCommand(rows[7])), 'en-US');
   expect(next.filter((row, at) => row !== rows[at]).map((row) => row.id)).toEqual(['i7']);

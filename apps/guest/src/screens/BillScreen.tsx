@@ -21,8 +21,6 @@ import { Frame } from '../components/common/Frame';
 import { useItemActions } from '../hooks/useItemActions';
 import { locale } from '../platform/locale';
 
-const CHIPS_PER_ROW = 2;
-
 interface Props {
   bill: BillView;
   state: LiveState;
@@ -31,7 +29,7 @@ interface Props {
 }
 
 export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode {
-  const [rowsOf] = useState(() => createItemRows(CHIPS_PER_ROW));
+  const [rowsOf] = useState(() => createItemRows());
   const [followUp, actions] = useItemActions(live);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [openPersonId, setOpenPersonId] = useState<string | null>(null);
@@ -40,7 +38,8 @@ export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode 
   const people = peopleRows(bill, locale);
   const viewer = people.find((person) => person.isViewer);
   const openRow = rows.find((row) => row.id === openItemId);
-  const followedRow = !openRow && rows.find((row) => row.id === followUp?.itemId);
+  const followedRow =
+    bill.status === 'open' && !openRow && rows.find((row) => row.id === followUp?.itemId);
   const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
   const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
   const peopleList = <PeopleList bill={bill} people={people} onOpen={setOpenPersonId} />;

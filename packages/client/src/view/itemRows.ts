@@ -8,6 +8,9 @@ import {
 import type { BillView, Claim, Item } from '@receipt-splitting/core';
 import { peopleOf, type Person } from './people';
 
+/** As many names as fit a phone’s row uncut. The rest become "+9". */
+const MAX_CHIPS = 2;
+
 export interface Chip extends Person {
   /** "Sam", or "Sam ×2" with a stated count. */
   label: string;
@@ -91,7 +94,7 @@ function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string |
   return claims.length > 1 ? `Split ${claims.length} ways` : null;
 }
 
-function buildRow(item: Item, claims: Claim[], context: Context, maxChips: number): ItemRow {
+function buildRow(item: Item, claims: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
   const split = splitItem(item, claims);
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
@@ -100,7 +103,7 @@ function buildRow(item: Item, claims: Claim[], context: Context, maxChips: numbe
     (claim) => claim !== own && !people.get(claim.participantId)!.withdrawn,
   );
   const visible = own ? [own, ...others] : others;
-  const chips = visible.slice(0, maxChips).map(({ participantId, portions }) => {
+  const chips = visible.slice(0, MAX_CHIPS).map(({ participantId, portions }) => {
     const person = people.get(participantId)!;
     const worthSaying = portions !== null && (portions > 1 || item.quantity > 1);
     return { ...person, label: worthSaying ? `${person.name} ×${portions}` : person.name };
@@ -151,7 +154,7 @@ const sameClaims = (a: Claim[], b: Claim[]): boolean =>
  * Make one per list. A row keeps its identity until its own content changes, even across a
  * refetch, so a memoised row component redraws only the row that was tapped.
  */
-export function createItemRows(maxChips = 3): ItemRowsOf {
+export function createItemRows(): ItemRowsOf {
   let cache = new Map<string, { item: Item; claims: Claim[]; row: ItemRow }>();
   let people = new Map<string, Person>();
   let setting = '';
@@ -178,7 +181,7 @@ export function createItemRows(maxChips = 3): ItemRowsOf {
       const row =
         old && sameItem(old.item, item) && sameClaims(old.claims, claims)
           ? old.row
-          : buildRow(item, claims, { people, subjectId, open, money }, maxChips);
+          : buildRow(item, claims, { people, subjectId, open, money });
       cache.set(item.id, { item, claims, row });
       return row;
     });

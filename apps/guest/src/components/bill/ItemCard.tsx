@@ -49,7 +49,7 @@ export class ItemCard extends Component<Props> {
     const hasSheet = row.editable || row.chips.length > 0;
     return (
       <li
-        class={`flex items-center rounded-card border transition-colors ${row.mine ? 'border-accent/40 bg-tint' : 'border-divider bg-card'}`}
+        class={`flex items-center rounded-card border ${row.mine ? 'border-accent/40 bg-tint' : 'border-divider bg-card'}`}
       >
         <button
           type="button"
