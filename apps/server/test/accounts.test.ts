@@ -146,8 +146,11 @@ test('refuses a nonce that the server did not issue', async () => {
 
 test('an unreachable issuer can be retried, and a rotated key then works', async () => {
   await signIn(await credentials('google'));
+  const known = issuer.key;
   await rotateKey();
   const attempt = await credentials('google');
+  // Other tests keep the old key: a provider's keys are refetched at most once a second.
+  issuer.key = known;
   issuer.down = true;
   await vi.waitFor(
     async () => expect((await signIn(attempt)).json().code).toBe('provider_unreachable'),
