@@ -38,8 +38,9 @@ export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode 
   const people = peopleRows(bill, locale);
   const viewer = people.find((person) => person.isViewer);
   const openRow = rows.find((row) => row.id === openItemId);
-  const followedRow =
-    bill.status === 'open' && !openRow && rows.find((row) => row.id === followUp?.itemId);
+  // A lock ends every follow-up but the news that it refused a tap.
+  const following = bill.status === 'open' || followUp?.refusal?.code === 'locked';
+  const followedRow = following && !openRow && rows.find((row) => row.id === followUp?.itemId);
   const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
   const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
   const peopleList = <PeopleList bill={bill} people={people} onOpen={setOpenPersonId} />;
