@@ -1,11 +1,7 @@
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { accountRoutes } from './accounts/routes';
-import { signInRoutes } from './accounts/signInRoutes';
 import { publicOrigin } from './addresses';
-import { dashboardRoutes } from './bills/dashboardRoutes';
-import { billRoutes } from './bills/routes';
 import { BillService } from './bills/service';
 import { openSqlite } from './db/sqlite';
 import { compressAnswers } from './http/compression';
@@ -15,13 +11,9 @@ import { acceptJson } from './http/json';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { createRateLimits } from './http/rateLimits';
 import { createMemoryRooms } from './live/rooms';
-import { liveRoutes } from './live/routes';
-import { photoRoutes } from './photos/routes';
+import { registerRoutes } from './routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
-import { appPages } from './web/appPages';
-import { associations } from './web/associations';
-import { guestPage } from './web/guestPage';
 
 /** How long a stopping server waits for open requests and sockets. */
 const CLOSE_GRACE_MS = 1000;
@@ -86,22 +78,6 @@ export async function buildServer(
       `${publicOrigin(settings.publicUrl, listeningPort(app) ?? settings.port)}/b/${shareCode}`,
   };
 
-  app.get('/healthz', async () => {
-    await db.selectFrom('bills').select('id').limit(1).execute();
-    return { status: 'ok' };
-  });
-  for (const routes of [
-    signInRoutes,
-    accountRoutes,
-    photoRoutes,
-    dashboardRoutes,
-    billRoutes,
-    liveRoutes,
-  ]) {
-    await app.register(routes, { prefix: '/api', services });
-  }
-  await app.register(associations, { services });
-  await app.register(guestPage, { services });
-  await app.register(appPages, { services });
+  await registerRoutes(app, services);
   return app;
 }
