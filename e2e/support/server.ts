@@ -11,14 +11,17 @@ const MAIN = fileURLToPath(new URL('../../dist/server/main.js', import.meta.url)
 
 export interface RunningServer {
   url: string;
+  dataDir: string;
+  pid(): number;
   start(): Promise<void>;
-  stop(): Promise<void>;
+  /** Sends SIGKILL unless told otherwise, and resolves with the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
   restart(): Promise<void>;
   /** Stops the server and deletes its data. */
   dispose(): Promise<void>;
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
@@ -26,8 +29,14 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** Runs the built server as its own process, on loopback, with an empty database. */
-export async function startServer(settings: Record<string, string> = {}): Promise<RunningServer> {
+/**
+ * Runs the built server as its own process, on loopback, with an empty database.
+ * Its log goes to the file descriptor `logs`, if given.
+ */
+export async function startServer(
+  settings: Record<string, string> = {},
+  logs: 'ignore' | number = 'ignore',
+): Promise<RunningServer> {
   const port = await freePort();
   const url = `http://localhost:${port}`;
   const dataDir = mkdtempSync(join(tmpdir(), 'receipt-splitting-'));
@@ -42,7 +51,7 @@ export async function startServer(settings: Record<string, string> = {}): Promis
   const running = (): boolean => child.exitCode === null && child.signalCode === null;
 
   async function start(): Promise<void> {
-    child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+    child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', logs, 'inherit'] });
     for (let attempt = 0; attempt < 1200 && running(); attempt += 1) {
       const health = await fetch(`${url}/healthz`).catch(() => null);
       if (health?.ok) return;
@@ -52,15 +61,19 @@ export async function startServer(settings: Record<string, string> = {}): Promis
     throw new Error('The server did not start');
   }
 
-  async function stop(): Promise<void> {
-    if (!running()) return;
-    child.kill('SIGKILL');
-    await once(child, 'exit');
+  async function stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
+    if (running()) {
+      child.kill(signal);
+      await once(child, 'exit');
+    }
+    return child.exitCode;
   }
 
   await start();
   return {
     url,
+    dataDir,
+    pid: () => child.pid!,
     start,
     stop,
     restart: () => stop().then(start),

@@ -1,8 +1,8 @@
-import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { publicOrigin } from './addresses';
 import { BillService } from './bills/service';
+import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import { compressAnswers } from './http/compression';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
@@ -10,43 +10,28 @@ import { protectAnswers } from './http/headers';
 import { acceptJson } from './http/json';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { createRateLimits } from './http/rateLimits';
+import { openPostgresRooms } from './live/postgresRooms';
 import { createMemoryRooms } from './live/rooms';
+import { acceptSockets } from './live/sockets';
 import { registerRoutes } from './routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
-/** How long a stopping server waits for open requests and sockets. */
-const CLOSE_GRACE_MS = 1000;
+/** The console ignores a failed write. The logger's own stream would throw when the disk is full. */
+const STANDARD_OUTPUT: LogStream = { write: (line) => console.log(line.trimEnd()) };
 
 export function listeningPort(app: FastifyInstance): number | undefined {
   const address = app.server.address();
   return typeof address === 'object' ? address?.port : undefined;
 }
 
-async function acceptSockets(app: FastifyInstance): Promise<void> {
-  await app.register(websocket, {
-    // Clients only listen.
-    options: { maxPayload: 1024 },
-    preClose(done) {
-      const { clients } = app.websocketServer;
-      for (const socket of clients) socket.close(1001);
-      // A phone that has lost its signal never answers the goodbye.
-      const cutOff = setTimeout(() => {
-        for (const socket of clients) socket.terminate();
-        app.server.closeAllConnections();
-      }, CLOSE_GRACE_MS).unref();
-      app.server.once('close', () => clearTimeout(cutOff));
-      done();
-    },
-  });
-}
-
 /** Opens the database and builds the server, which does not listen yet. `close()` releases both. */
 export async function buildServer(
   settings: Settings,
-  logStream?: LogStream,
+  logStream: LogStream = STANDARD_OUTPUT,
 ): Promise<FastifyInstance> {
-  const db = await openSqlite(settings.dataDir);
+  const { databaseUrl } = settings;
+  const db = await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(settings.dataDir));
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({ disableRequestLogging: true }),
@@ -56,7 +41,10 @@ export async function buildServer(
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: answerError,
   });
-  app.addHook('onClose', () => db.destroy());
+  const rooms = databaseUrl
+    ? await openPostgresRooms(db, databaseUrl, app.log)
+    : createMemoryRooms(db);
+  app.addHook('onClose', () => rooms.close().then(() => db.destroy()));
   app.decorateRequest('caller', null);
   app.decorateRequest('stored', null);
   app.setValidatorCompiler(validatorCompiler);
@@ -67,7 +55,6 @@ export async function buildServer(
   await acceptSockets(app);
   await protectAnswers(app, settings.publicUrl?.startsWith('https:') ?? false);
 
-  const rooms = createMemoryRooms();
   const services: Services = {
     settings,
     db,

@@ -9,11 +9,14 @@ import {
   type ProviderSettings,
 } from './accounts/providerSettings';
 import { isLoopbackHostname } from './addresses';
+import type { SocketLimits } from './live/seats';
 
 export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** PostgreSQL, in place of SQLite in `dataDir`. It may hold a password, so never print it. */
+  databaseUrl: string | undefined;
   /** An origin, without a trailing slash. */
   publicUrl: string | undefined;
   trustProxy: boolean | string[];
@@ -24,6 +27,7 @@ export interface Settings {
   /** Holds the web builds, `guest` and `app`. */
   webDir: string;
   heartbeatMs: number;
+  socketLimits: SocketLimits;
 }
 
 export class SettingsError extends Error {}
@@ -58,7 +62,8 @@ const environmentSchema = providerVariables.extend({
   HOST: z.string().optional(),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z
-    .never('is not supported: this version stores bills in SQLite, in DATA_DIR')
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/bills')
     .optional(),
   PUBLIC_URL: z
     .string()
@@ -101,17 +106,21 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     throw new SettingsError(problems.join('\n'));
   }
   const given = parsed.data;
+  const rateLimits = given.RATE_LIMITS === 'on';
   return {
     port: given.PORT,
     host: given.HOST ?? defaultHost(given.PUBLIC_URL),
     dataDir: resolve(given.DATA_DIR ?? envPaths('receipt-splitting', { suffix: '' }).data),
+    databaseUrl: given.DATABASE_URL,
     publicUrl: given.PUBLIC_URL,
     trustProxy: given.TRUST_PROXY,
-    rateLimits: given.RATE_LIMITS === 'on',
+    rateLimits,
     localSignIn: given.LOCAL_SIGN_IN,
     providers: providerSettings(given),
     logLevel: given.LOG_LEVEL,
     webDir: defaultWebDir(),
     heartbeatMs: 15_000,
+    // Ten tabs for each of a bill's 50 people; twenty full tables behind one address.
+    socketLimits: { bill: 500, address: rateLimits ? 1000 : Infinity, process: 15_000 },
   };
 }

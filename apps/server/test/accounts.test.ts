@@ -4,12 +4,12 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import Sqlite from 'better-sqlite3';
 import { exportJWK, exportPKCS8, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { buildServer } from '../src/app';
 import { readSettings } from '../src/settings';
+import { newDatabaseUrl, runSql, storedRows } from './support';
 
 const TENANT = '9188040d-6c67-4c5b-b112-36a304b66dad';
 const ISSUERS = {
@@ -19,7 +19,7 @@ const ISSUERS = {
 };
 const dataDir = mkdtempSync(join(tmpdir(), 'accounts-'));
 const issuer = { key: null, published: [], revoked: [], down: false };
-let app, database, listener;
+let app, settings, listener;
 
 async function rotateKey() {
   const { privateKey, publicKey } = await generateKeyPair('RS256');
@@ -39,8 +39,9 @@ beforeAll(async () => {
   }).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
-  const settings = readSettings({
+  settings = readSettings({
     DATA_DIR: dataDir,
+    DATABASE_URL: await newDatabaseUrl(),
     PUBLIC_URL: 'http://localhost:3000',
     LOCAL_SIGN_IN: 'loopback',
     GOOGLE_CLIENT_IDS: 'our.app',
@@ -55,11 +56,9 @@ beforeAll(async () => {
   for (const name of Object.keys(ISSUERS))
     Object.assign(settings.providers[name], { keysUrl: `${url}/keys`, authUrl: url });
   app = await buildServer(settings);
-  database = new Sqlite(join(dataDir, 'bills.sqlite'));
 });
 
 afterAll(async () => {
-  database.close();
   await app.close();
   listener.close();
   rmSync(dataDir, { recursive: true });
@@ -163,9 +162,10 @@ test('an unreachable issuer can be retried, and a rotated key then works', async
 test('a session ends at sign-out, and when long unused', async () => {
   const [left, idle] = [await local('Lee'), await local('Ida')];
   await call('DELETE', '/sessions/current', left.token);
-  database
-    .prepare("update sessions set used_at = '2001-01-01' where user_id = ?")
-    .run(idle.user.id);
+  await runSql(
+    settings,
+    `update sessions set used_at = '2001-01-01' where user_id = '${idle.user.id}'`,
+  );
   for (const { token } of [left, idle])
     expect((await call('GET', '/me', token)).statusCode).toBe(401);
 });
@@ -197,16 +197,11 @@ test('deletion leaves no trace, revokes Apple, and moves nobody’s locked amoun
   expect(after.participants[1]).toMatchObject({ displayName: 'Deleted user', withdrawn: true });
   expect((await json('GET', open)).claims).toHaveLength(1);
 
-  const tables = database
-    .prepare("select name from sqlite_schema where type = 'table'")
-    .pluck()
-    .all();
-  const everything = JSON.stringify(
-    tables.map((table) => database.prepare(`select * from ${table}`).all()),
-  );
+  const rows = await storedRows(settings);
+  const everything = JSON.stringify(rows);
   for (const trace of [leaver.user.id, 'zq-subject', 'Zq Name', '@zq-handle'])
     expect(everything).not.toContain(trace);
-  expect(database.prepare("select * from photos where bill_id = 'own'").all()).toEqual([]);
+  expect(rows.photos.filter((photo) => photo.bill_id === 'own')).toEqual([]);
 });
 
 test('a photo is stored upright, without metadata, for the host alone', async () => {

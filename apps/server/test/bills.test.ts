@@ -1,8 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { hashToken } from '../src/secrets';
-import { CONTENTS, line, newGuest, seedBill, startServer } from './support';
+import { CONTENTS, line, newGuest, seedBill, startServer, storedRows } from './support';
 
 async function claimedBill(server) {
   const bill = await seedBill(server);
@@ -58,8 +56,7 @@ test('tokens are stored only as hashes, and no bill or log line gives anything a
   const view = JSON.stringify(await bill.read());
   await server.app.close();
 
-  const files = readdirSync(server.dataDir).map((name) => join(server.dataDir, name));
-  const stored = files.map((file) => readFileSync(file, 'latin1')).join();
+  const stored = JSON.stringify(await storedRows(server));
   const logs = server.logs.join();
   expect(logs).toContain('/api/bills/:shareCode/membership');
   for (const { token } of [bill.host, sam]) {

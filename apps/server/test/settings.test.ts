@@ -25,7 +25,7 @@ test.each([
   ['TRUST_PROXY', '10.0.0.0/99'],
   ['RATE_LIMITS', 'no'],
   ['LOCAL_SIGN_IN', 'true'],
-  ['DATABASE_URL', 'postgres://localhost/bills'],
+  ['DATABASE_URL', 'mysql://localhost/bills'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);
 });

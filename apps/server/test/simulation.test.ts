@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { buildServer } from '../src/app';
 import { readSettings } from '../src/settings';
+import { newDatabaseUrl } from './support';
 
 // A seed fixes each client's stream of choices and faults. How they interleave is up to the machine.
 const SEEDS = process.env.SIMULATION_SEEDS?.split(',').map(Number) ?? [1, 2, 3];
@@ -24,6 +25,7 @@ beforeAll(async () => {
   server = await buildServer(
     readSettings({
       DATA_DIR: dataDir,
+      DATABASE_URL: await newDatabaseUrl(),
       PUBLIC_URL: 'http://127.0.0.1',
       LOCAL_SIGN_IN: 'loopback',
       RATE_LIMITS: 'off',

@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { onTestFinished, vi } from 'vitest';
+import Sqlite from 'better-sqlite3';
+import { inject, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { createDatabase, query } from '../../../e2e/support/postgres';
 import { buildServer } from '../src/app';
 import { readSettings } from '../src/settings';
 
@@ -14,12 +16,52 @@ export function tempDir() {
   return dir;
 }
 
-/** A real server on a loopback port, with its own database file, closed when the test ends. */
+/** An empty database's URL where the run is on PostgreSQL; otherwise empty, which means SQLite. */
+export async function newDatabaseUrl() {
+  const clusterUrl = inject('clusterUrl');
+  return clusterUrl ? createDatabase(clusterUrl) : '';
+}
+
+/** Runs a statement on a server's database, past the server, and gives its rows. */
+export async function runSql({ dataDir, databaseUrl }, sql) {
+  if (databaseUrl) return query(databaseUrl, sql);
+  const database = new Sqlite(join(dataDir, 'bills.sqlite'));
+  try {
+    const statement = database.prepare(sql);
+    return statement.reader ? statement.all() : void statement.run();
+  } finally {
+    database.close();
+  }
+}
+
+/** Every row of every table. */
+export async function storedRows(server) {
+  const tables = await runSql(
+    server,
+    server.databaseUrl
+      ? "select tablename as name from pg_tables where schemaname = 'public'"
+      : "select name from sqlite_schema where type = 'table'",
+  );
+  const rows = {};
+  for (const { name } of tables) rows[name] = await runSql(server, `select * from ${name}`);
+  return rows;
+}
+
+const databaseUrls = new Map();
+
+/**
+ * A real server on a loopback port, with its own database, closed when the test ends. Given an
+ * earlier server's `DATA_DIR`, it shares that server's database on either engine.
+ */
 export async function startServer(env = {}, overrides = {}) {
   const dataDir = env.DATA_DIR ?? tempDir();
+  const databaseUrl =
+    env.DATABASE_URL ?? (env.DATA_DIR ? databaseUrls.get(dataDir) : await newDatabaseUrl());
+  databaseUrls.set(dataDir, databaseUrl);
   const logs = [];
   const settings = readSettings({
     DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'http://localhost:3000',
     LOCAL_SIGN_IN: 'loopback',
     RATE_LIMITS: 'off',
@@ -43,13 +85,13 @@ export async function startServer(env = {}, overrides = {}) {
     return { status: reply.statusCode, body: reply.body && reply.json(), headers: reply.headers };
   }
 
-  async function signIn(displayName) {
-    const identity = { provider: 'local', subject: displayName, displayName };
-    const { token, user } = (await call(null, 'POST', '/sessions', identity)).body;
-    return { token, user, headers: { authorization: `Bearer ${token}` } };
-  }
+  return { app, url, dataDir, databaseUrl, logs, call, signIn: (name) => signIn(call, name) };
+}
 
-  return { app, url, dataDir, logs, call, signIn };
+export async function signIn(call, displayName) {
+  const identity = { provider: 'local', subject: displayName, displayName };
+  const { token, user } = (await call(null, 'POST', '/sessions', identity)).body;
+  return { token, user, headers: { authorization: `Bearer ${token}` } };
 }
 
 export function newGuest() {

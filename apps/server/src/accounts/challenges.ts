@@ -1,6 +1,7 @@
 import type { Db } from '../db/tables';
 import { hashToken, newSessionToken } from '../secrets';
 import { signInFailed } from './refusals';
+import { holdUser } from './store';
 
 const LIFETIME_MS = 10 * 60_000;
 
@@ -15,10 +16,13 @@ export async function issueChallenge(db: Db, purpose?: Purpose): Promise<string>
   const challenge = newSessionToken();
   const expires_at = new Date(Date.now() + LIFETIME_MS).toISOString();
   await db.deleteFrom('challenges').where('expires_at', '<', new Date().toISOString()).execute();
-  await db
-    .insertInto('challenges')
-    .values({ hash: hashToken(challenge), expires_at, ...purpose })
-    .execute();
+  await db.transaction().execute(async (trx) => {
+    if (purpose?.user_id) await holdUser(trx, purpose.user_id);
+    await trx
+      .insertInto('challenges')
+      .values({ hash: hashToken(challenge), expires_at, ...purpose })
+      .execute();
+  });
   return challenge;
 }
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@receipt-splitting/core';
+import { Outage } from '../db/outage';
 import type { Db } from '../db/tables';
+import { signInRequired } from '../http/errors';
 import { hashToken, newSessionToken } from '../secrets';
 import type { AppleGrant } from './apple';
 
@@ -28,6 +30,18 @@ export interface Session {
 
 const daysAgo = (days: number): string => new Date(Date.now() - days * DAY_MS).toISOString();
 
+const accountDeleted = (): Error => signInRequired('This account has been deleted');
+
+/** Keeps the account from being deleted until the transaction ends. Refuses if it already is. */
+export function holdUser(trx: Db, userId: string): Promise<User> {
+  return trx
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(accountDeleted);
+}
+
 /** Finds or creates the account, and gives its id. A subject is unique only within its provider. */
 export async function createUser(db: Db, identity: Identity): Promise<string> {
   const grant = {
@@ -51,6 +65,8 @@ export async function createUser(db: Db, identity: Identity): Promise<string> {
 }
 
 export async function openSession(db: Db, userId: string): Promise<Session> {
+  if (!db.isTransaction) return db.transaction().execute((trx) => openSession(trx, userId));
+  const user = await holdUser(db, userId);
   const token = newSessionToken();
   await db
     .deleteFrom('sessions')
@@ -61,11 +77,6 @@ export async function openSession(db: Db, userId: string): Promise<Session> {
     .insertInto('sessions')
     .values({ token_hash: hashToken(token), user_id: userId, used_at: daysAgo(0) })
     .execute();
-  const user = await db
-    .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
   return { token, user };
 }
 
@@ -93,7 +104,11 @@ export async function userOfSession(db: Db, tokenHash: string): Promise<User | u
       .updateTable('sessions')
       .set({ used_at: daysAgo(0) })
       .where('token_hash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch((error: unknown) => {
+        // A full disk must not keep a member from reading.
+        if (!(error instanceof Outage)) throw error;
+      });
   }
   return user;
 }
@@ -119,5 +134,5 @@ export async function changeUser(
     .set({ display_name: changes.displayName, default_pay_handle: changes.defaultPayHandle })
     .where('id', '=', user.id)
     .returning(USER_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(accountDeleted);
 }

@@ -17,27 +17,34 @@ export async function readVersions(db: Db, shareCodes: string[]): Promise<Map<st
   return versions;
 }
 
-/**
- * Holds the bill's row until the transaction ends, and returns its version. An update that changes
- * nothing locks on both databases, whereas SQLite has no FOR UPDATE.
- */
+/** Holds the bill's row until the transaction ends, and returns its version. */
 export async function lockBill(trx: Db, shareCode: string): Promise<number | undefined> {
   const row = await trx
-    .updateTable('bills')
-    .set((column) => ({ version: column.ref('version') }))
+    .selectFrom('bills')
+    .select('version')
     .where('share_code', '=', shareCode)
-    .returning('version')
+    .forUpdate()
     .executeTakeFirst();
   return row?.version;
 }
 
-/** Reads a whole bill. The caller holds its lock, so the four queries agree. */
-export async function readBill(trx: Db, shareCode: string): Promise<StoredBill> {
+/** Reads a whole bill as of one moment. It takes no lock and writes nothing. */
+export function readSnapshot(db: Db, shareCode: string): Promise<StoredBill | undefined> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute((trx) => readBill(trx, shareCode));
+}
+
+/** Reads a whole bill. The caller holds its lock or a snapshot, so the four queries agree. */
+export async function readBill(trx: Db, shareCode: string): Promise<StoredBill | undefined> {
   const row = await trx
     .selectFrom('bills')
     .selectAll()
     .where('share_code', '=', shareCode)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!row) return undefined;
   const items = await trx
     .selectFrom('items')
     .selectAll()

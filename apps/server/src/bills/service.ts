@@ -11,12 +11,13 @@ import {
   type Command,
 } from '@receipt-splitting/core';
 import type { Caller } from '../accounts/caller';
+import { holdUser } from '../accounts/store';
 import type { Db } from '../db/tables';
 import { billNotFound, Refused } from '../http/errors';
 import type { Rooms } from '../live/rooms';
 import { newShareCode, SHARE_CODE } from '../secrets';
 import { BillCache } from './cache';
-import { lockBill, readBill, readVersions } from './read';
+import { lockBill, readBill, readSnapshot, readVersions } from './read';
 import { actorOn, ownerKey, type StoredBill } from './stored';
 import { eraseBill, insertBill, writeBill, writeOwner } from './write';
 
@@ -40,7 +41,10 @@ function remainingOwners({ owners, bill }: StoredBill, after: Bill): StoredBill[
   return new Map([...owners].filter(([, participantId]) => present.has(participantId)));
 }
 
-/** The one way in which bills are read and changed. The rules themselves live in core. */
+/**
+ * The one way in which bills are read and changed. The rules themselves live in core.
+ * Locks go in one order, so that writers never deadlock: a user, then bills by share code.
+ */
 export class BillService {
   readonly #db: Db;
   readonly #rooms: Rooms;
@@ -57,8 +61,7 @@ export class BillService {
     const version = (await readVersions(this.#db, [shareCode])).get(shareCode);
     if (version === undefined) return undefined;
     const stored =
-      this.#cache.get(shareCode, version) ??
-      (await this.#db.transaction().execute((trx) => this.#lock(trx, shareCode)));
+      this.#cache.get(shareCode, version) ?? this.#keep(await readSnapshot(this.#db, shareCode));
     return stored && canRead(stored.bill, actorOn(stored, caller)) ? stored : undefined;
   }
 
@@ -77,6 +80,7 @@ export class BillService {
       now: new Date().toISOString(),
     });
     return this.#db.transaction().execute(async (trx) => {
+      await holdUser(trx, user.id);
       if (await insertBill(trx, bill, user.id)) {
         await writeOwner(trx, bill.id, hostId, host);
         return { bill, owners: new Map([[ownerKey(host), hostId]]) };
@@ -98,9 +102,10 @@ export class BillService {
     });
   }
 
-  /** Locks the bill, decides, stores and commits; then tells the room. Throws a refusal. */
+  /** Locks the bill, decides, stores and commits, which tells the room. Throws a refusal. */
   async run(shareCode: string, caller: Caller | null, command: Command): Promise<Outcome> {
-    const outcome = await this.#db.transaction().execute(async (trx): Promise<Outcome> => {
+    const outcome = await this.#rooms.transact(async (trx, publish): Promise<Outcome> => {
+      if (command.type === 'join' && caller?.user) await holdUser(trx, caller.user.id);
       const before = await this.#lock(trx, shareCode);
       if (!before) throw billNotFound();
       const actor = actorOn(before, caller);
@@ -113,6 +118,7 @@ export class BillService {
 
       const version = before.bill.version + 1;
       const message = messageOf(version, events);
+      await publish(shareCode, message);
       if (command.type === 'delete') {
         await eraseBill(trx, before.bill.id);
         return { stored: before, message };
@@ -127,30 +133,34 @@ export class BillService {
       return { stored: { bill, owners }, message };
     });
 
-    // Only a committed state may be cached or announced.
+    // Only a committed state may be cached.
     if (command.type === 'delete') this.#cache.drop(shareCode);
     else this.#cache.keep(outcome.stored);
-    if (outcome.message.events.length > 0) this.#rooms.publish(shareCode, outcome.message);
     return outcome;
   }
 
   /** Deletes a user with the bills that they host, and withdraws them from everyone else's. */
   async eraseAccount(userId: string): Promise<void> {
-    const messages = await this.#db.transaction().execute(async (trx) => {
-      const entries = await trx
+    const touched = await this.#rooms.transact(async (trx, publish) => {
+      // From here on, the user can neither make nor join a bill.
+      await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+      const entered = trx
         .selectFrom('participants')
-        .innerJoin('bills', 'bills.id', 'participants.bill_id')
-        .select(['participants.id', 'is_host as isHost', 'share_code as shareCode', 'version'])
-        .where('user_id', '=', userId)
+        .select('bill_id')
+        .where('user_id', '=', userId);
+      const bills = await trx
+        .selectFrom('bills')
+        .select(['share_code as shareCode', 'host_user_id as hostId', 'version'])
+        .where('id', 'in', entered)
         .orderBy('share_code')
+        .forUpdate()
         .execute();
-      const told = new Map<string, BillMessage>();
-      for (const { id, isHost, shareCode, version } of entries) {
-        const before = isHost ? undefined : (await this.#lock(trx, shareCode))?.bill;
-        const events: BillEvent[] = before ? withdrawal(before, id) : [{ type: 'bill.deleted' }];
-        const next = (before?.version ?? version) + 1;
-        if (before) await writeBill(trx, before, { ...applyEvents(before, events), version: next });
-        told.set(shareCode, messageOf(next, events));
+      for (const { shareCode, hostId, version } of bills) {
+        const events: BillEvent[] =
+          hostId === userId
+            ? [{ type: 'bill.deleted' }]
+            : await this.#withdraw(trx, shareCode, userId);
+        if (events.length > 0) await publish(shareCode, messageOf(version + 1, events));
       }
       await trx
         .updateTable('participants')
@@ -158,19 +168,31 @@ export class BillService {
         .where('user_id', '=', userId)
         .execute();
       await trx.deleteFrom('users').where('id', '=', userId).execute();
-      return told;
+      return bills;
     });
-    for (const [shareCode, message] of messages) {
-      this.#cache.drop(shareCode);
-      this.#rooms.publish(shareCode, message);
-    }
+    for (const { shareCode } of touched) this.#cache.drop(shareCode);
   }
 
+  async #withdraw(trx: Db, shareCode: string, userId: string): Promise<BillEvent[]> {
+    const before = await this.#lock(trx, shareCode);
+    const participantId = before?.owners.get(userId);
+    // The host may have removed them while the lock was awaited.
+    if (!before || !participantId) return [];
+    const { bill } = before;
+    const events = withdrawal(bill, participantId);
+    await writeBill(trx, bill, { ...applyEvents(bill, events), version: bill.version + 1 });
+    return events;
+  }
+
+  /** Call it before the transaction changes the bill: what it reads is cached as committed. */
   async #lock(trx: Db, shareCode: string): Promise<StoredBill | undefined> {
     const version = await lockBill(trx, shareCode);
     if (version === undefined) return undefined;
-    const stored = this.#cache.get(shareCode, version) ?? (await readBill(trx, shareCode));
-    this.#cache.keep(stored);
+    return this.#cache.get(shareCode, version) ?? this.#keep(await readBill(trx, shareCode));
+  }
+
+  #keep(stored: StoredBill | undefined): StoredBill | undefined {
+    if (stored) this.#cache.keep(stored);
     return stored;
   }
 }

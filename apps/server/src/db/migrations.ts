@@ -1,4 +1,10 @@
-import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  Migrator,
+  type ColumnDefinitionBuilder,
+  type Kysely,
+  type Migration,
+} from 'kysely';
 import type { Db } from './tables';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
@@ -157,6 +163,22 @@ const migrations: Record<string, Migration> = {
   '003-sign-ins': { up: createSignIns },
   '004-photos': { up: createPhotos },
 };
+
+/** Throws if the database has had a migration that this release does not know. It only reads. */
+export async function refuseNewerDatabase(db: Db): Promise<void> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return;
+  const unknown = await db
+    .withTables<{ [DEFAULT_MIGRATION_TABLE]: { name: string } }>()
+    .selectFrom(DEFAULT_MIGRATION_TABLE)
+    .select('name')
+    .where('name', 'not in', Object.keys(migrations))
+    .executeTakeFirst();
+  if (!unknown) return;
+  throw new Error(
+    `This database is from a newer release of Receipt Splitting (it has migration ${unknown.name}), and was left as it is. Upgrade, or restore a backup made by this release.`,
+  );
+}
 
 export async function migrate(db: Db): Promise<void> {
   const provider = { getMigrations: async () => migrations };

@@ -1,46 +1,30 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Dialect,
-} from 'kysely';
-import { migrate } from './migrations';
+import { Kysely } from 'kysely';
+import { migrate, refuseNewerDatabase } from './migrations';
+import { sqliteDialect } from './sqliteDialect';
 import type { Db, Tables } from './tables';
 
-/** Takes the write lock first, so a transaction never fails halfway on another writer. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+/** Waiting for another program's write lock stalls the whole process. */
+const LOCK_PATIENCE_MS = 1000;
 
-/** SQLite can roll back a schema change, so an interrupted migration leaves nothing behind. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
+/** Looks through a connection that cannot write: any other folds the log into the file on close. */
+async function inspect(file: string): Promise<void> {
+  const database = new Sqlite(file, { readonly: true });
+  try {
+    await refuseNewerDatabase(new Kysely<Tables>({ dialect: sqliteDialect(database) }));
+  } finally {
+    database.close();
   }
-}
-
-function sqliteDialect(database: Sqlite.Database): Dialect {
-  const stock = new SqliteDialect({ database });
-  return {
-    createDriver: () => new ImmediateDriver({ database }),
-    createAdapter: () => new TransactionalAdapter(),
-    createQueryCompiler: () => stock.createQueryCompiler(),
-    createIntrospector: (db) => stock.createIntrospector(db),
-  };
 }
 
 /** Opens the database in `dataDir`, creating and migrating it as needed. */
 export async function openSqlite(dataDir: string): Promise<Db> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, 'bills.sqlite'));
+  const file = join(dataDir, 'bills.sqlite');
+  if (existsSync(file)) await inspect(file);
+  const database = new Sqlite(file, { timeout: LOCK_PATIENCE_MS });
   try {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Outage } from '../db/outage';
 
 export const BODY_LIMIT_BYTES = 256 * 1024;
 
@@ -33,9 +34,17 @@ export function signInRequired(message = 'Sign in to continue'): Refused {
   return new Refused({ status: 401, code: 'unauthorized', message });
 }
 
+const UNAVAILABLE: Problem = {
+  status: 503,
+  code: 'unavailable',
+  message: 'The server can’t save or load bills right now. Try again in a moment.',
+  retryAfterSeconds: 2,
+};
+
 /** Fastify's own messages can quote the URL or the body, so none is passed on. */
 function problemOf(error: FastifyError): Problem {
   if (error instanceof Refused) return error.problem;
+  if (error instanceof Outage) return UNAVAILABLE;
   const [issue] = error.validation ?? [];
   if (issue) {
     const path = issue.instancePath.slice(1).replaceAll('/', '.');
@@ -61,7 +70,8 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const { status, retryAfterSeconds, ...body } = problemOf(error);
-  if (status === 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (status === 500 || error instanceof Outage)
+    request.log.error({ err: error, req: request }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   void reply.code(status).type('application/json').send(body);
 }

@@ -1,21 +1,35 @@
-import { EventEmitter } from 'node:events';
 import type { BillMessage } from '@receipt-splitting/core';
+import type { Db } from '../db/tables';
+
+export type Publish = (shareCode: string, message: BillMessage) => Promise<void>;
+
+export interface RoomListener {
+  hear(shareCode: string, message: BillMessage): void;
+  /** Messages may have been missed, and are arriving again. */
+  catchUp(): Promise<void>;
+}
 
 /** Carries each bill's messages from whoever changed it to whoever watches it. */
 export interface Rooms {
-  publish(shareCode: string, message: BillMessage): void;
-  /** Returns a function that ends the subscription. */
-  subscribe(shareCode: string, listener: (message: BillMessage) => void): () => void;
+  /** Runs `work` in a transaction. What it publishes is heard only if that commits. */
+  transact<T>(work: (trx: Db, publish: Publish) => Promise<T>): Promise<T>;
+  subscribe(listener: RoomListener): void;
+  close(): Promise<void>;
 }
 
 /** Rooms for one process. */
-export function createMemoryRooms(): Rooms {
-  const emitter = new EventEmitter();
+export function createMemoryRooms(db: Db): Rooms {
+  const listeners: RoomListener[] = [];
   return {
-    publish: (shareCode, message) => void emitter.emit(`bill:${shareCode}`, message),
-    subscribe(shareCode, listener) {
-      emitter.on(`bill:${shareCode}`, listener);
-      return () => void emitter.off(`bill:${shareCode}`, listener);
+    async transact(work) {
+      const held: Parameters<Publish>[] = [];
+      const result = await db
+        .transaction()
+        .execute((trx) => work(trx, async (...news) => void held.push(news)));
+      for (const news of held) for (const listener of listeners) listener.hear(...news);
+      return result;
     },
+    subscribe: (listener) => void listeners.push(listener),
+    close: async () => {},
   };
 }

@@ -1,14 +1,19 @@
+import type { FastifyRequest } from 'fastify';
 import { billOf, readersOnly } from '../bills/access';
 import { readVersions } from '../bills/read';
 import { billNotFound, Refused } from '../http/errors';
 import type { Routes } from '../services';
 import { Audience } from './audience';
+import { Seats, type Seat } from './seats';
 
-/** Ten tabs for each of 50 people. Anyone past it still follows the bill by polling. */
-const MAX_SOCKETS_PER_BILL = 500;
+function seatOf(request: FastifyRequest): Seat {
+  return { bill: billOf(request).bill.shareCode, address: request.ip };
+}
 
 export const liveRoutes: Routes = async (app, { services }) => {
-  const audience = new Audience(services.rooms, (codes) => readVersions(services.db, codes));
+  const seats = new Seats(services.settings.socketLimits);
+  const audience = new Audience((codes) => readVersions(services.db, codes));
+  services.rooms.subscribe(audience);
   const timer = setInterval(() => {
     audience.heartbeat().catch((err: unknown) => app.log.error({ err }, 'heartbeat failed'));
   }, services.settings.heartbeatMs).unref();
@@ -18,22 +23,20 @@ export const liveRoutes: Routes = async (app, { services }) => {
     method: 'GET',
     url: '/bills/:shareCode/live',
     onRequest: readersOnly(services),
-    preHandler: async (request) => {
-      const { bill } = billOf(request);
-      if (bill.status === 'draft') throw billNotFound();
-      if (audience.sizeOf(bill.shareCode) >= MAX_SOCKETS_PER_BILL) {
-        const message = `A bill has at most ${MAX_SOCKETS_PER_BILL} live connections`;
-        throw new Refused({ status: 429, code: 'rate_limited', message });
-      }
-    },
+    // Not async: no other socket may come between this check and the taking of the seat.
+    preHandler: (request, _reply, done) =>
+      done(
+        billOf(request).bill.status === 'draft' ? billNotFound() : seats.refusal(seatOf(request)),
+      ),
     handler: async () => {
       throw new Refused({ status: 426, code: 'invalid', message: 'Connect with a WebSocket' });
     },
     wsHandler: (socket, request) => {
-      const { shareCode } = billOf(request).bill;
+      const seat = seatOf(request);
+      socket.on('close', seats.take(seat));
       // The request lives as long as its socket, and must not hold a whole bill for that long.
       request.stored = null;
-      return audience.admit(shareCode, socket);
+      return audience.admit(seat.bill, socket);
     },
   });
 };
