@@ -10,27 +10,30 @@ export function allocate(cents: number, weights: readonly number[]): number[] {
   const whole = BigInt(sum(weights));
   if (whole === 0n) return weights.map(() => 0);
 
-  const parts: number[] = [];
-  const remainders: number[] = [];
+  const parts = new Array<number>(weights.length);
+  const remainders = new Array<number>(weights.length);
+  let leftover = cents;
   let part = 0;
-  let remainder = 0;
-  weights.forEach((weight, index) => {
+  let remainder = Infinity;
+  let largestFirst = true;
+  for (let index = 0; index < weights.length; index++) {
     // Most weights equal their neighbour, and BigInt division is the slow step.
-    if (index === 0 || weight !== weights[index - 1]) {
-      const product = BigInt(cents) * BigInt(weight);
+    if (index === 0 || weights[index] !== weights[index - 1]) {
+      const product = BigInt(cents) * BigInt(weights[index]!);
+      const next = Number(product % whole);
+      largestFirst &&= next <= remainder;
       part = Number(product / whole);
-      remainder = Number(product % whole);
+      remainder = next;
     }
-    parts.push(part);
-    remainders.push(remainder);
-  });
-
-  const leftover = cents - sum(parts);
-  if (leftover > 0) {
-    const order = parts.map((_, index) => index);
-    order.sort((a, b) => remainders[b]! - remainders[a]! || a - b);
-    for (const index of order.slice(0, leftover)) parts[index]! += 1;
+    parts[index] = part;
+    remainders[index] = remainder;
+    leftover -= part;
   }
+
+  const order = largestFirst
+    ? undefined
+    : [...parts.keys()].sort((a, b) => remainders[b]! - remainders[a]! || a - b);
+  for (let rank = 0; rank < leftover; rank++) parts[order?.[rank] ?? rank]! += 1;
   return parts;
 }
 
