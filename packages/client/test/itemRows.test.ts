@@ -3,6 +3,7 @@ import {
   countCommand,
   createItemRows,
   createRowFilter,
+  peopleOf,
   shareCommand,
   sharedCommand,
   tapCommand,
@@ -126,4 +127,27 @@ test('a filter never moves a row until another is chosen', () => {
   expect(shown(later, 'unclaimed')).toEqual(['drinks', 'steak', 'nachos']);
   expect(shown(later, 'mine')).toEqual(['drinks']);
   expect(shown(later, 'unclaimed')).toEqual(['nachos', 'steak']);
+});
+
+test('splitting the rest of a counted line shows no counts that nobody stated', () => {
+  const bill = after(
+    dinner({ guests: ['Sam', 'Kim', 'Lee', 'Max'] }),
+    claim('drinks', 'sam', { portions: 1 }),
+    { type: 'setClaimers', itemId: 'nachos', participantIds: ['host', 'kim', 'lee', 'max'] },
+    { type: 'setStatus', status: 'locked', splitUnclaimed: true },
+  );
+  // Sam's own $12, and a fifth of the $36 left.
+  expect(rowOf(bill, 'drinks')).toMatchObject({
+    myAmount: '$19.20',
+    status: 'Split 5 ways',
+    chips: [{ label: 'Sam' }, { label: 'Kim' }],
+  });
+});
+
+test('no two of eight people share a colour, and a newcomer changes nobody’s', () => {
+  const guests = ['Sam', 'Kim', 'Lee', 'Max', 'Ida', 'Bo', 'Uma'];
+  const colors = (bill) => [...peopleOf(bill).values()].map((person) => person.colorIndex);
+  const eight = colors(dinner({ guests }));
+  expect([...eight].sort()).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
+  expect(colors(dinner({ guests: [...guests, 'Zed'] })).slice(0, 8)).toEqual(eight);
 });

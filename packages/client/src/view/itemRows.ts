@@ -71,6 +71,20 @@ interface Context {
   money(cents: number): string;
 }
 
+/** The units stated on a line, or NaN if any claim is plain. */
+const unitsCounted = (claims: Claim[]): number =>
+  claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
+
+/**
+ * Splitting the rest of a partly counted line restates its counts as proportions, which add up to a
+ * multiple of the quantity. They are not what anyone had, so they are shown as plain claims.
+ */
+function asStated(item: Item, claims: Claim[]): Claim[] {
+  const counted = unitsCounted(claims);
+  const proportions = item.quantity > 1 && counted > item.quantity && counted % item.quantity === 0;
+  return proportions ? claims.map((claim) => ({ ...claim, portions: null })) : claims;
+}
+
 function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): CountChoice | null {
   const units = item.quantity > 1;
   if (!units && !item.shared) return null;
@@ -87,16 +101,17 @@ function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): C
 
 function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string | null {
   if (!claims.length) return 'Unclaimed';
-  const counted = claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
+  const counted = unitsCounted(claims);
   if (unclaimedUnits || (item.quantity > 1 && counted === item.quantity)) {
     return `${counted} of ${item.quantity} taken`;
   }
   return claims.length > 1 ? `Split ${claims.length} ways` : null;
 }
 
-function buildRow(item: Item, claims: Claim[], context: Context): ItemRow {
+function buildRow(item: Item, stored: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
-  const split = splitItem(item, claims);
+  const split = splitItem(item, stored);
+  const claims = asStated(item, stored);
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
   const own = claims[place];
   const others = claims.filter(
@@ -165,9 +180,11 @@ export function createItemRows(): ItemRowsOf {
     people = peopleOf(bill);
     const open = bill.status === 'open';
     const nextSetting = [bill.currency, locale, open, subjectId, bill.viewerId].join();
-    const relabelled = [...people.values()].some(({ id, name, withdrawn }) => {
+    const relabelled = [...people.values()].some(({ id, name, colorIndex, withdrawn }) => {
       const was = before.get(id);
-      return was && (was.name !== name || was.withdrawn !== withdrawn);
+      return (
+        was && (was.name !== name || was.colorIndex !== colorIndex || was.withdrawn !== withdrawn)
+      );
     });
     const reusable = setting === nextSetting && !relabelled ? cache : null;
     setting = nextSetting;

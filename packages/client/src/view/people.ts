@@ -3,6 +3,8 @@ import type { BillView, Participant } from '@receipt-splitting/core';
 
 const AVATAR_COLORS = 8;
 
+type Table = Pick<BillView, 'participants' | 'viewerId'>;
+
 /** How one participant appears anywhere. */
 export interface Person {
   id: string;
@@ -41,30 +43,46 @@ export function initials(name: string): string {
     .toUpperCase();
 }
 
-/** From the id alone, so that a colour stays with its person when others leave. */
+/** A person's first choice of colour: from the id alone, so that it stays with them. */
 export function avatarColorIndex(participantId: string): number {
   let hash = 0;
   for (const character of participantId) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
   return hash % AVATAR_COLORS;
 }
 
-/** By id, in joining order. */
-export function peopleOf(bill: Pick<BillView, 'participants' | 'viewerId'>): Map<string, Person> {
-  const names = uniqueNames(bill.participants);
+function describePeople({ participants, viewerId }: Table): Map<string, Person> {
+  const names = uniqueNames(participants);
+  const colorsInUse = new Set<number>();
   return new Map(
-    bill.participants.map(({ id, displayName, isHost, withdrawn }) => [
-      id,
-      {
+    participants.map(({ id, displayName, isHost, withdrawn }) => {
+      // No colour comes twice until all have come once.
+      if (colorsInUse.size === AVATAR_COLORS) colorsInUse.clear();
+      let colorIndex = avatarColorIndex(id);
+      while (colorsInUse.has(colorIndex)) colorIndex = (colorIndex + 1) % AVATAR_COLORS;
+      colorsInUse.add(colorIndex);
+      const name = isolateName(names.get(id) ?? displayName);
+      const isViewer = id === viewerId;
+      return [
         id,
-        name: isolateName(names.get(id) ?? displayName),
-        initials: initials(displayName),
-        colorIndex: avatarColorIndex(id),
-        isViewer: id === bill.viewerId,
-        isHost,
-        withdrawn,
-      },
-    ]),
+        { id, name, initials: initials(displayName), colorIndex, isViewer, isHost, withdrawn },
+      ];
+    }),
   );
+}
+
+const described = new WeakMap<
+  Table['participants'],
+  { viewerId: Table['viewerId']; people: Map<string, Person> }
+>();
+
+/** By id, in joining order. A claim leaves the participants alone, and so gets the same map. */
+export function peopleOf(bill: Table): Map<string, Person> {
+  const { participants, viewerId } = bill;
+  const known = described.get(participants);
+  if (known?.viewerId === viewerId) return known.people;
+  const people = describePeople(bill);
+  described.set(participants, { viewerId, people });
+  return people;
 }
 
 function balanceOf(
