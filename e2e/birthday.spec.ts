@@ -88,8 +88,7 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
 
   await test.step('Priya had 2 of the 4 margaritas', async () => {
     await claim(phone('Priya'), 'Margaritas');
-    await submit(phone('Priya'), 'Fewer');
-    await submit(phone('Priya'), 'Fewer');
+    await submit(phone('Priya'), '2');
     await expect(item(phone('Omar'), 'Margaritas')).toContainText('2 of 4 taken');
     await claim(phone('Omar'), 'Margaritas');
     await expect(item(phone('Leo 🎉'), 'Margaritas')).toContainText('3 of 4 taken');

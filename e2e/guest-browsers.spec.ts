@@ -68,6 +68,45 @@ test('closing and reopening the tab keeps the same guest', async ({ seedBill, ne
   expect((await bill.read()).participants).toHaveLength(2);
 });
 
+test('the token alone says who a guest is, whatever the cookie says', async ({
+  seedBill,
+  newPhone,
+}) => {
+  const bill = await seedBill(DINNER);
+  const page = await newPhone();
+  await page.goto(bill.url);
+  await joinAndClaim(page);
+
+  await page.context().clearCookies();
+  await page.reload();
+  await expect(nachos(page)).toBeChecked();
+
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await expect(page.getByLabel('Your name')).toBeVisible();
+  await expect(page.getByText('removed you')).toBeHidden();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1);
+});
+
+test('the server draws a returning guest’s own screen, in their language', async ({
+  seedBill,
+  newPhone,
+  openGuest,
+}) => {
+  const bill = await seedBill({ ...DINNER, currency: 'EUR' });
+  const name = '<img src=x> $& </script>';
+  const first = await openGuest(bill, name, { locale: 'de-DE' });
+  await nachos(first).click();
+  await expect.poll(async () => (await bill.read()).claims).toHaveLength(1);
+
+  const storageState = await first.context().storageState();
+  const unscripted = await newPhone({ storageState, locale: 'de-DE', javaScriptEnabled: false });
+  await unscripted.goto(bill.url);
+  await expect(nachos(unscripted)).toBeChecked();
+  await expect(nachos(unscripted)).toContainText(name);
+  await expect(total(unscripted)).toContainText('13,20 €');
+});
+
 test('joining and copying work over plain HTTP', async ({ seedBill, newPhone }) => {
   const bill = await seedBill(DINNER);
   const page = await newPhone();

@@ -91,7 +91,7 @@ test('a tap shows at once, and a slow one spins with its row disabled', async ({
   await join(phone, bill);
   const release = await holdClaims(phone);
   const nachos = item(phone, 'Nachos');
-  const spinner = nachos.locator('.animate-spin');
+  const spinner = nachos.and(phone.locator('[data-mark=slow][aria-busy=true]'));
 
   await nachos.click();
   await expect(nachos).toBeChecked();
@@ -110,6 +110,31 @@ test('a tap shows at once, and a slow one spins with its row disabled', async ({
   await expect(spinner).toBeHidden();
   await expect(nachos).toBeChecked();
   await expectStored(bill, ['Sam: Nachos']);
+});
+
+test('a name sent before the script has started is not lost', async ({ phone, bill }) => {
+  await phone.goto(bill.url);
+  await phone.getByLabel('Your name').fill('Sam');
+  await phone.keyboard.press('Enter');
+  await expect(phone.getByRole('button', { name: 'Join the bill' })).toHaveCSS('opacity', '0.5');
+
+  await phone.clock.runFor(100);
+  await expect(total(phone)).toContainText('$0.00');
+  expect((await bill.read()).participants[1]!.displayName).toBe('Sam');
+});
+
+test('taps before the script has started count once each', async ({ phone, bill }) => {
+  await join(phone, bill);
+  await phone.reload();
+  await item(phone, 'Nachos').dblclick();
+  await item(phone, 'Burger').click();
+  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '0.5');
+  await expectStored(bill, []);
+
+  await phone.clock.runFor(100);
+  await expect(total(phone)).toContainText('$33.00');
+  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '1');
+  await expect.poll(async () => (await bill.read()).claims).toHaveLength(2);
 });
 
 test('a tap that loses a race rolls back with the reason', async ({ phone, bill }) => {

@@ -182,7 +182,7 @@ test('a guest says how many they had, and takes portions of a platter', async ({
   });
   const [sam, ana] = [await openGuest(bill, 'Sam'), await openGuest(bill, 'Ana')];
   await item(sam, 'Margarita').click();
-  await sam.getByRole('group', { name: 'How many did you have?' }).getByLabel('Fewer').click();
+  await sam.getByRole('group', { name: 'How many did you have?' }).getByText('3').click();
   await expect(total(sam)).toContainText('$36.00');
   await expect(item(ana, 'Margarita')).toContainText('3 of 4 taken');
   await expect(ana.getByText('$42.00 unclaimed')).toBeVisible();

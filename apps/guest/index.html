@@ -10,13 +10,16 @@
     <meta name="format-detection" content="telephone=no" />
     <meta name="description" content="Tap what you had and see your share, with tax and tip." />
     <title>Split the bill</title>
+    <!-- The first frame waits for the whole screen, which is laid out once rather than in pieces. -->
+    <link rel="expect" href="#end" blocking="render" />
     <link rel="icon" href="./src/icon.svg" />
   </head>
   <body>
-    <div id="page"></div>
-    <noscript>Turn on JavaScript to claim your items.</noscript>
+    <!--early-->
+    <div id="page"><!--page--></div>
+    <noscript id="end">Turn on JavaScript to claim your items.</noscript>
     <!-- prettier-ignore -->
-    <script type="application/json" id="bill"><!--bill--></script>
+    <script type="application/json" id="data"><!--data--></script>
     <script type="module" src="./src/main.tsx"></script>
   </body>
 </html>

@@ -17,4 +17,22 @@ export default defineConfig({
     cssCodeSplit: false,
     modulePreload: false,
   },
+  // The second build is `render.mjs`, with which the server draws the page's first screen.
+  builder: {
+    async buildApp(builder) {
+      const { client, ssr } = builder.environments;
+      await builder.build(client);
+      ssr.config.build.emptyOutDir = false;
+      await builder.build(ssr);
+    },
+  },
+  environments: {
+    ssr: {
+      resolve: { noExternal: true },
+      build: {
+        target: 'node20',
+        rolldownOptions: { input: 'src/render.tsx', output: { entryFileNames: 'render.mjs' } },
+      },
+    },
+  },
 });

@@ -1,5 +1,15 @@
+import { readFileSync } from 'node:fs';
+import { minify, transformWithOxc } from 'vite';
+
+const EARLY_SCRIPT = new URL('../src/earlyTaps.ts', import.meta.url);
+
+async function compileEarlyScript() {
+  const { code } = await transformWithOxc(readFileSync(EARLY_SCRIPT, 'utf8'), 'earlyTaps.ts');
+  return (await minify('earlyTaps.js', code)).code;
+}
+
 /**
- * Moves the script and the styles into the HTML, so the page arrives in one response.
+ * Moves the scripts and the styles into the HTML, so the page arrives in one response.
  * Fonts stay separate files: text paints without them.
  */
 export function inlinePage() {
@@ -7,7 +17,8 @@ export function inlinePage() {
     name: 'inline-page',
     apply: 'build',
     enforce: 'post',
-    generateBundle(_options, bundle) {
+    applyToEnvironment: ({ name }) => name === 'client',
+    async generateBundle(_options, bundle) {
       const take = (extension) => {
         const names = Object.keys(bundle).filter((name) => name.endsWith(extension));
         if (names.length !== 1) this.error(`Expected one ${extension} file, found ${names.length}`);
@@ -17,11 +28,13 @@ export function inlinePage() {
       };
       const script = take('.js').replaceAll('</script', '<\\/script');
       const styles = take('.css');
+      const early = await compileEarlyScript();
       const page = bundle['index.html'];
       // Function replacements keep `$` in the code from being read as a pattern.
       page.source = String(page.source)
-        .replace(/<script type="module"[^>]*><\/script>|<!-- prettier-ignore -->/g, '')
+        .replace(/<script type="module"[^>]*><\/script>|<!-- .*? -->/g, '')
         .replace(/>\s+</g, '><')
+        .replace('<!--early-->', () => `<script>${early}</script>`)
         .replace('</body>', () => `<script type="module">${script}</script></body>`)
         .replace(/<link rel="stylesheet"[^>]*>/, () => `<style>${styles}</style>`);
     },

@@ -1,18 +1,18 @@
-import type { LiveBill } from '@receipt-splitting/client';
+import type { LiveBill, LiveState } from '@receipt-splitting/client';
 import type { VNode } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
-import { useLiveState } from './hooks/useLiveState';
 import { BillScreen } from './screens/BillScreen';
 import { NameScreen } from './screens/NameScreen';
 import { NotFoundScreen } from './screens/NotFoundScreen';
 
 interface Props {
-  live: LiveBill;
-  storageBlocked: boolean;
+  state: LiveState;
+  live: Pick<LiveBill, 'run' | 'join'>;
+  locale: string;
+  storageBlocked?: boolean;
 }
 
-export function GuestPage({ live, storageBlocked }: Props): VNode {
-  const state = useLiveState(live);
+export function GuestPage({ state, live, locale, storageBlocked = false }: Props): VNode {
   const { bill } = state;
   const needsName = bill?.status === 'open' && !bill.viewerId;
 
@@ -28,6 +28,14 @@ export function GuestPage({ live, storageBlocked }: Props): VNode {
   }, [found, needsName]);
 
   if (!bill) return <NotFoundScreen />;
-  if (needsName) return <NameScreen bill={bill} state={state} onJoin={live.join} />;
-  return <BillScreen bill={bill} state={state} live={live} storageBlocked={storageBlocked} />;
+  if (needsName) return <NameScreen bill={bill} state={state} locale={locale} onJoin={live.join} />;
+  return (
+    <BillScreen
+      bill={bill}
+      state={state}
+      live={live}
+      locale={locale}
+      storageBlocked={storageBlocked}
+    />
+  );
 }

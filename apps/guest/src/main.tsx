@@ -1,20 +1,36 @@
+import type { LiveBill } from '@receipt-splitting/client';
 import type { BillView } from '@receipt-splitting/core';
-import { render } from 'preact';
+import { hydrate, render, type VNode } from 'preact';
 import { GuestPage } from './GuestPage';
+import { useLiveState } from './hooks/useLiveState';
+import type { PageData } from './pageData';
 import { connect, followPageLifecycle } from './platform/connection';
 import { loadIdentity } from './platform/identity';
-import { NotFoundScreen } from './screens/NotFoundScreen';
-import './fonts.css';
-import './styles.css';
+import { loadTypeface } from './platform/typeface';
+import './styles/page.css';
 
-const page = document.getElementById('page')!;
-const bill = JSON.parse(document.getElementById('bill')!.textContent) as BillView | null;
-
-if (bill) {
-  const identity = loadIdentity(bill.shareCode);
-  const live = connect(bill, identity);
-  render(<GuestPage live={live} storageBlocked={!identity.durable} />, page);
-  followPageLifecycle(live);
-} else {
-  render(<NotFoundScreen />, page);
+function LivePage(props: { live: LiveBill; locale: string; storageBlocked: boolean }): VNode {
+  return <GuestPage {...props} state={useLiveState(props.live)} />;
 }
+
+function takeOver(page: HTMLElement, bill: BillView, locale: string): void {
+  const identity = loadIdentity(bill.shareCode);
+  // A browser that has lost its token is a new guest, whoever the server drew the page for.
+  const stranger = identity.isNew && !!bill.viewerId;
+  const live = connect(stranger ? { ...bill, viewerId: null } : bill, identity);
+  if (stranger) page.replaceChildren();
+  const draw = stranger ? render : hydrate;
+  draw(<LivePage live={live} locale={locale} storageBlocked={!identity.durable} />, page);
+  followPageLifecycle(live);
+  // `earlyTaps.ts` waits for this.
+  dispatchEvent(new Event('page-ready'));
+}
+
+function start(): void {
+  void loadTypeface();
+  const { bill, locale } = JSON.parse(document.getElementById('data')!.textContent) as PageData;
+  if (bill) takeOver(document.getElementById('page')!, bill, locale);
+}
+
+// The server's markup is painted first.
+requestAnimationFrame(() => setTimeout(start));

@@ -1,6 +1,6 @@
 export { applyEvents } from './bill/apply';
 export { newBill } from './bill/create';
-export { canRead, decide } from './bill/decide';
+export { canRead, decide, decideAsDiner, isDinerCommand } from './bill/decide';
 export { isolateName, uniqueNames } from './bill/names';
 export type * from './bill/protocol';
 export { claimsByItem, splitBill, splitItem, type ItemSplit } from './bill/split';

@@ -20,7 +20,7 @@ export interface ItemActions {
 }
 
 /** The actions keep their identity, so rows that did not change are not redrawn. */
-export function useItemActions(live: LiveBill): [FollowUp | null, ItemActions] {
+export function useItemActions(live: Pick<LiveBill, 'run'>): [FollowUp | null, ItemActions] {
   const [followUp, setFollowUp] = useState<FollowUp | null>(null);
   const actions = useMemo((): ItemActions => {
     const run: ItemActions['run'] = ({ id: itemId }, command) => {

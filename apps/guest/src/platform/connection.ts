@@ -1,10 +1,10 @@
-import { createBillApi, createLiveBill, type LiveBill } from '@receipt-splitting/client';
+import { createBillApi, createGuestBill, type LiveBill } from '@receipt-splitting/client';
 import type { BillView } from '@receipt-splitting/core';
 import type { Identity } from './identity';
 
-/** Makes the bill that came with the page live, as seen by whoever this browser last was. */
+/** Makes the bill that came with the page live. */
 export function connect(bill: BillView, identity: Identity): LiveBill {
-  const live = createLiveBill({
+  const live = createGuestBill({
     api: createBillApi<AbortSignal>({
       baseUrl: location.origin,
       fetch: (url, init) => fetch(url, init),
@@ -13,12 +13,12 @@ export function connect(bill: BillView, identity: Identity): LiveBill {
       timers: window,
     }),
     shareCode: bill.shareCode,
-    initial: { ...bill, viewerId: identity.participantId },
+    initial: bill,
     openSocket: (url) => new WebSocket(url),
     timers: window,
   });
 
-  let remembered = identity.participantId;
+  let remembered: string | null | undefined;
   live.subscribe(() => {
     const viewerId = live.getState().bill?.viewerId ?? null;
     if (viewerId !== remembered) identity.remember((remembered = viewerId));
@@ -41,6 +41,5 @@ export function followPageLifecycle(live: LiveBill): void {
   });
   addEventListener('online', () => live.setOnline(true));
   addEventListener('offline', () => live.setOnline(false));
-  // The bill came with the page, so its first paint goes before any call.
-  requestAnimationFrame(() => setTimeout(live.start));
+  live.start();
 }

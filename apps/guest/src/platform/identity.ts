@@ -1,14 +1,16 @@
 /** Who this browser is on one bill. */
 export interface Identity {
   token: string;
-  /** Lets a returning guest's page paint before the server confirms who they are. */
-  participantId: string | null;
+  /** The token was made just now, so it has joined nothing. */
+  isNew: boolean;
   /** False when storage is blocked: the identity then lasts until the page closes. */
   durable: boolean;
+  /** Has the server draw this guest's own screen the next time that the page loads. */
   remember(participantId: string | null): void;
 }
 
 const TOKEN_BYTES = 16;
+const COOKIE_SECONDS = 90 * 24 * 60 * 60;
 
 /** `crypto.randomUUID` is missing over plain HTTP; `getRandomValues` is not. */
 function randomToken(): string {
@@ -36,13 +38,18 @@ function write(key: string, value: string): boolean {
 /** Each bill gets a token of its own, so the server cannot link a guest's dinners. */
 export function loadIdentity(shareCode: string): Identity {
   const tokenKey = `guest-token:${shareCode}`;
-  const participantKey = `guest-participant:${shareCode}`;
   const storedToken = read(tokenKey);
   const token = storedToken || randomToken();
+  const durable = write(tokenKey, token);
   return {
     token,
-    participantId: (storedToken && read(participantKey)) || null,
-    durable: write(tokenKey, token),
-    remember: (participantId) => void write(participantKey, participantId ?? ''),
+    isNew: !storedToken,
+    durable,
+    remember(participantId) {
+      if (!durable) return;
+      // No secret: everyone at the table knows the id, and only the token can act for it.
+      const seconds = participantId ? COOKIE_SECONDS : 0;
+      document.cookie = `viewer=${participantId}; path=/b/${shareCode}; max-age=${seconds}; samesite=lax`;
+    },
   };
 }

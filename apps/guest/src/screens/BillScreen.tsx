@@ -19,16 +19,16 @@ import { HeadCountButton, PeopleList } from '../components/bill/PeopleList';
 import { TotalBar } from '../components/bill/TotalBar';
 import { Frame } from '../components/common/Frame';
 import { useItemActions } from '../hooks/useItemActions';
-import { locale } from '../platform/locale';
 
 interface Props {
   bill: BillView;
   state: LiveState;
-  live: LiveBill;
+  live: Pick<LiveBill, 'run'>;
+  locale: string;
   storageBlocked: boolean;
 }
 
-export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode {
+export function BillScreen({ bill, state, live, locale, storageBlocked }: Props): VNode {
   const [rowsOf] = useState(() => createItemRows());
   const [followUp, actions] = useItemActions(live);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
@@ -40,7 +40,9 @@ export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode 
   const openRow = rows.find((row) => row.id === openItemId);
   // A lock ends every follow-up but the news that it refused a tap.
   const following = bill.status === 'open' || followUp?.refusal?.code === 'locked';
-  const followedRow = following && !openRow && rows.find((row) => row.id === followUp?.itemId);
+  // Offline, nothing in the tray works, so it waits for the connection.
+  const followedRow =
+    following && !state.offline && !openRow && rows.find((row) => row.id === followUp?.itemId);
   const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
   const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
   const peopleList = <PeopleList bill={bill} people={people} onOpen={setOpenPersonId} />;
@@ -66,14 +68,21 @@ export function BillScreen({ bill, state, live, storageBlocked }: Props): VNode 
   return (
     <Frame
       title={bill.title}
-      subtitle={hostLine(bill)}
+      subtitle={hostLine(bill, locale)}
       action={<HeadCountButton count={people.length} />}
       footer={footer}
     >
       <BillNotes bill={bill} removed={state.removed} storageBlocked={storageBlocked} />
       {/* Someone with no entry of their own has come to look a name up. */}
       {!viewer && peopleList}
-      <ItemList bill={bill} rows={rows} state={state} onTap={actions.tap} onOpen={setOpenItemId} />
+      <ItemList
+        bill={bill}
+        rows={rows}
+        state={state}
+        locale={locale}
+        onTap={actions.tap}
+        onOpen={setOpenItemId}
+      />
       {viewer && peopleList}
       {openRow && (
         <ItemSheet

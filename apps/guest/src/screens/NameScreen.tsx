@@ -12,10 +12,11 @@ import { PillButton } from '../components/common/PillButton';
 interface Props {
   bill: BillView;
   state: LiveState;
+  locale: string;
   onJoin: LiveBill['join'];
 }
 
-export function NameScreen({ bill, state, onJoin }: Props): VNode {
+export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
   const field = useRef<HTMLInputElement>(null);
   const [error, setError] = useState<string | null>(null);
   const [joining, setJoining] = useState(false);
@@ -35,7 +36,7 @@ export function NameScreen({ bill, state, onJoin }: Props): VNode {
   }
 
   return (
-    <Frame title={bill.title} subtitle={hostLine(bill)}>
+    <Frame title={bill.title} subtitle={hostLine(bill, locale)}>
       <OfflineBanner offline={state.offline} />
       {state.removed ? (
         <div role="alert">
@@ -60,6 +61,7 @@ export function NameScreen({ bill, state, onJoin }: Props): VNode {
           ref={field}
           id="name"
           dir="auto"
+          autofocus
           autocomplete="given-name"
           autocapitalize="words"
           spellcheck={false}

@@ -1,17 +1,40 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import staticFiles from '@fastify/static';
+import type { Bill, BillView } from '@receipt-splitting/core';
+import type { FastifyRequest } from 'fastify';
 import { lookUpBill, viewOf } from '../bills/access';
 import type { Routes } from '../services';
 import { notBuilt, readIndex } from './builds';
 import { contentPolicy, inlineHashes } from './policy';
 
-const PLACEHOLDER = '<!--bill-->';
+/** The guest build's `render.mjs`. */
+interface Renderer {
+  renderPage(data: { bill: BillView | null; locale: string }): string;
+}
 
-/** One response holds the script, the styles and the bill, so the page needs one round trip. */
+const PLACEHOLDERS = /<!--(page|data)-->/g;
+/** A language with its script and region: every tag of this form is one that `Intl` accepts. */
+const FIRST_LANGUAGE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
+
+function localeOf({ headers }: FastifyRequest): string {
+  return FIRST_LANGUAGE.exec(headers['accept-language'] ?? '')?.[0] ?? 'en';
+}
+
+/** Whose screen to draw. It proves nothing, and shows nothing that the link does not. */
+function rememberedViewer({ headers }: FastifyRequest, { participants }: Bill): string | null {
+  const cookies = headers.cookie?.split('; ') ?? [];
+  return participants.find(({ id }) => cookies.includes(`viewer=${id}`))?.id ?? null;
+}
+
+/** One response holds the styles, the first screen, the bill and the script, in that order. */
 export const guestPage: Routes = async (app, { services }) => {
   const buildDir = join(services.settings.webDir, 'guest');
   const template = readIndex(buildDir) ?? '';
+  const renderer: Renderer | undefined = template
+    ? await import(pathToFileURL(join(buildDir, 'render.mjs')).href)
+    : undefined;
   const sources = {
     'script-src': inlineHashes(template, 'script'),
     'style-src': inlineHashes(template, 'style'),
@@ -32,16 +55,19 @@ export const guestPage: Routes = async (app, { services }) => {
 
   app.get('/b/:shareCode', async (request, reply) => {
     const stored = await lookUpBill(services, request);
-    if (!template) throw notBuilt('The guest page');
-    const view = stored ? viewOf(services, stored, null) : null;
-    const json = JSON.stringify(view).replaceAll('<', '\\u003c');
-    return (
-      reply
-        .code(view ? 200 : 404)
-        .type('text/html; charset=utf-8')
-        .header('content-security-policy', contentPolicy(request, sources))
-        // A function, because a replacement string would expand a `$&` in someone's name.
-        .send(template.replace(PLACEHOLDER, () => json))
-    );
+    if (!renderer) throw notBuilt('The guest page');
+    const bill = stored
+      ? { ...viewOf(services, stored, null), viewerId: rememberedViewer(request, stored.bill) }
+      : null;
+    const data = { bill, locale: localeOf(request) };
+    const parts = {
+      page: renderer.renderPage(data),
+      data: JSON.stringify(data).replaceAll('<', '\\u003c'),
+    };
+    return reply
+      .code(bill ? 200 : 404)
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', contentPolicy(request, sources))
+      .send(template.replace(PLACEHOLDERS, (_, name: keyof typeof parts) => parts[name]));
   });
 };

@@ -1,10 +1,4 @@
-import {
-  applyEvents,
-  decide,
-  splitBill,
-  type BillView,
-  type Decision,
-} from '@receipt-splitting/core';
+import { applyEvents, splitBill, type BillView, type Decision } from '@receipt-splitting/core';
 import { ApiError, toApiError, unreachable } from '../api/error';
 import type { BillCommand } from '../api/routes';
 import { createAlarm } from '../timers';
@@ -16,6 +10,9 @@ export const SLOW_AFTER_MS = 600;
 /** Small, frequent and easy to undo. Anything else shows once the server has agreed. */
 const SHOWN_AT_ONCE = ['claim', 'unclaim', 'setShared', 'setClaimers', 'setPaid'];
 const DONE: Outcome = { ok: true };
+
+/** What the server will make of a command, or null where only the server can say. */
+type Judge = (bill: BillView, command: BillCommand) => Decision | null;
 
 interface Write {
   command: BillCommand;
@@ -40,29 +37,33 @@ function keepIfEqual(old: ReadonlySet<string>, ids: (string | undefined)[]): Rea
   return next.size === old.size && [...next].every((id) => old.has(id)) ? old : next;
 }
 
+/** The state of a bill that was just read, with no call under way. Null is a bill not found. */
+export function restingState(bill: BillView | null): LiveState {
+  return {
+    phase: bill ? 'ready' : 'gone',
+    bill,
+    error: null,
+    offline: false,
+    removed: false,
+    slowItemIds: new Set(),
+    slowPersonIds: new Set(),
+  };
+}
+
 /** One bill, kept in step with the server, with the viewer's own taps shown ahead of it. */
-export function createLiveBill(options: LiveBillOptions): LiveBill {
-  const { api, shareCode, timers, signedIn = false } = options;
+export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
+  const { api, shareCode, timers } = options;
   const listeners = new Set<() => void>();
   const sync = createSync(options, publish);
   let writes: Write[] = [];
   let shown: { base: BillView | null; writes: Write[]; bill: BillView | null } | undefined;
-  let state: LiveState = { ...sync.read(), slowItemIds: new Set(), slowPersonIds: new Set() };
-
-  function judge(bill: BillView, command: BillCommand): Decision {
-    return decide(
-      bill,
-      { participantId: bill.viewerId, signedIn },
-      command,
-      new Date().toISOString(),
-    );
-  }
+  let state = restingState(null);
 
   function isDone(command: BillCommand): boolean {
     const { bill, phase } = sync.read();
     if (!bill) return phase === 'gone' && command.type === 'delete';
     const decision = judge(bill, command);
-    return decision.ok && !decision.events.length;
+    return !!decision?.ok && !decision.events.length;
   }
 
   function withWrites(base: BillView): BillView {

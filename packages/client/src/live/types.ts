@@ -19,8 +19,6 @@ export interface LiveBillOptions {
   /** `(url) => new WebSocket(url)`. It may throw. */
   openSocket: (url: string) => LiveSocket;
   timers: Timers;
-  /** Whether the viewer has an account. */
-  signedIn?: boolean;
   /** The source of reconnect jitter. */
   random?: () => number;
 }

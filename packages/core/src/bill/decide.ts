@@ -1,4 +1,4 @@
-import type { Actor, Command, Decision } from './protocol';
+import type { Actor, Command, Decision, DinerCommand } from './protocol';
 import { setClaimers, treat } from './rules/bulk';
 import { claim, setShared, unclaim } from './rules/claims';
 import { setContents, setDetails, setStatus } from './rules/editing';
@@ -14,17 +14,19 @@ export function canRead(bill: Bill, actor: Actor): boolean {
   return bill.status !== 'draft' || entryOf(bill, actor)?.isHost === true;
 }
 
+export function isDinerCommand(command: Command): command is DinerCommand {
+  return command.type === 'claim' || command.type === 'unclaim' || command.type === 'setShared';
+}
+
 function deny(bill: Bill, actor: Actor, command: Command): Decision | null {
   if (!canRead(bill, actor)) return refuse('bill_not_found', 'Bill not found');
   const entry = entryOf(bill, actor);
   const { type } = command;
 
   if (type !== 'join' && !entry?.isHost) {
-    if (type !== 'claim' && type !== 'unclaim' && type !== 'setShared') {
-      return refuse('forbidden', 'Only the host can do that');
-    }
+    if (!isDinerCommand(command)) return refuse('forbidden', 'Only the host can do that');
     if (!entry) return refuse('not_joined', 'Join the bill first');
-    if (type !== 'setShared' && command.participantId !== entry.id) {
+    if (command.type !== 'setShared' && command.participantId !== entry.id) {
       return refuse('forbidden', 'Only the host can claim for someone else');
     }
   }
@@ -39,19 +41,25 @@ function deny(bill: Bill, actor: Actor, command: Command): Decision | null {
 }
 
 /**
+ * `decide` for the commands that anyone at the table may give. The guest page calls it by itself,
+ * which leaves the host's rules out of its script.
+ */
+export function decideAsDiner(bill: Bill, actor: Actor, command: DinerCommand): Decision {
+  const denial = deny(bill, actor, command);
+  if (denial) return denial;
+  if (command.type === 'setShared') return setShared(bill, command);
+  return command.type === 'claim' ? claim(bill, command) : unclaim(bill, command);
+}
+
+/**
  * The one place that says whether an actor may do something to a bill, and what follows.
  * The server runs it inside a transaction; the front ends run it to show a tap at once.
  */
 export function decide(bill: Bill, actor: Actor, command: Command, now: string): Decision {
+  if (isDinerCommand(command)) return decideAsDiner(bill, actor, command);
   const denial = deny(bill, actor, command);
   if (denial) return denial;
   switch (command.type) {
-    case 'claim':
-      return claim(bill, command);
-    case 'unclaim':
-      return unclaim(bill, command);
-    case 'setShared':
-      return setShared(bill, command);
     case 'join':
       return entryOf(bill, actor) ? accept() : addPerson(bill, command, now);
     case 'addPerson':

@@ -32,6 +32,9 @@ export type Command =
   | { type: 'setDetails'; title?: string; payHandle?: string | null; currency?: string }
   | { type: 'delete' };
 
+/** What anyone at the table may ask. */
+export type DinerCommand = Extract<Command, { type: 'claim' | 'unclaim' | 'setShared' }>;
+
 export type BillFields = Partial<Omit<Bill, 'id' | 'shareCode' | 'createdAt' | 'version'>>;
 
 export type BillEvent =

@@ -1,5 +1,6 @@
 import { minorUnits } from './currencies';
 
+const MAX_FORMATS = 200;
 const formats = new Map<string, Intl.NumberFormat>();
 
 /** An amount with its currency: "$12.50", "12,50 €". */
@@ -14,6 +15,8 @@ export function formatAmount(cents: number, currency: string, locale: string): s
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
+    // The server formats for whatever languages browsers name.
+    if (formats.size >= MAX_FORMATS) formats.clear();
     formats.set(key, format);
   }
   // Hermes formats neither BigInt nor strings. Totals stay under 15 digits, so this prints exactly.

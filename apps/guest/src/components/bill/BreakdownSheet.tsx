@@ -31,7 +31,7 @@ export function BreakdownSheet({ breakdown, payHandle, onClose }: Props): VNode 
   return (
     <Sheet label={`Breakdown for ${person.name}`} onClose={onClose}>
       <div class="mb-4 flex flex-wrap items-center gap-x-4 pr-8">
-        <Avatar initials={person.initials} colorIndex={person.colorIndex} size="large" />
+        <Avatar person={person} size="large" />
         <div>
           <h2 class="text-small text-muted">
             {person.name}

@@ -36,7 +36,7 @@ export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | nu
     <div
       ref={tray}
       tabIndex={-1}
-      class="rising flex items-start rounded-card border-2 border-accent [box-shadow:0_0_24px_16px_rgb(var(--panel))] bg-card py-3 pl-4"
+      class="rising relative flex rounded-card border-2 border-accent bg-card px-4 py-3 [box-shadow:0_-8px_16px_8px_rgb(var(--panel))] [&_p]:pr-8"
     >
       {refusal ? (
         <div class="flex flex-1 flex-col items-start gap-2">
@@ -57,7 +57,12 @@ export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | nu
       ) : (
         <CountControl row={row} hint={row.title} held={held} actions={actions} />
       )}
-      <IconButton label="Dismiss" icon="close" onPress={() => leave(actions.dismiss)} />
+      <IconButton
+        label="Dismiss"
+        icon="close"
+        class="absolute right-0 top-0.5 text-muted"
+        onPress={() => leave(actions.dismiss)}
+      />
     </div>
   );
 }

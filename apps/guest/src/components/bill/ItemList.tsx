@@ -10,7 +10,6 @@ import {
 import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
-import { locale } from '../../platform/locale';
 import { Segments } from '../common/Segments';
 import { ItemCard } from './ItemCard';
 
@@ -18,11 +17,12 @@ interface Props {
   bill: BillView;
   rows: ItemRow[];
   state: LiveState;
+  locale: string;
   onTap: (row: ItemRow) => void;
   onOpen: (itemId: string) => void;
 }
 
-export function ItemList({ bill, rows, state, onTap, onOpen }: Props): VNode {
+export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): VNode {
   const [applyFilter] = useState(createRowFilter);
   const [chosen, setChosen] = useState<ItemFilter>('all');
   const filterable = !!bill.viewerId && offersFilters(rows.length);
@@ -43,18 +43,13 @@ export function ItemList({ bill, rows, state, onTap, onOpen }: Props): VNode {
             {progress.text}
           </p>
         </div>
-        <div aria-hidden="true" class="mt-2 h-1.5 overflow-hidden rounded-full bg-ink/10">
-          <div
-            class="h-full rounded-full bg-accent transition-transform duration-300"
-            style={{ transform: `translateX(${(progress.fraction - 1) * 100}%)` }}
-          />
-        </div>
+        <progress aria-hidden="true" value={progress.fraction} class="claimed-bar mt-2" />
       </div>
       {filterable && (
         <Segments label="Show" options={ITEM_FILTERS} value={filter} onChange={setChosen} />
       )}
       {shown.length > 0 ? (
-        <ul class="flex flex-col gap-2">
+        <ul class="-mb-2">
           {shown.map((row) => (
             <ItemCard
               key={row.id}

@@ -35,7 +35,7 @@ export function ItemSheet({ row, people, refusal, held, actions, onClose }: Prop
                 key={person.id}
                 class="flex items-center gap-1.5 rounded-card bg-ink/5 py-1.5 pl-1.5 pr-3 text-small"
               >
-                <Avatar initials={person.initials} colorIndex={person.colorIndex} size="chip" />
+                <Avatar person={person} size="chip" />
                 {person.name}
               </li>
             ))}

@@ -3,6 +3,7 @@ import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
+import { memo } from '../common/memo';
 import { PaidChip } from './PaidChip';
 
 const HEADING_ID = 'people';
@@ -36,6 +37,30 @@ function roleOf(person: PersonRow): string {
   return roles.filter(Boolean).join(' · ');
 }
 
+const PersonLine = memo((person: PersonRow & Pick<Props, 'onOpen'>) => (
+  <li class="person">
+    <button
+      type="button"
+      aria-haspopup="dialog"
+      onClick={() => person.onOpen(person.id)}
+      class="flex w-full items-center gap-3 rounded-card p-3 text-left active:bg-ink/5"
+    >
+      <Avatar person={person} size="row" />
+      <span class="flex flex-1 flex-wrap items-center gap-x-3">
+        <span class="flex-1 basis-[5rem]">
+          {person.name}
+          <span class="block text-caption text-muted">{roleOf(person)}</span>
+        </span>
+        <span class="flex flex-col items-end font-semibold text-accent">
+          {person.amount}
+          <PaidChip person={person} />
+        </span>
+      </span>
+      <Icon name="chevron" class="size-4 text-muted" />
+    </button>
+  </li>
+));
+
 interface Props {
   bill: BillView;
   people: PersonRow[];
@@ -54,27 +79,7 @@ export function PeopleList({ bill, people, onOpen }: Props): VNode {
       </div>
       <ul class="divide-y divide-divider rounded-card border border-divider bg-card">
         {people.map((person) => (
-          <li key={person.id}>
-            <button
-              type="button"
-              aria-haspopup="dialog"
-              onClick={() => onOpen(person.id)}
-              class="flex w-full items-center gap-3 rounded-card p-3 text-left active:opacity-70"
-            >
-              <Avatar initials={person.initials} colorIndex={person.colorIndex} size="row" />
-              <span class="flex flex-1 flex-wrap items-center gap-x-3">
-                <span class="flex-1 basis-[5rem]">
-                  {person.name}
-                  <span class="block text-caption text-muted">{roleOf(person)}</span>
-                </span>
-                <span class="flex flex-col items-end font-semibold text-accent">
-                  {person.amount}
-                  <PaidChip person={person} />
-                </span>
-              </span>
-              <Icon name="chevron" class="size-4 text-muted" />
-            </button>
-          </li>
+          <PersonLine key={person.id} {...person} onOpen={onOpen} />
         ))}
       </ul>
     </section>

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 import { IconButton } from './IconButton';
 
-interface Props {
+export interface CountProps {
   label: string;
   value: number;
   max: number;
@@ -9,7 +9,7 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, max, disabled, onChange }: Props): VNode {
+export function Stepper({ label, value, max, disabled, onChange }: CountProps): VNode {
   return (
     <div role="group" aria-label={label} class="flex items-center">
       <IconButton

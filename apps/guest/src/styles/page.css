@@ -1,3 +1,8 @@
+@import './fonts.css';
+@import './reset.css';
+@import './avatar.css';
+@import './itemCard.css';
+
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
@@ -11,13 +16,16 @@
     overflow: hidden;
   }
   body {
-    @apply bg-page text-body text-ink antialiased;
+    @apply bg-page font-sans text-body text-ink antialiased;
     overflow-wrap: anywhere;
     touch-action: manipulation;
   }
   :focus-visible {
     outline: 3px solid rgb(var(--accent));
     outline-offset: 2px;
+  }
+  [data-waiting] {
+    opacity: 0.5;
   }
   [tabindex='-1']:focus-visible {
     outline: none;
@@ -40,6 +48,26 @@
   .lifted {
     box-shadow: 0 0 24px rgb(var(--scrim) / 0.14);
   }
+  .claimed-bar {
+    @apply block h-1.5 w-full appearance-none overflow-hidden rounded-full bg-ink/10;
+  }
+  .claimed-bar::-webkit-progress-bar {
+    background: none;
+  }
+  .claimed-bar::-webkit-progress-value {
+    @apply bg-accent;
+  }
+  .claimed-bar::-moz-progress-bar {
+    @apply bg-accent;
+  }
+  /* It is usually off the screen, where every claim would otherwise lay it out again. */
+  .person {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 68px;
+  }
+  .person :focus-visible {
+    outline-offset: -3px;
+  }
   .rising {
     animation: rise 0.2s ease-out;
   }
@@ -56,7 +84,8 @@ dialog::backdrop {
 }
 
 @media (prefers-reduced-motion: reduce) {
-  * {
+  *,
+  ::before {
     animation: none !important;
     transition: none !important;
   }
@@ -67,15 +96,6 @@ dialog::backdrop {
 .total-bar {
   container-type: inline-size;
 }
-@container (max-width: 20rem) {
-  /* Names matter more than their avatars. */
-  .claimer:not(:only-child) > [data-initials] {
-    display: none;
-  }
-  .claimer:not(:last-child) > :last-child::after {
-    content: ',';
-  }
-}
 @container (max-width: 15rem) {
   .stacks-when-tight {
     flex-direction: column;
@@ -83,13 +103,4 @@ dialog::backdrop {
   .hides-when-tight {
     display: none;
   }
-}
-
-/* In a long list, rows far from the screen skip layout and paint. 70px is a one-line row. */
-section li:nth-child(n + 13) {
-  content-visibility: auto;
-  contain-intrinsic-height: auto 70px;
-}
-section li :focus-visible {
-  outline-offset: -3px;
 }

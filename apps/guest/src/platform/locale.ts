@@ -1,2 +1,0 @@
-/** Amounts and percents follow the browser's language. */
-export const locale = navigator.language;
