@@ -17,8 +17,8 @@ import { registerRoutes } from './routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
-/** The console ignores a failed write. The logger's own stream would throw when the disk is full. */
-const STANDARD_OUTPUT: LogStream = { write: (line) => console.log(line.trimEnd()) };
+// A log that cannot be written, as on a full disk, must not end the process.
+process.stdout.on('error', () => {});
 
 export function listeningPort(app: FastifyInstance): number | undefined {
   const address = app.server.address();
@@ -28,7 +28,7 @@ export function listeningPort(app: FastifyInstance): number | undefined {
 /** Opens the database and builds the server, which does not listen yet. `close()` releases both. */
 export async function buildServer(
   settings: Settings,
-  logStream: LogStream = STANDARD_OUTPUT,
+  logStream: LogStream = process.stdout,
 ): Promise<FastifyInstance> {
   const { databaseUrl } = settings;
   const db = await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(settings.dataDir));
