@@ -21,9 +21,6 @@
 .item-toggle[aria-disabled='true'] {
   cursor: default;
 }
-.item-toggle[aria-disabled='false']:active {
-  @apply border-accent;
-}
 
 .item-line {
   @apply flex justify-between gap-x-3;

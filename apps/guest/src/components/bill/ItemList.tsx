@@ -31,8 +31,8 @@ export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): V
   const progress = progressOf(bill, locale);
 
   return (
-    <section class="item-list flex flex-col gap-3">
-      <div class="px-1">
+    <section class="item-list">
+      <div class="mb-3 px-1">
         <div class="stacks-when-tight flex items-baseline justify-between gap-x-3">
           <h2 class="shrink-0 text-small font-semibold">
             {bill.status === 'open' ? 'Tap what you had' : 'Items'}
@@ -49,7 +49,7 @@ export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): V
         <Segments label="Show" options={ITEM_FILTERS} value={filter} onChange={setChosen} />
       )}
       {shown.length > 0 ? (
-        <ul class="-mb-2">
+        <ul class="-mb-2 mt-3">
           {shown.map((row) => (
             <ItemCard
               key={row.id}
@@ -62,7 +62,7 @@ export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): V
           ))}
         </ul>
       ) : (
-        <p class="rounded-card border border-dashed border-divider px-6 py-10 text-center text-small text-muted">
+        <p class="mt-3 rounded-card border border-dashed border-divider px-6 py-10 text-center text-small text-muted">
           {ITEM_FILTERS.find(({ value }) => value === filter)?.empty}
         </p>
       )}
