@@ -61,11 +61,11 @@
     @apply bg-accent;
   }
   /* It is usually off the screen, where every claim would otherwise lay it out again. */
-  .person {
+  .person-line {
     content-visibility: auto;
     contain-intrinsic-height: auto 68px;
   }
-  .person :focus-visible {
+  .person-line :focus-visible {
     outline-offset: -3px;
   }
   .rising {

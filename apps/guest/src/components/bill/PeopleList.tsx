@@ -38,7 +38,7 @@ function roleOf(person: PersonRow): string {
 }
 
 const PersonLine = memo((person: PersonRow & Pick<Props, 'onOpen'>) => (
-  <li class="person">
+  <li class="person-line">
     <button
       type="button"
       aria-haspopup="dialog"
