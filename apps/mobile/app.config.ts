@@ -54,6 +54,7 @@ const config: ExpoConfig = {
         ]
       : [],
   },
+  experiments: { reactCompiler: true },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ...optionalPlugins,

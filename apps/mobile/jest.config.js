@@ -13,6 +13,13 @@ const UNTRANSPILED = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // With React Compiler, as the app is built, so that a value it wrongly keeps fails a test.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],

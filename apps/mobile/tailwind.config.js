@@ -13,4 +13,13 @@ module.exports = {
       },
     },
   },
+  plugins: [
+    // For a long list's content, as `web:plain-flow`. react-native-web makes every view a
+    // positioned flex box, so a browser lays out all rows when one changes, and searches a layer
+    // for each view under a finger. Nothing inside can be positioned absolutely.
+    ({ addUtilities }) =>
+      addUtilities({
+        '.plain-flow': { display: 'block', '& > * *': { position: 'static', zIndex: 'auto' } },
+      }),
+  ],
 };

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { watchReachability } from '@/api/reachability';
 import { CrashBoundary } from '@/components/global/CrashBoundary';
 import { ToastLayer } from '@/components/global/ToastLayer';
 import { fonts } from '@/config/fonts';
+import { LocaleContext } from '@/hooks/useLocale';
 import '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { restoreSession } from '@/store/session';
@@ -19,6 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fonts);
+  const [{ languageTag }] = useLocales();
   const [restored, setRestored] = useState(false);
   const ready = restored && (fontsLoaded || fontError !== null);
 
@@ -41,7 +44,9 @@ export function Root(): ReactElement | null {
           <View className="flex-1 bg-page">
             <View className="w-full max-w-[560px] flex-1 self-center">
               <CrashBoundary>
-                <Navigation />
+                <LocaleContext value={languageTag}>
+                  <Navigation />
+                </LocaleContext>
               </CrashBoundary>
               <ToastLayer />
             </View>

@@ -19,7 +19,12 @@ const draft = (details) =>
 
 /** Answers the editor's calls with core's own rules. `failing` holds paths that answer 500. */
 export function serveBill(fields = {}) {
-  const server = { bill: { ...draft({}), ...fields }, failing: new Set(), createdIds: [] };
+  const server = {
+    bill: { ...draft({}), ...fields },
+    failing: new Set(),
+    createdIds: [],
+    photoStatus: 404,
+  };
   const view = () => ({
     ...server.bill,
     ...splitBill(server.bill),
@@ -29,6 +34,7 @@ export function serveBill(fields = {}) {
 
   answerRequests(({ method, path, body }) => {
     const last = path.split('/').pop();
+    if (last === 'photo') return [server.photoStatus, {}];
     if (method === 'POST') server.createdIds.push(body.id);
     if (server.failing.has(last)) return [500, { code: 'internal', message: 'The server failed' }];
     if (method === 'POST') server.bill = draft(body);

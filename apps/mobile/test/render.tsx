@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ToastLayer } from '@/components/global/ToastLayer';
 import '@/i18n';
@@ -39,6 +39,12 @@ export function renderWithProviders(ui, { user = testUser, offline = false } = {
   return { ...render(ui, { wrapper }), queryClient };
 }
 
+/** Presses a control, and waits for the calls that it starts. */
+export function press(role, name) {
+  const control = screen.getByRole(role, { name });
+  return act(async () => fireEvent.press(control));
+}
+
 function Elsewhere({ route }) {
   return <Text>{['At', route.name, ...Object.values(route.params ?? {})].join(' ')}</Text>;
 }
@@ -65,11 +71,12 @@ export function answerRequests(handler) {
       path,
       query,
       headers,
-      body: body && JSON.parse(body),
+      body: typeof body === 'string' && body.startsWith('{') ? JSON.parse(body) : body,
     });
     return {
       ok: status < 400,
       status,
+      headers: new Headers({ 'content-type': 'application/json' }),
       json: async () => json,
       text: async () => JSON.stringify(json),
     };

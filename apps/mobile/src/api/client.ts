@@ -28,6 +28,14 @@ async function observedFetch(url: string, init?: RequestInit): Promise<Response>
   return response;
 }
 
+/** For a body or an answer that is not JSON. `path` is under `/api`. */
+export function fetchFile(
+  path: string,
+  init?: Pick<RequestInit, 'method' | 'body'>,
+): Promise<Response> {
+  return observedFetch(`${serverUrl}/api${path}`, { ...init, headers: authHeaders() });
+}
+
 export const api = createApi({
   baseUrl: serverUrl,
   fetch: observedFetch,

@@ -6,13 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { serverUrl } from '@/config/server';
 import { photoFile } from '@/scan/photoFile';
 import { showToast } from '@/store/toast';
-import { authHeaders } from './client';
+import { fetchFile } from './client';
 
 const photoKey = (shareCode: string) => ['photo', shareCode];
-const photoUrl = (shareCode: string) => `${serverUrl}/api/bills/${shareCode}/photo`;
+const photoPath = (shareCode: string) => `/bills/${shareCode}/photo`;
 
 function toDataUri(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -33,7 +32,7 @@ export function useReceiptPhoto(
     enabled,
     staleTime: Infinity,
     queryFn: async () => {
-      const response = await fetch(photoUrl(shareCode), { headers: authHeaders() });
+      const response = await fetchFile(photoPath(shareCode));
       if (response.status === 404) return null;
       if (!response.ok) throw new Error(`The photo answered ${response.status}`);
       return toDataUri(await response.blob());
@@ -46,16 +45,11 @@ export function usePhotoUpload(shareCode: string): UseMutationResult<void, Error
   const { t } = useTranslation('scan');
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: async (uri) => {
       queryClient.setQueryData(photoKey(shareCode), uri);
       const body = new FormData();
       body.append('photo', await photoFile(uri), 'receipt.jpg');
-      const response = await fetch(photoUrl(shareCode), {
-        method: 'POST',
-        headers: authHeaders(),
-        body,
-      });
+      const response = await fetchFile(photoPath(shareCode), { method: 'POST', body });
       if (!response.ok) throw new Error(`The upload answered ${response.status}`);
     },
     onError: () => showToast(t('uploadFailed')),

@@ -57,6 +57,13 @@ export const blankRow = (id: string): RowValues => ({ id, name: '', quantity: ''
 
 export const isBlankRow = (row: RowValues): boolean => !row.name.trim() && !row.price.trim();
 
+/** The rows end in a blank one while there is room, so that Next has somewhere to go. */
+export const lacksSpareRow = (rows: RowValues[]): boolean =>
+  rows.length < LIMITS.items && !rows.slice(-1).some(isBlankRow);
+
+export const withSpareRow = (values: ContentsValues, id: string): ContentsValues =>
+  lacksSpareRow(values.items) ? { ...values, items: [...values.items, blankRow(id)] } : values;
+
 export function valuesOf(bill: Bill, locale: string): ContentsValues {
   const text = (cents: number) => amountText(cents, bill.currency, locale);
   const optional = (cents: number) => (cents === 0 ? '' : text(cents));
@@ -163,13 +170,23 @@ export function contentsFormSchema(
   });
 }
 
+/** Every keystroke adds up all the rows, though it changes at most one price. */
+const knownPrices = new WeakMap<Notation, Map<string, number>>();
+
+function readPrice(text: string, notation: Notation): number {
+  const known = knownPrices.get(notation) ?? new Map<string, number>();
+  const cents = known.get(text) ?? readAmount(text, notation, []);
+  knownPrices.set(notation, known.set(text, cents));
+  return cents;
+}
+
 /** The running totals while typing. A field that cannot be read yet counts as nothing. */
 export function totalsOf(values: ContentsValues, notation: Notation): Totals {
   const items = values.items.map(({ id, name, price }) => ({
     id,
     name,
     quantity: 1,
-    priceCents: readAmount(price, notation, []),
+    priceCents: readPrice(price, notation),
   }));
   const contents = readCharges(values, items, notation);
   return { ...contents, subtotalCents: subtotalOf(items), totalCents: totalOf(contents) };

@@ -5,6 +5,7 @@ import { billKeys } from '@/api/bills';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { useConnection } from '@/store/connection';
+import { afterPaint } from './bill/afterPaint';
 import { openSocket } from './bill/openSocket';
 
 interface Held {
@@ -50,7 +51,14 @@ function connect(live: LiveBill): () => void {
 }
 
 function createHeld(shareCode: string): Held {
-  const live = createLiveBill({ api, shareCode, openSocket, timers: globalThis, signedIn: true });
+  const send: typeof api.send = (...call) => afterPaint().then(() => api.send(...call));
+  const live = createLiveBill({
+    api: { ...api, send },
+    shareCode,
+    openSocket,
+    timers: globalThis,
+    signedIn: true,
+  });
   const run: LiveBill['run'] = async (command) => {
     const outcome = await live.run(command);
     // A write that outlasts its screen may land after the dashboard has refetched.
@@ -66,20 +74,25 @@ function heldFor(shareCode: string): Held {
   return entry;
 }
 
+function hold(shareCode: string, entry: Held): () => void {
+  held.set(shareCode, entry);
+  if (entry.holders++ === 0) entry.disconnect = connect(entry.live);
+  return () => {
+    if (--entry.holders > 0) return;
+    entry.disconnect?.();
+    held.delete(shareCode);
+  };
+}
+
 /** All screens that show one bill share one copy of it and one socket, closed with the last. */
-export function useLiveBill(shareCode: string): { live: LiveBill; state: LiveState } {
+export function useHeldBill(shareCode: string): LiveBill {
   const entry = useMemo(() => heldFor(shareCode), [shareCode]);
+  useEffect(() => hold(shareCode, entry), [entry, shareCode]);
+  return entry.live;
+}
 
-  useEffect(() => {
-    held.set(shareCode, entry);
-    if (entry.holders++ === 0) entry.disconnect = connect(entry.live);
-    return () => {
-      if (--entry.holders > 0) return;
-      entry.disconnect?.();
-      held.delete(shareCode);
-    };
-  }, [entry, shareCode]);
-
-  const { live } = entry;
+/** The held bill with its state, for a screen that is light enough to render on every change. */
+export function useLiveBill(shareCode: string): { live: LiveBill; state: LiveState } {
+  const live = useHeldBill(shareCode);
   return { live, state: useSyncExternalStore(live.subscribe, live.getState) };
 }

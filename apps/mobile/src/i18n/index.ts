@@ -24,3 +24,8 @@ void i18next.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+// For the parts that a list repeats, where mounting `useTranslation` costs a tenth of each row.
+// The language is set once, above, so they have no change to follow.
+export const billText = i18next.getFixedT(null, 'bill');
+export const editorText = i18next.getFixedT(null, 'editor');

@@ -3,7 +3,7 @@ import type { User } from '@receipt-splitting/core';
 import { create } from 'zustand';
 import { reportError } from '@/config/reportError';
 import { eraseToken, readToken, writeToken } from './tokenVault';
-import { UNSAVED_PREFIX } from './unsavedEdits';
+import { unsavedPrefix } from './unsavedEdits';
 
 // The account is kept beside the token so that the app opens signed in without a connection.
 const USER_KEY = 'receipt-splitting.user';
@@ -52,11 +52,12 @@ async function eraseStored(prefixes: string[]): Promise<void> {
   );
 }
 
-/** An expired session keeps half-typed bills, which only their host can open again. */
+/** An expired session keeps half-typed bills, for when the same account signs in again. */
 export function endSession({ expired = false } = {}): void {
+  const { user } = useSession.getState();
+  const halfTyped = user && !expired ? [unsavedPrefix(user.id)] : [];
   useSession.setState({ user: null, token: null, expired });
-  Promise.all([
-    eraseToken(),
-    eraseStored([USER_KEY, DASHBOARD_KEY, ...(expired ? [] : [UNSAVED_PREFIX])]),
-  ]).catch(reportError);
+  Promise.all([eraseToken(), eraseStored([USER_KEY, DASHBOARD_KEY, ...halfTyped])]).catch(
+    reportError,
+  );
 }

@@ -9,22 +9,23 @@ export interface UnsavedEdit {
   contentsVersion: number;
 }
 
-export const UNSAVED_PREFIX = 'unsaved-edit.v1.';
+/** Each account has its own entries, since they outlast a session that expires. */
+export const unsavedPrefix = (userId: string): string => `unsaved-edit.v2.${userId}.`;
 
 // Storage may be full or blocked. The editor works without it, so failures are dropped.
-export async function readUnsavedEdit(billId: string): Promise<UnsavedEdit | null> {
+export async function readUnsavedEdit(key: string): Promise<UnsavedEdit | null> {
   try {
-    const stored = await AsyncStorage.getItem(UNSAVED_PREFIX + billId);
+    const stored = await AsyncStorage.getItem(key);
     return stored ? (JSON.parse(stored) as UnsavedEdit) : null;
   } catch {
     return null;
   }
 }
 
-export async function writeUnsavedEdit(billId: string, edit: UnsavedEdit | null): Promise<void> {
+export async function writeUnsavedEdit(key: string, edit: UnsavedEdit | null): Promise<void> {
   try {
-    if (edit) await AsyncStorage.setItem(UNSAVED_PREFIX + billId, JSON.stringify(edit));
-    else await AsyncStorage.removeItem(UNSAVED_PREFIX + billId);
+    if (edit) await AsyncStorage.setItem(key, JSON.stringify(edit));
+    else await AsyncStorage.removeItem(key);
   } catch {
     return;
   }

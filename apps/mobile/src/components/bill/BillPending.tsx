@@ -1,18 +1,18 @@
-import type { LiveState } from '@receipt-splitting/client';
-import type { ReactElement } from 'react';
+import type { LiveBill } from '@receipt-splitting/client';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MagnifyingGlassIcon, SignalSlashIcon } from 'react-native-heroicons/outline';
 import { Frame, Spinner, StateNotice } from '@/components/common';
 
 interface BillPendingProps {
-  state: LiveState;
-  onRetry: () => void;
+  live: LiveBill;
   onLeave: () => void;
 }
 
 /** Stands in for a screen whose bill is loading, failed to load or no longer exists. */
-export function BillPending({ state, onRetry, onLeave }: BillPendingProps): ReactElement {
+export function BillPending({ live, onLeave }: BillPendingProps): ReactElement {
   const { t } = useTranslation(['bill', 'common']);
+  const state = useSyncExternalStore(live.subscribe, live.getState);
   return (
     <Frame title={t('pending.title')} onBack={onLeave}>
       {state.phase === 'loading' && <Spinner />}
@@ -31,7 +31,7 @@ export function BillPending({ state, onRetry, onLeave }: BillPendingProps): Reac
           title={t('pending.failed')}
           message={state.error?.message}
           actionLabel={t('common:retry')}
-          onAction={onRetry}
+          onAction={live.wake}
         />
       )}
     </Frame>

@@ -7,7 +7,7 @@ import { PersonChoice } from './PersonChoice';
 
 interface ClaimForSheetProps {
   people: Person[];
-  subjectId: string | null;
+  subjectId: string | undefined;
   onChoose: (participantId: string) => void;
   onClose: () => void;
 }

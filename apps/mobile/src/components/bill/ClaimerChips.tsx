@@ -1,32 +1,49 @@
 import type { ItemRow } from '@receipt-splitting/client';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Txt } from '@/components/common';
 
-/** Always one line high, so that a new claim never moves the rows below. */
-export function ClaimerChips({ row }: { row: ItemRow }): ReactElement {
+interface ClaimerChipsProps {
+  row: ItemRow;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/**
+ * Always one line high, so that a new claim never moves the rows below. It widens the target of
+ * the row's checkbox, which already tells screen readers who has the item.
+ */
+export function ClaimerChips({ row, disabled, onPress }: ClaimerChipsProps): ReactElement {
+  const { chips, status, more, mine } = row;
   return (
-    <View className="min-h-11 flex-1 flex-row items-center gap-1 overflow-hidden">
-      {row.chips.length === 0 && (
-        <Txt variant="caption" tone="muted" numberOfLines={1}>
-          {row.status}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={disabled}
+      onPress={onPress}
+      className="min-h-11 flex-1 flex-row items-center gap-1 pl-4 pr-1 active:bg-ink/5"
+    >
+      {chips.length === 0 && (
+        <Txt variant="caption" tone="muted" numberOfLines={1} className="py-1">
+          {status}
         </Txt>
       )}
-      {row.chips.map((chip) => (
-        <View
-          key={chip.id}
-          className={`shrink rounded-full px-2 py-1 ${row.mine ? 'bg-card' : 'bg-tint'}`}
+      {chips.map(({ label }, place) => (
+        <Txt
+          key={place}
+          variant="caption"
+          weight="medium"
+          numberOfLines={1}
+          className={`shrink overflow-hidden rounded-xl px-2 py-1 ${mine ? 'bg-card' : 'bg-tint'}`}
         >
-          <Txt variant="caption" weight="medium" numberOfLines={1}>
-            {chip.label}
-          </Txt>
-        </View>
+          {label}
+        </Txt>
       ))}
-      {row.more && (
+      {more && (
         <Txt variant="caption" weight="bold" className="shrink-0">
-          {row.more}
+          {more}
         </Txt>
       )}
-    </View>
+    </Pressable>
   );
 }

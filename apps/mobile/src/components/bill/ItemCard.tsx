@@ -1,127 +1,98 @@
-import {
-  countCommand,
-  sharedCommand,
-  tapCommand,
-  type BillCommand,
-  type ItemRow,
-} from '@receipt-splitting/client';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { sharedCommand, tapCommand, type ItemRow } from '@receipt-splitting/client';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { EllipsisHorizontalIcon } from 'react-native-heroicons/outline';
-import { IconButton, Stepper, Txt } from '@/components/common';
+import { IconButton, Txt } from '@/components/common';
+import { useTable, useTableView } from '@/hooks/bill/useTable';
 import { usePalette } from '@/hooks/usePalette';
+import { billText as t } from '@/i18n';
 import { ClaimerChips } from './ClaimerChips';
+import { SharedSwitch } from './SharedSwitch';
 import { Tick } from './Tick';
-import { TogglePill } from './TogglePill';
+import { UnitsQuestion } from './UnitsQuestion';
 
 interface ItemCardProps {
-  row: ItemRow;
-  hosting: boolean;
-  /** Set when the host claims for someone else. */
-  standInFor: string | undefined;
-  slow: boolean;
-  offline: boolean;
-  onCommand: (command: BillCommand) => void;
+  id: string;
   onOptions: (itemId: string) => void;
 }
 
-export const ItemCard = memo(function ItemCard({
-  row,
-  hosting,
-  standInFor,
-  slow,
-  offline,
-  onCommand,
-  onOptions,
-}: ItemCardProps) {
-  const { t } = useTranslation('bill');
+export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null {
   const palette = usePalette();
-  const disabled = !row.editable || slow || offline;
-  const { name, count } = row;
-  const claim = (): void => onCommand(tapCommand(row));
+  const { tap, view } = useTable();
+  const { row, hosting, asking, slow, offline } = useTableView((now) => ({
+    row: now.rows.get(id),
+    hosting: now.hosting,
+    asking: now.askingIds.has(id),
+    slow: now.slowItemIds.has(id),
+    offline: now.offline,
+  }));
+  // The row is read at the press, so that a claim gives its controls no new handlers to render.
+  const pressed = (commandOf: typeof tapCommand) => {
+    const current = view.getState().rows.get(id);
+    if (current) tap(commandOf(current));
+  };
+  const claim = (): void => pressed(tapCommand);
+  const share = (): void => pressed(sharedCommand);
+  const openOptions = (): void => onOptions(id);
+  if (!row) return null;
+
+  const { name, title, price, quantity, mine, editable, shared } = row;
+  const disabled = !editable || slow || offline;
+  const askingUnits = asking && editable && quantity > 1;
+  const hasOptions = editable && (hosting || (row.count !== null && !askingUnits));
+  const mark = slow ? 'busy' : mine ? 'on' : editable && !row.taken ? 'off' : null;
+  const units = quantity > 1 && editable && unitsText(row);
+
+  function unitsText({ chips, status }: ItemRow): string {
+    if (chips.length === 0) return t('item.noneTaken', { quantity });
+    return status ?? t('item.allTaken', { quantity });
+  }
 
   return (
     <View
-      className={`mb-2 rounded-card border ${row.mine ? 'border-accent bg-tint' : 'border-divider bg-card'}`}
+      className={`mb-2 rounded-card border ${mine ? 'border-accent bg-tint' : 'border-divider bg-card'}`}
     >
       <Pressable
         role="checkbox"
         aria-label={name}
-        aria-checked={row.mine}
+        aria-checked={mine}
         aria-busy={slow}
         accessibilityHint={row.description}
         disabled={disabled}
         onPress={claim}
-        className="min-h-11 flex-row items-center gap-2 pl-4 pr-2 pt-2 active:opacity-60"
+        className="min-h-11 flex-row items-center gap-2 rounded-t-card pl-4 pr-2 pt-2 active:bg-ink/5"
       >
         <View className="flex-1">
-          <Txt weight="medium">{row.title}</Txt>
-          {row.quantity > 1 && row.editable && (
+          <Txt weight="medium">{title}</Txt>
+          {units && (
             <Txt variant="caption" tone="muted" numberOfLines={1}>
-              {(row.chips.length > 0 && row.status) ||
-                t(row.chips.length > 0 ? 'item.allTaken' : 'item.noneTaken', {
-                  quantity: row.quantity,
-                })}
+              {units}
             </Txt>
           )}
         </View>
-        <Txt weight="bold">{row.price}</Txt>
-        <View className="h-7 w-7 items-center justify-center">
-          {slow ? (
-            <ActivityIndicator aria-hidden color={palette.accent} />
-          ) : (
-            (row.editable || row.mine) && <Tick on={row.mine} />
-          )}
-        </View>
-      </Pressable>
-      <View className="flex-row items-center pl-4">
-        {/* Widens the checkbox's target; screen readers already have it above. */}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          disabled={disabled}
-          onPress={claim}
-          className="flex-1 flex-row pr-2 active:opacity-60"
-        >
-          <ClaimerChips row={row} />
-        </Pressable>
-        {row.editable && (
-          <TogglePill
-            label={t('item.sharedLabel', { name })}
-            text={t(row.shared ? 'item.shared' : 'item.share')}
-            on={row.shared}
-            disabled={disabled}
-            onChange={() => onCommand(sharedCommand(row))}
-          />
+        <Txt weight="bold">{price}</Txt>
+        {mark === 'on' || mark === 'off' ? (
+          <Tick on={mine} />
+        ) : (
+          <View className="h-7 w-7 justify-center">
+            {mark && <ActivityIndicator aria-hidden color={palette.accent} />}
+          </View>
         )}
-        {row.editable && (hosting || count?.kind === 'portions') ? (
+      </Pressable>
+      <View className="flex-row items-center">
+        <ClaimerChips row={row} disabled={disabled} onPress={claim} />
+        {editable && <SharedSwitch name={name} on={shared} disabled={disabled} onPress={share} />}
+        {hasOptions && (
           <IconButton
             tone="muted"
             icon={EllipsisHorizontalIcon}
             label={t('item.options', { name })}
             disabled={disabled}
-            onPress={() => onOptions(row.id)}
+            onPress={openOptions}
           />
-        ) : (
-          <View className="w-3" />
         )}
       </View>
-      {count?.kind === 'units' && (
-        <View className="mx-4 flex-row items-center gap-2 border-t border-accent/20 py-1">
-          <Txt variant="small" className="min-w-0 flex-1">
-            {standInFor ? t('item.theirCount', { name: standInFor }) : count.label}
-          </Txt>
-          <Stepper
-            label={t('item.countLabel', { name })}
-            value={count.value}
-            min={count.min}
-            max={count.max}
-            disabled={disabled}
-            onChange={(value) => onCommand(countCommand(row, value))}
-          />
-        </View>
-      )}
+      {askingUnits && <UnitsQuestion row={row} disabled={disabled} />}
     </View>
   );
-});
+}

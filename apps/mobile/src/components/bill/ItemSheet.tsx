@@ -15,7 +15,7 @@ interface ItemSheetProps {
   onClose: () => void;
 }
 
-/** Sets the portions of a shared dish and, for the host, everyone who had it. */
+/** Sets the subject's units or portions of an item and, for the host, everyone who had it. */
 export function ItemSheet({ row, people, hosting, live, onClose }: ItemSheetProps): ReactElement {
   const { t } = useTranslation('bill');
   // Only the host's own changes are held, so a claim that arrives meanwhile is not overwritten.
@@ -27,7 +27,7 @@ export function ItemSheet({ row, people, hosting, live, onClose }: ItemSheetProp
   const participantIds = people.map(({ id }) => id).filter(had);
   const everyone = participantIds.length === people.length;
   const subject = people.find(({ id }) => id === row.subjectId && had(id));
-  const count = subject && row.count?.kind === 'portions' ? row.count : null;
+  const count = subject ? row.count : null;
 
   function save(): void {
     void send(
@@ -63,7 +63,11 @@ export function ItemSheet({ row, people, hosting, live, onClose }: ItemSheetProp
       )}
       {count && subject && (
         <View className="flex-row items-center gap-2">
-          <Txt className="min-w-0 flex-1">{t('item.portionsFor', { name: subject.name })}</Txt>
+          <Txt className="min-w-0 flex-1">
+            {t(count.kind === 'units' ? 'item.theirCount' : 'item.portionsFor', {
+              name: subject.name,
+            })}
+          </Txt>
           <Stepper
             label={count.label}
             value={portions ?? count.value}

@@ -1,69 +1,62 @@
-import { ITEM_FILTERS, offersFilters, type Person } from '@receipt-splitting/client';
+import { ITEM_FILTERS, offersFilters } from '@receipt-splitting/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ChevronDownIcon } from 'react-native-heroicons/outline';
 import { Glyph, Segments, Txt } from '@/components/common';
-import type { Claiming } from '@/hooks/bill/useClaiming';
+import { useTable, useTableView } from '@/hooks/bill/useTable';
 import { usePalette } from '@/hooks/usePalette';
+import { standInName } from '@/store/table';
 
-interface ItemsHeadingProps {
-  claiming: Claiming;
-  subject: Person | undefined;
-  open: boolean;
-  /** Set when there is someone else whom the viewer may claim for. */
-  onPickSubject: (() => void) | undefined;
-}
-
-export function ItemsHeading({
-  claiming,
-  subject,
-  open,
-  onPickSubject,
-}: ItemsHeadingProps): ReactElement {
+export function ItemsHeading({ onPickSubject }: { onPickSubject: () => void }): ReactElement {
   const { t } = useTranslation('bill');
   const palette = usePalette();
+  const { setFilter } = useTable();
+  const { claiming, canPick, standInFor, filter, filtering, empty } = useTableView((view) => ({
+    claiming: view.bill.status === 'open' && view.subject !== undefined,
+    canPick: view.hosting && view.bill.participants.some((one) => !one.isHost && !one.withdrawn),
+    standInFor: standInName(view),
+    filter: view.filter,
+    filtering: offersFilters(view.rows.size),
+    empty: view.shownIds.length === 0,
+  }));
+  const tone = standInFor ? 'warning' : 'accent';
   return (
     <View className="pb-2">
       <View className="min-h-11 flex-row items-center justify-between gap-3 px-2">
         <Txt role="heading" variant="section">
           {t('live.items')}
         </Txt>
-        {open && subject && !onPickSubject && (
+        {claiming && !canPick && (
           <Txt variant="small" tone="muted" numberOfLines={1} className="shrink">
             {t('live.tapHint')}
           </Txt>
         )}
-        {open && subject && onPickSubject && (
+        {claiming && canPick && (
           <Pressable
             role="button"
             onPress={onPickSubject}
             className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
           >
-            <Txt
-              variant="small"
-              weight="medium"
-              tone={subject.isViewer ? 'accent' : 'warning'}
-              numberOfLines={1}
-              className="shrink"
-            >
-              {subject.isViewer ? t('claimFor.self') : t('claimFor.other', { name: subject.name })}
+            <Txt variant="small" weight="medium" tone={tone} numberOfLines={1} className="shrink">
+              {standInFor ? t('claimFor.other', { name: standInFor }) : t('claimFor.self')}
             </Txt>
-            <Glyph
-              icon={ChevronDownIcon}
-              size={16}
-              color={subject.isViewer ? palette.accent : palette.warning}
-            />
+            <Glyph icon={ChevronDownIcon} size={16} color={palette[tone]} />
           </Pressable>
         )}
       </View>
-      {offersFilters(claiming.rows.length) && (
+      {filtering && (
         <Segments
           label={t('live.filter')}
           options={ITEM_FILTERS}
-          value={claiming.filter}
-          onChange={claiming.setFilter}
+          value={filter}
+          onChange={setFilter}
         />
+      )}
+      {empty && (
+        <Txt variant="small" tone="muted" className="p-6 text-center">
+          {ITEM_FILTERS.find(({ value }) => value === filter)?.empty}
+        </Txt>
       )}
     </View>
   );

@@ -16,6 +16,7 @@ import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import type { IconType } from './Glyph';
 import { IconBadge } from './IconBadge';
 import { IconButton, IconToneContext } from './IconButton';
+import { ToastOutlet } from './ToastOutlet';
 import { Txt } from './Txt';
 
 export interface SheetProps {
@@ -110,6 +111,7 @@ export function Sheet({
               </View>
             </BottomSheetView>
           </BottomSheet>
+          <ToastOutlet />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

@@ -12,4 +12,5 @@ export { StateNotice } from './StateNotice';
 export { StatusChip, type ChipTone } from './StatusChip';
 export { Stepper } from './Stepper';
 export { TextField } from './TextField';
+export { ToastOutlet } from './ToastOutlet';
 export { Txt } from './Txt';

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { XMarkIcon } from 'react-native-heroicons/outline';
 import { IconButton, Txt } from '@/components/common';
 import { cellKey, type FieldFocus } from '@/forms/fieldFocus';
 import type { Columns } from '@/hooks/editor/useColumns';
 import { useTextField, type ContentsControl } from '@/hooks/editor/useTextField';
+import { editorText as t } from '@/i18n';
 import { CellInput } from './CellInput';
 
 interface ItemFieldsProps {
@@ -23,7 +23,6 @@ interface ItemFieldsProps {
 
 export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement {
   const { control, focus, columns, id, index, nextId, zero, onRemove } = props;
-  const { t } = useTranslation('editor');
   const name = useTextField(control, focus, `items.${index}.name`, cellKey(id, 'name'));
   const quantity = useTextField(control, focus, `items.${index}.quantity`, cellKey(id, 'quantity'));
   const price = useTextField(control, focus, `items.${index}.price`, cellKey(id, 'price'));

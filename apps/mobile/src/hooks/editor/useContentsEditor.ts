@@ -5,11 +5,12 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { billKeys } from '@/api/bills';
-import { api } from '@/api/client';
+import { api, createId } from '@/api/client';
 import {
   contentsFormSchema,
   sameValues,
   valuesOf,
+  withSpareRow,
   type ContentsValues,
   type Notation,
   type TypedContents,
@@ -38,15 +39,16 @@ export interface ContentsEditing {
 }
 
 /** The form of one bill's contents: keeps typing on the device until the server has it. */
-export function useContentsEditor({ bill, unsaved }: EditableBill): ContentsEditing {
+export function useContentsEditor({ bill, unsaved, unsavedKey }: EditableBill): ContentsEditing {
   const { t } = useTranslation('editor');
   const locale = useLocale();
   const queryClient = useQueryClient();
   const [currency, setCurrency] = useState(unsaved?.currency ?? bill.currency);
   const notation = useMemo(() => ({ currency, locale }), [currency, locale]);
   const stored = useMemo(() => valuesOf(bill, locale), [bill, locale]);
+  const [defaultValues] = useState(() => withSpareRow(unsaved?.values ?? stored, createId()));
   const form = useForm<ContentsValues, unknown, TypedContents>({
-    defaultValues: unsaved?.values ?? stored,
+    defaultValues,
     resolver: zodResolver(contentsFormSchema(notation, t)),
     mode: 'onTouched',
     shouldFocusError: false,
@@ -60,8 +62,8 @@ export function useContentsEditor({ bill, unsaved }: EditableBill): ContentsEdit
     const values = form.getValues();
     const edit = { values, currency, contentsVersion: contentsVersion.current };
     const unchanged = currency === bill.currency && sameValues(values, stored);
-    void writeUnsavedEdit(bill.id, unchanged ? null : edit);
-  }, [bill, currency, form, stored]);
+    void writeUnsavedEdit(unsavedKey, unchanged ? null : edit);
+  }, [bill, currency, form, stored, unsavedKey]);
 
   useEffect(() => {
     let timer = setTimeout(keep, KEEP_AFTER_MS);
@@ -81,7 +83,7 @@ export function useContentsEditor({ bill, unsaved }: EditableBill): ContentsEdit
 
   const discard = () => {
     finished.current = true;
-    return writeUnsavedEdit(bill.id, null);
+    return writeUnsavedEdit(unsavedKey, null);
   };
 
   const mutation = useMutation({

@@ -1,11 +1,14 @@
 import type { BillView } from '@receipt-splitting/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/api/client';
-import { readUnsavedEdit, type UnsavedEdit } from '@/store/unsavedEdits';
+import { useSession } from '@/store/session';
+import { readUnsavedEdit, unsavedPrefix, type UnsavedEdit } from '@/store/unsavedEdits';
 
 export interface EditableBill {
   bill: BillView;
   unsaved: UnsavedEdit | null;
+  /** Where typing is kept. It is fixed here, as the session may have ended by the last write. */
+  unsavedKey: string;
 }
 
 /** Reads the bill once per visit: a refetch in the background would replace what is being typed. */
@@ -13,8 +16,10 @@ export function useEditableBill(shareCode: string): UseQueryResult<EditableBill>
   return useQuery({
     queryKey: ['editor', shareCode],
     queryFn: async () => {
+      const prefix = unsavedPrefix(useSession.getState().user?.id ?? '');
       const bill = await api.getBill(shareCode);
-      return { bill, unsaved: await readUnsavedEdit(bill.id) };
+      const unsavedKey = prefix + bill.id;
+      return { bill, unsaved: await readUnsavedEdit(unsavedKey), unsavedKey };
     },
     gcTime: 0,
     staleTime: 'static',

@@ -2,7 +2,7 @@ import { LIMITS } from '@receipt-splitting/core';
 import { useCallback, useEffect, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { createId } from '@/api/client';
-import { blankRow, isBlankRow, type RowValues } from '@/forms/contents';
+import { blankRow, isBlankRow, lacksSpareRow, type RowValues } from '@/forms/contents';
 import type { ContentsForm } from './useContentsEditor';
 
 export interface ItemRows {
@@ -14,7 +14,7 @@ export interface ItemRows {
   undoRemove: () => void;
 }
 
-/** The item rows, always ending in a blank one, so that Next has somewhere to go. */
+/** The item rows, with a spare one added as the last is typed in. */
 export function useItemRows({ control, getValues }: ContentsForm): ItemRows {
   const { fields, append, insert, remove } = useFieldArray({
     control,
@@ -30,9 +30,8 @@ export function useItemRows({ control, getValues }: ContentsForm): ItemRows {
   const full = fields.length >= LIMITS.items;
 
   useEffect(() => {
-    if (full || getValues('items').slice(-1).some(isBlankRow)) return;
-    append(blankRow(createId()), { shouldFocus: false });
-  }, [append, endsBlank, fields.length, full, getValues]);
+    if (lacksSpareRow(getValues('items'))) append(blankRow(createId()), { shouldFocus: false });
+  }, [append, endsBlank, fields.length, getValues]);
 
   const removeRow = useCallback(
     (index: number) => {

@@ -45,12 +45,12 @@ export default {
     join: 'Join this bill',
   },
   item: {
-    share: 'Share',
     shared: 'Shared',
     sharedLabel: 'Shared: {{name}}',
     options: 'Who had {{name}}?',
     noneTaken: '0 of {{quantity}} taken',
     allTaken: '{{quantity}} of {{quantity}} taken',
+    yourCount: 'How many did you have?',
     theirCount: 'How many for {{name}}?',
     countLabel: 'count of {{name}}',
     portionsFor: 'Portions for {{name}}',

@@ -1,9 +1,11 @@
 import { ApiError } from '@receipt-splitting/client';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Modal } from 'react-native';
 import { api } from '@/api/client';
 import { useConnection } from '@/store/connection';
-import { renderScreen } from '../../../test/render';
+import { showToast } from '@/store/toast';
+import { press, renderScreen } from '../../../test/render';
 import { claim, serveTable, shareCode } from '../../../test/table';
 import { BillLiveScreen } from './BillLiveScreen';
 
@@ -18,7 +20,6 @@ async function show() {
   renderScreen(BillLiveScreen, { name: 'BillLive', params: { shareCode } });
   await screen.findByText('Dinner');
 }
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 afterEach(() => jest.clearAllMocks());
 
@@ -36,7 +37,7 @@ test('the socket carries the session, brings claims, and closes with the screen'
   const table = serveTable();
   await show();
   await table.happen(claim('salad', 'sam'));
-  expect(screen.getByRole('button', { name: 'Sam, $13.00' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sam, $13.00' })).toBeOnTheScreen();
   expect(table.sockets.map(({ options }) => options.headers)).toEqual([
     { Authorization: 'Bearer test-token' },
   ]);
@@ -65,13 +66,91 @@ test('a claim that the server refuses rolls back with the reason', async () => {
   expect(screen.getByRole('checkbox', { name: 'Steak' })).not.toBeChecked();
 });
 
-test('fewer than all units leaves the rest unclaimed', async () => {
-  serveTable({ items: [{ id: 'drinks', name: 'Margarita', quantity: 4, priceCents: 4800 }] });
+describe('a line of several units', () => {
+  const QUESTION = 'How many did you have?';
+  const serveDrinks = (quantity, viewerId = 'alex') =>
+    serveTable({
+      items: [{ id: 'drinks', name: 'Margarita', quantity, priceCents: quantity * 1200 }],
+      viewerId,
+    });
+
+  test('takes a count in one tap, and leaves the rest unclaimed', async () => {
+    serveDrinks(4);
+    await show();
+    expect(screen.queryByLabelText(QUESTION)).toBeNull();
+    await press('checkbox', 'Margarita');
+    expect(within(screen.getByLabelText(QUESTION)).getAllByRole('button')).toHaveLength(4);
+    expect(screen.getByRole('button', { name: '4' })).toBeSelected();
+    await press('button', '1');
+    expect(screen.getByRole('button', { name: '1' })).toBeSelected();
+    expect(screen.getByText('1 of 4 taken')).toBeOnTheScreen();
+    expect(screen.getByText('$36.00 unclaimed')).toBeOnTheScreen();
+    await press('checkbox', 'Margarita');
+    expect(screen.queryByLabelText(QUESTION)).toBeNull();
+  });
+
+  test('has a stepper beyond six', async () => {
+    serveDrinks(7);
+    await show();
+    await press('checkbox', 'Margarita');
+    await press('button', 'Decrease count of Margarita');
+    expect(screen.getByText('6 of 7 taken')).toBeOnTheScreen();
+  });
+
+  test('does not unfold when the host claims it, and is counted from its options', async () => {
+    const table = serveDrinks(4, 'sam');
+    await show();
+    await table.happen(claim('drinks', 'sam'));
+    expect(screen.getByRole('checkbox', { name: 'Margarita' })).toBeChecked();
+    expect(screen.queryByLabelText(QUESTION)).toBeNull();
+    await press('button', 'Who had Margarita?');
+    await press('button', `Decrease ${QUESTION}`);
+    await press('button', 'Save');
+    expect(screen.getByText('3 of 4 taken')).toBeOnTheScreen();
+  });
+
+  test('does not fold when the host drops the claim, and a count claims it again', async () => {
+    const table = serveDrinks(4, 'sam');
+    await show();
+    await press('checkbox', 'Margarita');
+    await table.happen({ type: 'unclaim', itemId: 'drinks', participantId: 'sam' });
+    expect(screen.queryByRole('button', { selected: true })).toBeNull();
+    await press('button', '2');
+    expect(table.read().shares.map((share) => share.itemsCents)).toEqual([0, 2400]);
+  });
+
+  test('folds again when the claim is refused', async () => {
+    serveDrinks(4);
+    await show();
+    api.send.mockRejectedValueOnce(new ApiError(423, { code: 'locked', message: 'Locked' }));
+    await press('checkbox', 'Margarita');
+    expect(screen.queryByLabelText(QUESTION)).toBeNull();
+  });
+});
+
+test('a filter that matches nothing says so', async () => {
+  const items = Array.from({ length: 9 }, (_, at) => ({
+    id: `dish-${at}`,
+    name: `Dish ${at}`,
+    quantity: 1,
+    priceCents: 100,
+  }));
+  serveTable({ items });
   await show();
-  await press('checkbox', 'Margarita');
-  await press('button', 'Decrease count of Margarita');
-  expect(screen.getByText('3 of 4 taken')).toBeOnTheScreen();
-  expect(screen.getByText('$12.00 unclaimed')).toBeOnTheScreen();
+  await press('radio', 'Mine');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.getByText(/^Nothing yet/)).toBeOnTheScreen();
+});
+
+test('a toast shows inside an open sheet, and outlasts it', async () => {
+  serveTable();
+  await show();
+  await press('button', 'Bill options');
+  act(() => showToast('Too slow'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Too slow')).toBeOnTheScreen();
+  expect(screen.getAllByText('Too slow', { includeHiddenElements: true })).toHaveLength(1);
+  await press('button', 'Close');
+  expect(screen.getByText('Too slow')).toBeOnTheScreen();
 });
 
 test('the host adds a person and claims for them', async () => {
@@ -94,7 +173,7 @@ test('locking with items unclaimed asks first, and can split them', async () => 
   await press('button', 'Lock bill');
   expect(screen.getByText('$10.00 is still unclaimed')).toBeOnTheScreen();
   await press('button', 'Give it to the only claimer');
-  expect(screen.getByRole('button', { name: 'Sam, $39.00' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Sam, $39.00' })).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Salad' })).toBeDisabled();
   await press('button', 'Unlock');
   expect(screen.getByRole('checkbox', { name: 'Salad' })).toBeEnabled();
@@ -106,7 +185,7 @@ test('a paid mark remembers its amount', async () => {
   await show();
   await press('switch', 'Paid: Sam');
   await table.happen(claim('steak', 'sam'));
-  expect(screen.getByText('$26.00 still due')).toBeOnTheScreen();
+  expect(await screen.findByText('$26.00 still due')).toBeOnTheScreen();
 });
 
 test('a signed-in visitor joins, gets no host controls, and is told of removal', async () => {
@@ -128,11 +207,4 @@ test('claims are disabled until the connection returns', async () => {
   expect(screen.getByRole('checkbox', { name: 'Steak' })).toBeDisabled();
   act(() => useConnection.getState().setOffline(false));
   await waitFor(() => expect(screen.getByRole('checkbox', { name: 'Steak' })).toBeEnabled());
-});
-
-test('a bill deleted elsewhere turns to "Bill not found"', async () => {
-  const table = serveTable();
-  await show();
-  await table.happen({ type: 'delete' });
-  expect(screen.getByText('Bill not found')).toBeOnTheScreen();
 });

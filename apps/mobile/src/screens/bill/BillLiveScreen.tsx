@@ -1,14 +1,15 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { BillPending } from '@/components/bill/BillPending';
 import { LiveTable } from '@/components/bill/LiveTable';
-import { useLiveBill } from '@/hooks/useLiveBill';
+import { useHeldBill } from '@/hooks/useLiveBill';
 import type { SignedInProps } from '@/navigation/types';
 
 export function BillLiveScreen({ navigation, route }: SignedInProps<'BillLive'>): ReactElement {
   const { shareCode } = route.params;
-  const { live, state } = useLiveBill(shareCode);
-  const { bill } = state;
-  const draft = bill?.status === 'draft';
+  const live = useHeldBill(shareCode);
+  // Only the status: each part of the table follows its own slice of the bill.
+  const status = useSyncExternalStore(live.subscribe, () => live.getState().bill?.status);
+  const draft = status === 'draft';
 
   useEffect(() => {
     if (draft) navigation.replace('EditItems', { shareCode });
@@ -25,23 +26,19 @@ export function BillLiveScreen({ navigation, route }: SignedInProps<'BillLive'>)
     };
   }, [navigation, live]);
 
-  const openPerson = useCallback(
-    (participantId: string) => navigation.navigate('Breakdown', { shareCode, participantId }),
-    [navigation, shareCode],
-  );
   const leave = (): void => navigation.popTo('Tabs');
 
-  if (!bill || draft) return <BillPending state={state} onRetry={live.wake} onLeave={leave} />;
+  if (!status || draft) return <BillPending live={live} onLeave={leave} />;
   return (
     <LiveTable
       key={shareCode}
-      bill={bill}
-      state={state}
       live={live}
       onLeave={leave}
       onShare={() => navigation.navigate('Share', { shareCode })}
       onEdit={() => navigation.navigate('EditItems', { shareCode })}
-      onOpenPerson={openPerson}
+      onOpenPerson={(participantId) =>
+        navigation.navigate('Breakdown', { shareCode, participantId })
+      }
     />
   );
 }

@@ -19,10 +19,7 @@ export function BreakdownScreen({ navigation, route }: SignedInProps<'Breakdown'
   const { live, state } = useLiveBill(shareCode);
   const { bill } = state;
 
-  if (!bill)
-    return (
-      <BillPending state={state} onRetry={live.wake} onLeave={() => navigation.popTo('Tabs')} />
-    );
+  if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
 
   const breakdown = breakdownOf(bill, participantId, locale);
   const managing =

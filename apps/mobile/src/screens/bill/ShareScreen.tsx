@@ -21,10 +21,7 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
   // The system's back gesture neither blurs the field nor presses a button.
   useEffect(() => navigation.addListener('beforeRemove', () => void handle.save()));
 
-  if (!bill)
-    return (
-      <BillPending state={state} onRetry={live.wake} onLeave={() => navigation.popTo('Tabs')} />
-    );
+  if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
 
   const hosting = bill.participants.some(({ id, isHost }) => isHost && id === bill.viewerId);
   const locked = bill.status === 'locked';

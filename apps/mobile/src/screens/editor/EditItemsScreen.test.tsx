@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { endSession, useSession } from '@/store/session';
 import { serveBill, SHARE_CODE } from '../../../test/billServer';
-import { renderScreen } from '../../../test/render';
+import { renderScreen, testUser } from '../../../test/render';
 import { EditItemsScreen } from './EditItemsScreen';
 
 const item = (name, priceCents, position = 0) => ({
@@ -20,11 +21,15 @@ const press = (name, role = 'button') =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const total = () => screen.getByTestId('editor-total');
 const shared = () => screen.findByText(`At Share ${SHARE_CODE}`);
-const render = () =>
-  renderScreen(EditItemsScreen, { name: 'EditItems', params: { shareCode: SHARE_CODE } });
+const render = (options) =>
+  renderScreen(EditItemsScreen, {
+    name: 'EditItems',
+    params: { shareCode: SHARE_CODE },
+    ...options,
+  });
 
-async function open() {
-  const rendered = render();
+async function open(options) {
+  const rendered = render(options);
   await screen.findByLabelText('Item 1 name', {}, { timeout: 10_000 });
   return rendered;
 }
@@ -143,6 +148,33 @@ test('typing survives leaving the screen, until it is discarded', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('typing outlasts an expired session, for the same account alone', async () => {
+  serveBill(OPEN);
+  const leave = ({ unmount }, ending) =>
+    act(async () => {
+      endSession(ending);
+      unmount();
+    });
+  const first = await open();
+  await type('Item 1 name', 'Secret nachos');
+  await leave(first, { expired: true });
+
+  // This server takes everyone for the host, so only the device's own keys keep them apart.
+  const other = await open({ user: { ...testUser, id: 'user-2' } });
+  expect(field('Item 1 name')).toHaveDisplayValue('Nachos');
+  await leave(other);
+
+  await open();
+  expect(field('Item 1 name')).toHaveDisplayValue('Secret nachos');
+});
+
+test('a refused token on the photo ends the session, like any other call', async () => {
+  const server = serveBill(OPEN);
+  server.photoStatus = 401;
+  await open();
+  await waitFor(() => expect(useSession.getState().expired).toBe(true));
+});
+
 test('a save that stops halfway can be edited and sent again', async () => {
   const server = serveBill();
   server.failing.add('status');
@@ -196,7 +228,7 @@ test('200 items mount a screenful of rows and are all saved', async () => {
   const server = serveBill({ ...OPEN, items });
   await open();
   expect(screen.getAllByLabelText(/^Item \d+ name$/).length).toBeLessThan(40);
-  screen.getByText('A bill holds up to 200 items.');
+  await screen.findByText('A bill holds up to 200 items.');
   await type('Item 1 price', '2');
   await press('Save & share');
   await shared();
