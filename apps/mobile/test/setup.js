@@ -21,7 +21,11 @@ jest.mock('expo-localization', () => {
   return { getLocales: () => locales, useLocales: () => locales };
 });
 jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  CryptoEncoding: { BASE64: 'base64' },
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 jest.mock('react-native-keychain', () => {
   const entries = new Map();

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { renderScreen } from '../../../test/render';
+import { useConnection } from '@/store/connection';
+import { press, renderScreen } from '../../../test/render';
 import { claim, serveTable, shareCode } from '../../../test/table';
 import { BreakdownScreen } from './BreakdownScreen';
 
@@ -13,7 +14,6 @@ async function showSam(...commands) {
   await screen.findByText('Sam');
   return table;
 }
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const totals = (table) => table.read().shares.map((share) => share.totalCents);
 
 test('shows fractions, tax and tip, and copies the amount and the handle', async () => {
@@ -52,4 +52,30 @@ test('removing a person releases their claims', async () => {
 test('a locked bill offers neither', async () => {
   await showSam(claim('steak', 'sam'), { type: 'setStatus', status: 'locked' });
   expect(screen.queryByRole('button', { name: /Treat|Remove/ })).toBeNull();
+});
+
+test('someone with no claim owes nothing, and cannot be treated', async () => {
+  await showSam();
+  expect(screen.getByLabelText(/^Total, \$0\.00/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Treat Sam' })).toBeNull();
+});
+
+test('a bill without a payment handle leads the host to add one', async () => {
+  await showSam({ type: 'setDetails', payHandle: null });
+  await press('button', 'Add a payment handle');
+  expect(screen.getByText(`At Share ${shareCode}`)).toBeOnTheScreen();
+});
+
+test('offline, the amounts stay and the host’s actions wait', async () => {
+  await showSam(claim('steak', 'sam'));
+  act(() => useConnection.getState().setOffline(true));
+  expect(screen.getByLabelText(/^Total, \$26\.00/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Treat Sam' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Remove or merge' })).toBeDisabled();
+});
+
+test('says so when the person is removed from another phone', async () => {
+  const table = await showSam();
+  await table.happen({ type: 'removePerson', participantId: 'sam' });
+  expect(screen.getByText('This person is no longer on the bill')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { recognizeText } from 'expo-mlkit-ocr';
 import { Linking } from 'react-native';
-import { answerRequests, renderScreen } from '../../../test/render';
+import { answerRequests, press, renderScreen } from '../../../test/render';
 import { ScanScreen } from './ScanScreen';
 
 let mockPermission;
@@ -35,15 +35,14 @@ function openScan(permission) {
   });
   renderScreen(ScanScreen, { name: 'Scan', params: { shareCode: 'abc' } });
 }
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a denied camera is explained, with Settings and manual entry on offer', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   openScan({ granted: false });
   expect(screen.getByText(/only to photograph a receipt/)).toBeTruthy();
-  await press('Open Settings');
+  await press('button', 'Open Settings');
   expect(openSettings).toHaveBeenCalled();
-  await press('Enter manually');
+  await press('button', 'Enter manually');
   expect(await screen.findByText('At EditItems abc')).toBeTruthy();
 });
 
@@ -52,7 +51,7 @@ test('a photo becomes the draft, once, even when its upload fails', async () => 
     blocks: [column(0, ['2 Tacos', 'Tax', 'Total']), column(300, ['9.00', '0.72', '9.72'])],
   });
   openScan({ granted: true });
-  await press('Choose a photo');
+  await press('button', 'Choose a photo');
   expect(await screen.findByText('At EditItems abc')).toBeTruthy();
   expect(await screen.findByText(/will save without it/)).toBeTruthy();
   expect(saves).toMatchObject([
@@ -67,9 +66,9 @@ test('a photo becomes the draft, once, even when its upload fails', async () => 
 test('a photo without prices offers a retake', async () => {
   recognizeText.mockResolvedValue({ blocks: [] });
   openScan({ granted: true });
-  await press('Choose a photo');
+  await press('button', 'Choose a photo');
   expect(await screen.findByText("Couldn't read receipt")).toBeTruthy();
-  await press('Retake');
+  await press('button', 'Retake');
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeTruthy();
   expect(saves).toEqual([]);
 });
