@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
 import { accountRoutes } from './accounts/routes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { dashboardRoutes } from './bills/dashboardRoutes';
 import { billRoutes } from './bills/routes';
 import { liveRoutes } from './live/routes';
+import { describeApi } from './openapi/document';
 import { photoRoutes } from './photos/routes';
 import type { Services } from './services';
 import { appPages } from './web/appPages';
@@ -13,9 +15,17 @@ import { guestPage } from './web/guestPage';
 const API = [signInRoutes, accountRoutes, photoRoutes, dashboardRoutes, billRoutes, liveRoutes];
 const PAGES = [associations, guestPage, appPages];
 
+const health = {
+  operationId: 'getHealth',
+  tags: ['Server'],
+  summary: 'Check that the server and its database answer',
+  response: { 200: z.object({ status: z.literal('ok') }).describe('They do') },
+};
+
 /** Every address that the server answers. */
 export async function registerRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  app.get('/healthz', async () => {
+  await describeApi(app, services);
+  app.get('/healthz', { schema: health }, async () => {
     await services.db.selectFrom('bills').select('id').limit(1).execute();
     return { status: 'ok' };
   });

@@ -11,29 +11,35 @@ function readText(typed: string, maxLength: number, context: z.RefinementCtx): s
   return z.NEVER;
 }
 
-const text = (maxLength: number): z.ZodType<string, string> =>
-  z.string('Enter some text').transform((typed, context) => readText(typed, maxLength, context));
+export const textSchema = (maxLength: number): z.ZodType<string, string> =>
+  z
+    .string('Enter some text')
+    .meta({ minLength: 1, maxLength })
+    .transform((typed, context) => readText(typed, maxLength, context));
 
 const wholeNumber = (min: number, max: number): z.ZodInt =>
   z.int(`Use a whole number from ${min} to ${max}`).min(min).max(max);
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, - or _');
-export const titleSchema = text(LIMITS.title);
-export const displayNameSchema = text(LIMITS.displayName);
-export const itemNameSchema = text(LIMITS.itemName);
+export const titleSchema = textSchema(LIMITS.title);
+export const displayNameSchema = textSchema(LIMITS.displayName);
+export const itemNameSchema = textSchema(LIMITS.itemName);
 export const centsSchema = wholeNumber(0, LIMITS.amountCents);
 export const portionsSchema = wholeNumber(1, LIMITS.portions);
 
 export const payHandleSchema = z
   .string()
+  .meta({ maxLength: LIMITS.payHandle })
   .nullable()
+  .describe('Blank or null clears it')
   .transform((typed, context) =>
     typed?.trim() ? readText(typed, LIMITS.payHandle, context) : null,
   );
 
 export const currencySchema = z
   .string()
-  .refine((code) => CURRENCY_CODES.includes(code), 'Use an ISO 4217 currency code, such as USD');
+  .refine((code) => CURRENCY_CODES.includes(code), 'Use an ISO 4217 currency code, such as USD')
+  .meta({ description: 'An ISO 4217 code', examples: ['USD'] });
 
 const percentSchema = z
   .number(`Use a percent from 0 to ${LIMITS.tipPercent}`)

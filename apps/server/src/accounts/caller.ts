@@ -20,19 +20,25 @@ declare module 'fastify' {
 
 const GUEST_TOKEN = /^[A-Za-z0-9_-]{32,256}$/;
 
-/** Reads the request's token. A session wins over a guest token; a dead session is refused. */
+/**
+ * Reads the request's token. A session wins over a guest token; a dead session is refused.
+ * `isDiner` lets a session through from a network on which someone is guessing them.
+ */
 export async function identify(
   services: Services,
   request: FastifyRequest,
+  isDiner?: (caller: Caller) => Promise<boolean>,
 ): Promise<Caller | null> {
   const { authorization, 'x-guest-token': guestToken } = request.headers;
   if (authorization !== undefined && /^Bearer\b/i.test(authorization)) {
     const tokenHash = hashToken(authorization.slice('Bearer'.length).trim());
     const user = await userOfSession(services.db, tokenHash);
-    if (!user) {
-      await services.limits.count('unknownToken', request);
-      throw signInRequired('Your session has ended. Sign in again.');
-    }
+    await services.limits.screen('unknownToken', request, {
+      secret: tokenHash,
+      outcome: user ? 'right' : 'wrong',
+      isNoGuess: user && isDiner && (() => isDiner({ tokenHash, user })),
+    });
+    if (!user) throw signInRequired('Your session has ended. Sign in again.');
     if (user.provider === LOCAL_PROVIDER && services.settings.localSignIn === 'off') {
       throw signInRequired('Sign-in by name is off on this server (LOCAL_SIGN_IN).');
     }

@@ -16,6 +16,9 @@ import { issueChallenge, spendChallenge } from './challenges';
 import { notConfigured, signInFailed } from './refusals';
 import { createUser, openSession, type Session } from './store';
 
+/** WebAuthn's own limit. A much longer id would not fit PostgreSQL's index. */
+const MAX_CREDENTIAL_ID_BYTES = 1023;
+
 /** Passkeys belong to a domain name, so a server known only by its IP address has none. */
 export function relyingPartyId({ publicUrl = 'http://localhost' }: Settings): string | null {
   const { hostname } = new URL(publicUrl);
@@ -82,6 +85,7 @@ export async function registerPasskey(
   if (!checked?.verified || !displayName || purpose.user_id !== (user?.id ?? null)) throw refused;
 
   const { id, publicKey, counter } = checked.registrationInfo.credential;
+  if (Buffer.byteLength(id, 'base64url') > MAX_CREDENTIAL_ID_BYTES) throw refused;
   return db.transaction().execute(async (trx) => {
     const userId =
       user?.id ??

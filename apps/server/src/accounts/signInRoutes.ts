@@ -1,47 +1,17 @@
-import { checkText, type SignInOptions } from '@receipt-splitting/core';
-import { displayNameSchema } from '@receipt-splitting/core/schemas';
-import { z } from 'zod';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { badInput } from '../http/errors';
+import { hashToken } from '../secrets';
 import type { Routes } from '../services';
 import { identify } from './caller';
+import * as calls from './calls';
 import { issueChallenge } from './challenges';
 import { identityOfToken } from './idTokens';
 import { guardLocalSignIn, LOCAL_PROVIDER, offersLocalSignIn } from './localSignIn';
 import { creationOptions, registerPasskey, relyingPartyId, signInWithPasskey } from './passkeys';
-import { startSession } from './store';
+import { startSession, type Session } from './store';
 
-const SUBJECT_LENGTH = 200;
 const APP_REDIRECT = 'receipt-splitting://sign-in';
-
-const passkeyBody = z.object({
-  challenge: z.string(),
-  credential: z.looseObject({ id: z.base64url() }),
-});
-
-const sessionBody = z.discriminatedUnion(
-  'provider',
-  [
-    z.object({
-      provider: z.literal(LOCAL_PROVIDER),
-      subject: z.string().transform((text, context) => {
-        const checked = checkText(text, SUBJECT_LENGTH);
-        if (checked.ok) return checked.text;
-        context.addIssue(checked.reason);
-        return z.NEVER;
-      }),
-      displayName: displayNameSchema,
-    }),
-    passkeyBody.extend({ provider: z.literal('passkey') }),
-    z.object({
-      provider: z.enum(['google', 'apple', 'microsoft']),
-      idToken: z.string(),
-      nonce: z.string().optional(),
-      authorizationCode: z.string().optional(),
-      displayName: z.string().optional(),
-    }),
-  ],
-  'This server does not offer that way to sign in',
-);
 
 export const signInRoutes: Routes = async (app, { services }) => {
   const { db, limits, settings } = services;
@@ -50,7 +20,29 @@ export const signInRoutes: Routes = async (app, { services }) => {
     limits.count(request.method === 'GET' ? 'stranger' : 'signIn', request),
   );
 
-  app.get('/sign-in-options', async (request): Promise<SignInOptions> => {
+  async function signIn(
+    request: FastifyRequest,
+    body: z.output<typeof calls.signIn.body>,
+  ): Promise<Session> {
+    if (body.provider === 'passkey')
+      return signInWithPasskey(services, body.challenge, body.credential);
+    if (body.provider !== LOCAL_PROVIDER)
+      return startSession(db, await identityOfToken(db, settings.providers, body));
+    guardLocalSignIn(settings.localSignIn, request);
+    return startSession(db, body);
+  }
+
+  /** A new session must work on its own network, even while someone there is guessing others. */
+  async function handOver(request: FastifyRequest, session: Session): Promise<Session> {
+    await limits.screen('unknownToken', request, {
+      secret: hashToken(session.token),
+      outcome: 'right',
+      isNoGuess: () => true,
+    });
+    return session;
+  }
+
+  app.get('/sign-in-options', { schema: calls.getSignInOptions }, async (request) => {
     const rpId = relyingPartyId(settings);
     return {
       local: offersLocalSignIn(settings.localSignIn, request),
@@ -61,30 +53,22 @@ export const signInRoutes: Routes = async (app, { services }) => {
     };
   });
 
-  app.post('/challenges', async () => ({ challenge: await issueChallenge(db) }));
+  app.post('/challenges', { schema: calls.createChallenge }, async () => ({
+    challenge: await issueChallenge(db),
+  }));
 
-  app.post('/sessions', { schema: { body: sessionBody } }, async (request) => {
-    const { body } = request;
-    if (body.provider === 'passkey')
-      return signInWithPasskey(services, body.challenge, body.credential);
-    if (body.provider !== LOCAL_PROVIDER)
-      return startSession(db, await identityOfToken(db, settings.providers, body));
-    guardLocalSignIn(settings.localSignIn, request);
-    return startSession(db, body);
-  });
-
-  app.post(
-    '/passkey-options',
-    { schema: { body: z.object({ displayName: displayNameSchema.optional() }) } },
-    async (request) => {
-      const { displayName } = request.body;
-      const owner = (await identify(services, request))?.user ?? (displayName && { displayName });
-      if (!owner) throw badInput('displayName', 'Enter your name');
-      return creationOptions(services, owner);
-    },
+  app.post('/sessions', { schema: calls.signIn }, async (request) =>
+    handOver(request, await signIn(request, request.body)),
   );
 
-  app.post('/passkeys', { schema: { body: passkeyBody } }, async (request, reply) => {
+  app.post('/passkey-options', { schema: calls.createPasskeyOptions }, async (request) => {
+    const { displayName } = request.body;
+    const owner = (await identify(services, request))?.user ?? (displayName && { displayName });
+    if (!owner) throw badInput('displayName', 'Enter your name');
+    return creationOptions(services, owner);
+  });
+
+  app.post('/passkeys', { schema: calls.addPasskey }, async (request, reply) => {
     const { challenge, credential } = request.body;
     const session = await registerPasskey(
       services,
@@ -92,7 +76,7 @@ export const signInRoutes: Routes = async (app, { services }) => {
       challenge,
       credential,
     );
-    return session ?? reply.code(204).send();
+    return session ? handOver(request, session) : reply.code(204).send();
   });
 
   // On Android, Apple posts its answer to an HTTPS address, which can only be the server's.
@@ -102,7 +86,7 @@ export const signInRoutes: Routes = async (app, { services }) => {
       { parseAs: 'string' },
       (_request, body, done) => done(null, body),
     );
-    scope.post('/apple/callback', { schema: { body: z.string().max(8192) } }, (request, reply) =>
+    scope.post('/apple/callback', { schema: calls.returnFromApple }, (request, reply) =>
       reply.redirect(`${APP_REDIRECT}?${new URLSearchParams(request.body as string)}`, 303),
     );
   });

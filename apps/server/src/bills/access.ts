@@ -12,27 +12,38 @@ declare module 'fastify' {
   }
 }
 
+function shareCodeOf(request: FastifyRequest): string {
+  return (request.params as { shareCode: string }).shareCode;
+}
+
+export function hasJoined(stored: StoredBill | undefined, caller: Caller | null): boolean {
+  return stored !== undefined && actorOn(stored, caller).participantId !== null;
+}
+
 /** Finds the bill that the URL names and counts the request: for page, API and socket alike. */
 export async function lookUpBill(
   { bills, limits }: Services,
   request: FastifyRequest,
 ): Promise<StoredBill | undefined> {
-  const { shareCode } = request.params as { shareCode: string };
-  const stored = await bills.find(shareCode, request.caller);
-  if (!stored) {
-    await limits.count('unknownCode', request);
-    return undefined;
-  }
+  const { caller } = request;
+  const stored = await bills.find(shareCodeOf(request), caller);
+  const joined = hasJoined(stored, caller);
+  await limits.screen('unknownCode', request, {
+    secret: shareCodeOf(request),
+    outcome: !stored ? 'wrong' : stored.bill.status === 'draft' ? 'private' : 'right',
+    isNoGuess: () => joined,
+  });
   // Anyone can invent a guest token, so it earns its own allowance only once it has joined.
-  const { signedIn, participantId } = actorOn(stored, request.caller);
-  await limits.count(signedIn || participantId ? 'caller' : 'stranger', request);
+  if (stored) await limits.count(caller?.user || joined ? 'caller' : 'stranger', request);
   return stored;
 }
 
 /** An `onRequest` hook for the API routes under one bill. */
 export function readersOnly(services: Services): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
-    request.caller = await identify(services, request);
+    request.caller = await identify(services, request, async (caller) =>
+      hasJoined(await services.bills.find(shareCodeOf(request), caller), caller),
+    );
     request.stored = (await lookUpBill(services, request)) ?? null;
     billOf(request);
   };

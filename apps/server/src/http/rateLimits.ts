@@ -1,54 +1,84 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refused } from './errors';
+import { Guesses, MINUTE_MS } from './guesses';
+import { networkOf } from './network';
 
 /** A whole restaurant shares one address, so those allowances hold several tables of 50. */
 export const ALLOWANCES = {
-  caller: { perMinute: 1200, by: 'caller', what: 'requests' },
-  stranger: { perMinute: 3000, by: 'address', what: 'requests from this network' },
-  signIn: { perMinute: 200, by: 'address', what: 'sign-ins from this network' },
-  join: { perMinute: 300, by: 'address', what: 'joins from this network' },
-  unknownToken: { perMinute: 300, by: 'address', what: 'expired sign-ins from this network' },
-  unknownCode: { perMinute: 300, by: 'address', what: 'unknown links from this network' },
+  caller: { perMinute: 1200, what: 'requests' },
+  stranger: { perMinute: 3000, what: 'requests from this network' },
+  signIn: { perMinute: 200, what: 'sign-ins from this network' },
+  join: { perMinute: 300, what: 'joins from this network' },
+  unknownToken: { perMinute: 300, what: 'expired sign-ins from this network' },
+  unknownCode: { perMinute: 300, what: 'unknown links from this network' },
 } as const;
 
-export type Allowance = keyof typeof ALLOWANCES;
+type Allowance = keyof typeof ALLOWANCES;
+type Secret = 'unknownToken' | 'unknownCode';
+type Counted = Exclude<Allowance, Secret>;
 
-export interface RateLimits {
-  /** Counts the request, and throws a 429 once the allowance is used up. */
-  count(allowance: Allowance, request: FastifyRequest): Promise<void>;
+export interface Attempt {
+  secret: string;
+  /** `private` is right for this caller alone, so the rest of their network gains nothing by it. */
+  outcome: 'right' | 'private' | 'wrong';
+  /** Whether the caller has other proof, such as a place on the bill in question. */
+  isNoGuess?(): boolean | Promise<boolean>;
 }
 
-type Counter = ReturnType<FastifyInstance['createRateLimit']>;
+/** Both calls throw a 429 once the allowance is used up. */
+export interface RateLimits {
+  count(allowance: Counted, request: FastifyRequest): Promise<void>;
+  /** Past the allowance, right and wrong secrets get the same answer, so guessing shows nothing. */
+  screen(allowance: Secret, request: FastifyRequest, attempt: Attempt): Promise<void>;
+}
+
+function tooMany(allowance: Allowance, seconds: number): Refused {
+  const { perMinute, what } = ALLOWANCES[allowance];
+  return new Refused({
+    status: 429,
+    code: 'rate_limited',
+    message: `Too many ${what} (${perMinute} a minute). Try again in ${seconds} s.`,
+    retryAfterSeconds: seconds,
+  });
+}
+
+/** A flood on one bill leaves the pages and sockets of the next table alone. */
+function networkAndBill(request: FastifyRequest): string {
+  const { shareCode = '' } = request.params as { shareCode?: string };
+  return `${networkOf(request)} ${shareCode}`;
+}
 
 export async function createRateLimits(
   app: FastifyInstance,
   enabled: boolean,
 ): Promise<RateLimits> {
-  if (!enabled) return { count: async () => {} };
-  await app.register(rateLimit, { global: false });
-  const counters = Object.fromEntries(
-    Object.entries(ALLOWANCES).map(([name, { perMinute, by }]) => [
-      name,
-      app.createRateLimit({
-        max: perMinute,
-        timeWindow: 60_000,
-        keyGenerator: (request) => (by === 'caller' && request.caller?.tokenHash) || request.ip,
-      }),
-    ]),
-  ) as Record<Allowance, Counter>;
+  if (!enabled) return { count: async () => {}, screen: async () => {} };
+  await app.register(rateLimit, { global: false, timeWindow: MINUTE_MS });
+  const counter = (allowance: Counted, keyGenerator: (request: FastifyRequest) => string) =>
+    app.createRateLimit({ max: ALLOWANCES[allowance].perMinute, keyGenerator });
+  const counters = {
+    caller: counter('caller', ({ caller }) => caller!.tokenHash),
+    stranger: counter('stranger', networkAndBill),
+    signIn: counter('signIn', networkOf),
+    join: counter('join', networkOf),
+  };
+  const tried = {
+    unknownToken: new Guesses(ALLOWANCES.unknownToken.perMinute),
+    unknownCode: new Guesses(ALLOWANCES.unknownCode.perMinute),
+  };
 
   return {
     async count(allowance, request) {
       const state = await counters[allowance](request);
-      if (state.isAllowed || !state.isExceeded) return;
-      const { perMinute, what } = ALLOWANCES[allowance];
-      throw new Refused({
-        status: 429,
-        code: 'rate_limited',
-        message: `Too many ${what} (${perMinute} a minute). Try again in ${state.ttlInSeconds} s.`,
-        retryAfterSeconds: state.ttlInSeconds,
-      });
+      if (!state.isAllowed && state.isExceeded) throw tooMany(allowance, state.ttlInSeconds);
+    },
+    async screen(allowance, request, { secret, outcome, isNoGuess }) {
+      const [guesses, network] = [tried[allowance], networkOf(request)];
+      const seconds = guesses.secondsToWait(network, secret);
+      if (seconds > 0 && !(await isNoGuess?.())) throw tooMany(allowance, seconds);
+      if (outcome === 'right') guesses.wasRight(network, secret);
+      if (outcome === 'wrong') guesses.wasWrong(network, secret);
     },
   };
 }

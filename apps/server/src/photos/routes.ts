@@ -5,6 +5,7 @@ import { actorOn } from '../bills/stored';
 import { lockBill } from '../bills/read';
 import { billNotFound, Refused } from '../http/errors';
 import type { Routes } from '../services';
+import * as calls from './calls';
 import { MAX_PHOTO_MEGABYTES, notAPhoto, photoTooLarge, reencode } from './reencode';
 
 const PHOTO = '/bills/:shareCode/photo';
@@ -35,7 +36,10 @@ export const photoRoutes: Routes = async (app, { services }) => {
   app.addHook('onRequest', readersOnly(services));
   app.addHook('onRequest', hostOnly);
 
-  app.post(PHOTO, async (request, reply) => {
+  // The upload is a stream, which the handler checks as it reads.
+  const unchecked = { validatorCompiler: () => () => true };
+
+  app.post(PHOTO, { schema: calls.setPhoto, ...unchecked }, async (request, reply) => {
     const { id, shareCode, status } = billOf(request).bill;
     if (status === 'locked')
       throw new Refused({ status: 423, code: 'locked', message: 'This bill is locked' });
@@ -51,7 +55,7 @@ export const photoRoutes: Routes = async (app, { services }) => {
     return reply.code(204).send();
   });
 
-  app.get(PHOTO, async (request, reply) => {
+  app.get(PHOTO, { schema: calls.getPhoto }, async (request, reply) => {
     const { jpeg } = await db
       .selectFrom('photos')
       .select('jpeg')
