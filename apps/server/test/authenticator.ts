@@ -39,7 +39,7 @@ export function registration(passkey, challenge) {
   const authData = Buffer.concat([
     authenticatorData(PRESENT_AND_VERIFIED | HOLDS_KEY),
     Buffer.alloc(16),
-    Buffer.from([0, id.length]),
+    Buffer.from([id.length >> 8, id.length & 0xff]),
     id,
     isoCBOR.encode(coseKey),
   ]);

@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { newPasskey, registration } from './authenticator';
 import { CONTENTS, line, newGuest, seedBill, startServer } from './support';
 
 const withItem = (changes) => ({ ...CONTENTS, items: [{ ...line('a', 1), ...changes }] });
-const tooMany = Array.from({ length: 201 }, (_, n) => line(`i${n}`, 1));
+const lines = (length) => Array.from({ length }, (_, n) => line(`i${n}`, 1));
 
 test.each([
   ['provider', 'POST', '/sessions', { provider: 'nobody', idToken: 'x' }],
@@ -20,10 +22,8 @@ test.each([
   ['body', 'PUT', 'B/contents'],
   ['body', 'PUT', 'B/contents', []],
   ['items', 'PUT', 'B/contents', { ...CONTENTS, items: [] }],
-  ['items', 'PUT', 'B/contents', { ...CONTENTS, items: tooMany }],
   ['items', 'PUT', 'B/contents', { ...CONTENTS, items: [line('a', 1), line('a', 2)] }],
   ['items.0.priceCents', 'PUT', 'B/contents', withItem({ priceCents: 1.5 })],
-  ['items.0.priceCents', 'PUT', 'B/contents', withItem({ priceCents: 10 ** 11 + 1 })],
   ['items.0.quantity', 'PUT', 'B/contents', withItem({ quantity: 0 })],
   ['items.0.name', 'PUT', 'B/contents', withItem({ name: 'x'.repeat(81) })],
   ['taxCents', 'PUT', 'B/contents', { ...CONTENTS, taxCents: -1 }],
@@ -37,7 +37,6 @@ test.each([
   ['paid', 'PUT', 'B/participants/p/paid', { paid: 'yes' }],
   ['shared', 'PUT', 'B/items/a/shared', {}],
   ['itemId', 'PUT', 'B/items/%00/shared', { shared: true }],
-  ['portions', 'PUT', 'B/items/a/claims/p', { portions: 100 }],
   ['participantIds.0', 'PUT', 'B/items/a/claimers', { participantIds: [null] }],
 ])('a bad %s in %s %s is named and changes nothing', async (field, method, path, body) => {
   const server = await startServer();
@@ -51,12 +50,36 @@ test.each([
 test.each([
   [400, 'body', 'application/json', '{"title":'],
   [400, 'body', 'application/json', '{"__proto__":{"title":"x"}}'],
-  [413, 'body', 'application/json', JSON.stringify({ title: 'x'.repeat(300_000) })],
   [415, 'Content-Type', 'text/plain', '{"title":"x"}'],
 ])('an unreadable body gets %i, naming %s', async (status, field, type, payload) => {
   const bill = await seedBill(await startServer());
   const who = { headers: { ...bill.host.headers, 'content-type': type } };
   expect(await bill.call(who, 'PATCH', '', payload)).toMatchObject({ status, body: { field } });
+});
+
+test.each([
+  [200, 400, 'items', '/contents', (n) => ({ ...CONTENTS, items: lines(n) })],
+  [10 ** 11, 400, 'items.0.priceCents', '/contents', (n) => withItem({ priceCents: n })],
+  [99, 400, 'items.0.quantity', '/contents', (n) => withItem({ quantity: n })],
+  [99, 400, 'portions', '/items/a/claims/HOST', (n) => ({ share: true, portions: n })],
+  [256, 413, 'body', '/items/a/claims/HOST', (n) => ({ a: ' '.repeat(n * 1024 - 8) })],
+])(
+  'the limit of %i is reached, and then a %i names it and %s',
+  async (limit, status, field, path, body) => {
+    const bill = await seedBill(await startServer());
+    const put = (n) => bill.call(bill.host, 'PUT', path.replace('HOST', bill.host.id), body(n));
+    expect((await put(limit)).status).toBe(200);
+    const message = expect.stringContaining(String(limit));
+    expect(await put(limit + 1)).toMatchObject({ status, body: { field, message } });
+  },
+);
+
+test('a passkey with an id longer than WebAuthn allows is refused', async () => {
+  const server = await startServer();
+  const options = await server.call(null, 'POST', '/passkey-options', { displayName: 'Kim' });
+  const passkey = { ...newPasskey(), id: randomBytes(6000).toString('base64url') };
+  const body = registration(passkey, options.body.challenge);
+  expect((await server.call(null, 'POST', '/passkeys', body)).body.field).toBe('credential');
 });
 
 test('a guest needs a name and a long token', async () => {
