@@ -1,8 +1,9 @@
 #!/usr/bin/env node
-import { parseArgs } from 'node:util';
+import { resolve } from 'node:path';
 import manifest from '../../../package.json';
 import { buildServer, listeningPort } from './app';
-import { HELP, startFailure, startNotice } from './messages';
+import { backUp } from './db/backup';
+import { HELP, startFailure, startNotice, usageFailure } from './messages';
 import { readSettings } from './settings';
 
 async function serve(): Promise<void> {
@@ -22,13 +23,25 @@ async function serve(): Promise<void> {
   console.log(startNotice(settings, listeningPort(app) ?? settings.port));
 }
 
+function backUpTo(file: string): void {
+  const target = resolve(file);
+  backUp(readSettings(process.env), target);
+  console.log(`Backed up to ${target}`);
+}
+
+async function main(words: string[]): Promise<void> {
+  const [first, file] = words;
+  if (words.length === 0) await serve();
+  else if (words.includes('--help') || words.includes('-h')) console.log(HELP);
+  else if (words.length === 1 && (first === '--version' || first === '-v'))
+    console.log(manifest.version);
+  else if (words.length === 2 && first === 'backup' && file && !file.startsWith('-'))
+    backUpTo(file);
+  else throw new Error(usageFailure(words));
+}
+
 try {
-  const { values } = parseArgs({
-    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
-  });
-  if (values.help) console.log(HELP);
-  else if (values.version) console.log(manifest.version);
-  else await serve();
+  await main(process.argv.slice(2));
 } catch (error) {
   console.error(startFailure(error));
   process.exitCode = 1;

@@ -2,14 +2,17 @@ import { isIPv6 } from 'node:net';
 import { isLoopbackAddress, publicOrigin } from './addresses';
 import type { Settings } from './settings';
 
-export const HELP = `Usage: receipt-splitting [--help] [--version]
+const USAGE = `Usage: receipt-splitting                Serve the API, the app and the guest page
+       receipt-splitting backup <file>  Copy the SQLite database, even while it is in use
+       receipt-splitting --help | --version`;
 
-Serves the bill splitter: its API, its guest page and the app's web build.
+export const HELP = `${USAGE}
 
 Settings are environment variables:
   PORT            Port to listen on (3000)
   HOST            Address to listen on (all; loopback when PUBLIC_URL is)
-  DATA_DIR        Folder for the database (your user's data folder)
+  DATA_DIR        Folder for the SQLite database (your user's data folder)
+  DATABASE_URL    A postgres:// address, to use PostgreSQL instead
   PUBLIC_URL      Address in share links (this machine's network address)
   LOCAL_SIGN_IN   Sign-in by name, with no password: off, loopback or network (off)
   TRUST_PROXY     true, or the addresses of your proxies (false)
@@ -19,6 +22,14 @@ Settings are environment variables:
 Sign-in providers and app links, each off until set:
   GOOGLE_CLIENT_IDS, MICROSOFT_CLIENT_ID, APP_ID, ANDROID_CERTIFICATES,
   APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY, APPLE_SERVICES_ID`;
+
+export function usageFailure(words: string[]): string {
+  const problem =
+    words[0] === 'backup'
+      ? 'Name one file to back up to.'
+      : `Unknown arguments: ${words.join(' ')}`;
+  return `${problem}\n\n${USAGE}`;
+}
 
 const SIGN_IN_NOTES: Record<Settings['localSignIn'], string> = {
   off: 'off. Set LOCAL_SIGN_IN=loopback to sign in by name on this computer',
@@ -35,7 +46,7 @@ export function startNotice(settings: Settings, port: number): string {
   return `Receipt Splitting is running.
   App          http://${browsableHost(settings.host)}:${port}
   Share links  ${publicOrigin(settings.publicUrl, port)}
-  Data         ${settings.dataDir}
+  Data         ${settings.databaseUrl ? 'PostgreSQL (DATABASE_URL)' : settings.dataDir}
   Sign-in      ${SIGN_IN_NOTES[settings.localSignIn]}`;
 }
 

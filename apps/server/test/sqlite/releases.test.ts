@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { assertion } from './authenticator';
-import { startServer, tempDir } from './support';
+import { assertion } from '../authenticator';
+import { startServer, tempDir } from '../support';
 
 // Each database was written by `releases/record.ts`. A recording never changes: if one fails here,
 // the release in hand would lose someone's data.

@@ -1,7 +1,7 @@
 // Writes a small database through the API, and the answers that it gave, under this release's
 // version. Run it once for each release that changes the schema; it replaces no earlier recording:
 //
-//   npx tsx apps/server/test/releases/record.ts
+//   npx tsx apps/server/test/sqlite/releases/record.ts
 //
 // The people are made up, and their tokens and passkey open nothing but this file.
 import { createHash, randomBytes } from 'node:crypto';
@@ -10,10 +10,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
-import manifest from '../../../../package.json';
-import { buildServer } from '../../src/app';
-import { readSettings } from '../../src/settings';
-import { newPasskey, registration } from '../authenticator';
+import manifest from '../../../../../package.json';
+import { buildServer } from '../../../src/app';
+import { readSettings } from '../../../src/settings';
+import { newPasskey, registration } from '../../authenticator';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'release-'));
 const app = await buildServer(
