@@ -20,6 +20,7 @@ export {
   paidText,
   peopleOf,
   peopleRows,
+  personRow,
 } from './view/people';
 export type { Person, PersonRow } from './view/people';
 export { progressOf, totalCaveat, type Progress } from './view/progress';

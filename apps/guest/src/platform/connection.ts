@@ -2,6 +2,15 @@ import { createBillApi, createGuestBill, type LiveBill } from '@receipt-splittin
 import type { BillView } from '@receipt-splitting/core';
 import type { Identity } from './identity';
 
+/** A message, because a page that has just been left gets few timers and no frames. */
+function nextTask(): Promise<void> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+}
+
 /** Makes the bill that came with the page live. */
 export function connect(bill: BillView, identity: Identity): LiveBill {
   const live = createGuestBill({
@@ -14,6 +23,7 @@ export function connect(bill: BillView, identity: Identity): LiveBill {
     }),
     shareCode: bill.shareCode,
     initial: bill,
+    yieldToScreen: nextTask,
     openSocket: (url) => new WebSocket(url),
     timers: window,
   });

@@ -1,7 +1,8 @@
 import {
   breakdownOf,
   createItemRows,
-  peopleRows,
+  peopleOf,
+  personRow,
   type LiveBill,
   type LiveState,
 } from '@receipt-splitting/client';
@@ -35,8 +36,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
   const [openPersonId, setOpenPersonId] = useState<string | null>(null);
 
   const rows = rowsOf(bill, locale);
-  const people = peopleRows(bill, locale);
-  const viewer = people.find((person) => person.isViewer);
+  const viewer = personRow(bill, bill.viewerId, locale);
   const openRow = rows.find((row) => row.id === openItemId);
   // A lock ends every follow-up but the news that it refused a tap.
   const following = bill.status === 'open' || followUp?.refusal?.code === 'locked';
@@ -45,7 +45,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
     following && !state.offline && !openRow && rows.find((row) => row.id === followUp?.itemId);
   const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
   const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
-  const peopleList = <PeopleList bill={bill} people={people} onOpen={setOpenPersonId} />;
+  const peopleList = <PeopleList bill={bill} locale={locale} onOpen={setOpenPersonId} />;
 
   const footer = (
     <>
@@ -69,7 +69,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
     <Frame
       title={bill.title}
       subtitle={hostLine(bill, locale)}
-      action={<HeadCountButton count={people.length} />}
+      action={<HeadCountButton count={bill.participants.length} />}
       footer={footer}
     >
       <BillNotes bill={bill} removed={state.removed} storageBlocked={storageBlocked} />
@@ -87,7 +87,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
       {openRow && (
         <ItemSheet
           row={openRow}
-          people={people}
+          people={[...peopleOf(bill).values()]}
           refusal={followUp?.itemId === openRow.id ? followUp.refusal : null}
           held={isHeld(openRow.id)}
           actions={actions}

@@ -126,6 +126,7 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
 
   async function deliver(write: Write, after: Write[]): Promise<void> {
     const { command } = write;
+    if (options.yieldToScreen) await options.yieldToScreen();
     if (after.length) await Promise.all(after.map(({ outcome }) => outcome));
     write.awaited = !isDone(command);
     const outcome = await attempt(

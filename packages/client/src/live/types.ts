@@ -19,6 +19,8 @@ export interface LiveBillOptions {
   /** `(url) => new WebSocket(url)`. It may throw. */
   openSocket: (url: string) => LiveSocket;
   timers: Timers;
+  /** Awaited before a write is sent, so that the screen can show it first. */
+  yieldToScreen?: () => Promise<void>;
   /** The source of reconnect jitter. */
   random?: () => number;
 }

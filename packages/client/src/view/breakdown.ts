@@ -7,7 +7,7 @@ import {
   subtotalOf,
 } from '@receipt-splitting/core';
 import type { BillView, Item, Share } from '@receipt-splitting/core';
-import { headCount, peopleRows, type PersonRow } from './people';
+import { headCount, personRow, type PersonRow } from './people';
 import { totalCaveat } from './progress';
 
 export interface BreakdownLine {
@@ -91,7 +91,7 @@ export function breakdownOf(
   participantId: string,
   locale: string,
 ): Breakdown | null {
-  const person = peopleRows(bill, locale).find(({ id }) => id === participantId);
+  const person = personRow(bill, participantId, locale);
   const share = bill.shares.find((entry) => entry.participantId === participantId);
   if (!person || !share) return null;
 

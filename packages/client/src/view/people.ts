@@ -95,23 +95,35 @@ function balanceOf(
   return due === 0 ? null : `${money(Math.abs(due))} ${due > 0 ? 'still due' : 'overpaid'}`;
 }
 
+function rowOf(bill: BillView, entry: Participant, locale: string): PersonRow {
+  const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
+  const isTheirs = ({ participantId }: { participantId: string }): boolean =>
+    participantId === entry.id;
+  const totalCents = bill.shares.find(isTheirs)?.totalCents ?? 0;
+  return {
+    ...peopleOf(bill).get(entry.id)!,
+    totalCents,
+    amount: money(totalCents),
+    // Only a claim makes anyone owe, so most people need no search.
+    hasClaim: totalCents > 0 || bill.claims.some(isTheirs),
+    paid: entry.paid,
+    balance: balanceOf(entry, totalCents, money),
+  };
+}
+
+/** Undefined if they are not on the bill. */
+export function personRow(
+  bill: BillView,
+  id: string | null,
+  locale: string,
+): PersonRow | undefined {
+  const entry = bill.participants.find((person) => person.id === id);
+  return entry && rowOf(bill, entry, locale);
+}
+
 /** In joining order. */
 export function peopleRows(bill: BillView, locale: string): PersonRow[] {
-  const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
-  const people = peopleOf(bill);
-  const claiming = new Set(bill.claims.map((claim) => claim.participantId));
-  const totals = new Map(bill.shares.map((share) => [share.participantId, share.totalCents]));
-  return bill.participants.map((entry) => {
-    const totalCents = totals.get(entry.id) ?? 0;
-    return {
-      ...people.get(entry.id)!,
-      totalCents,
-      amount: money(totalCents),
-      hasClaim: claiming.has(entry.id),
-      paid: entry.paid,
-      balance: balanceOf(entry, totalCents, money),
-    };
-  });
+  return bill.participants.map((entry) => rowOf(bill, entry, locale));
 }
 
 /** "1 person", "12 people". */

@@ -1,4 +1,4 @@
-import { formatAmount, subtotalOf, type BillView } from '@receipt-splitting/core';
+import { formatAmount, subtotalOf, type BillView, type Claim } from '@receipt-splitting/core';
 
 export interface Progress {
   /** Of the items alone, before tax and tip. */
@@ -29,11 +29,11 @@ export function progressOf(bill: BillView, locale: string): Progress {
 
 /** What may still move a person's total as others claim. Null when nothing would. */
 export function totalCaveat(bill: BillView, participantId: string | null): string | null {
-  const own = bill.claims.filter((claim) => claim.participantId === participantId);
-  if (bill.status !== 'open' || !own.length) return null;
-  const itemIds = new Set(own.map((claim) => claim.itemId));
+  const isOwn = (claim: Claim): boolean => claim.participantId === participantId;
+  if (bill.status !== 'open' || !bill.claims.some(isOwn)) return null;
+  const sharedIds = new Set(bill.items.filter((item) => item.shared).map((item) => item.id));
   const causes = [
-    bill.items.some((item) => item.shared && itemIds.has(item.id)) && 'a shared item',
+    bill.claims.some((claim) => isOwn(claim) && sharedIds.has(claim.itemId)) && 'a shared item',
     bill.tipMode === 'even' && bill.tipCents > 0 && 'the even tip',
   ].filter(Boolean);
   return causes.length ? `May change if more people join ${causes.join(' or ')}` : null;

@@ -1,6 +1,7 @@
-import { headCount, paidText, type PersonRow } from '@receipt-splitting/client';
+import { headCount, paidText, peopleRows, type PersonRow } from '@receipt-splitting/client';
 import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { memo } from '../common/memo';
@@ -63,11 +64,12 @@ const PersonLine = memo((person: PersonRow & Pick<Props, 'onOpen'>) => (
 
 interface Props {
   bill: BillView;
-  people: PersonRow[];
+  locale: string;
   onOpen: (participantId: string) => void;
 }
 
-export function PeopleList({ bill, people, onOpen }: Props): VNode {
+const People = memo(({ bill, locale, onOpen }: Props) => {
+  const people = peopleRows(bill, locale);
   const settling = bill.status === 'locked' || people.some((person) => person.paid);
   return (
     <section class="my-2">
@@ -84,4 +86,9 @@ export function PeopleList({ bill, people, onOpen }: Props): VNode {
       </ul>
     </section>
   );
+});
+
+/** One tap can move everyone's amount, and the list is mostly off the screen, so it follows after. */
+export function PeopleList(props: Props): VNode {
+  return <People {...props} bill={useAfterPaint(props.bill)} />;
 }
