@@ -60,9 +60,10 @@ export class BillService {
     if (!SHARE_CODE.test(shareCode)) return undefined;
     const version = (await readVersions(this.#db, [shareCode])).get(shareCode);
     if (version === undefined) return undefined;
-    const stored =
-      this.#cache.get(shareCode, version) ?? this.#keep(await readSnapshot(this.#db, shareCode));
-    return stored && canRead(stored.bill, actorOn(stored, caller)) ? stored : undefined;
+    const stored = this.#cache.get(shareCode, version) ?? (await readSnapshot(this.#db, shareCode));
+    if (!stored) return undefined;
+    this.#cache.keep(stored);
+    return canRead(stored.bill, actorOn(stored, caller)) ? stored : undefined;
   }
 
   /** Creates a draft. Repeating the call returns the same bill, to its host only. */
@@ -104,34 +105,37 @@ export class BillService {
 
   /** Locks the bill, decides, stores and commits, which tells the room. Throws a refusal. */
   async run(shareCode: string, caller: Caller | null, command: Command): Promise<Outcome> {
-    const outcome = await this.#rooms.transact(async (trx, publish): Promise<Outcome> => {
-      if (command.type === 'join' && caller?.user) await holdUser(trx, caller.user.id);
-      const before = await this.#lock(trx, shareCode);
-      if (!before) throw billNotFound();
-      const actor = actorOn(before, caller);
-      const decision = decide(before.bill, actor, command, new Date().toISOString());
-      if (!decision.ok) throw new Refused(decision.refusal);
-      const { events } = decision;
-      if (events.length === 0) {
-        return { stored: before, message: { version: before.bill.version, events } };
-      }
+    const outcome = await this.#rooms.transact(
+      shareCode,
+      async (trx, publish): Promise<Outcome> => {
+        if (command.type === 'join' && caller?.user) await holdUser(trx, caller.user.id);
+        const before = await this.#lock(trx, shareCode);
+        if (!before) throw billNotFound();
+        const actor = actorOn(before, caller);
+        const decision = decide(before.bill, actor, command, new Date().toISOString());
+        if (!decision.ok) throw new Refused(decision.refusal);
+        const { events } = decision;
+        if (events.length === 0) {
+          return { stored: before, message: { version: before.bill.version, events } };
+        }
 
-      const version = before.bill.version + 1;
-      const message = messageOf(version, events);
-      await publish(shareCode, message);
-      if (command.type === 'delete') {
-        await eraseBill(trx, before.bill.id);
-        return { stored: before, message };
-      }
-      const bill = { ...applyEvents(before.bill, events), version };
-      await writeBill(trx, before.bill, bill);
-      let owners = remainingOwners(before, bill);
-      if (command.type === 'join' && caller && actor.participantId === null) {
-        await writeOwner(trx, bill.id, command.id, caller);
-        owners = new Map(owners).set(ownerKey(caller), command.id);
-      }
-      return { stored: { bill, owners }, message };
-    });
+        const version = before.bill.version + 1;
+        const message = messageOf(version, events);
+        await publish(shareCode, message);
+        if (command.type === 'delete') {
+          await eraseBill(trx, before.bill.id);
+          return { stored: before, message };
+        }
+        const bill = { ...applyEvents(before.bill, events), version };
+        await writeBill(trx, before.bill, bill);
+        let owners = remainingOwners(before, bill);
+        if (command.type === 'join' && caller && actor.participantId === null) {
+          await writeOwner(trx, bill.id, command.id, caller);
+          owners = new Map(owners).set(ownerKey(caller), command.id);
+        }
+        return { stored: { bill, owners }, message };
+      },
+    );
 
     // Only a committed state may be cached.
     if (command.type === 'delete') this.#cache.drop(shareCode);
@@ -141,7 +145,7 @@ export class BillService {
 
   /** Deletes a user with the bills that they host, and withdraws them from everyone else's. */
   async eraseAccount(userId: string): Promise<void> {
-    const touched = await this.#rooms.transact(async (trx, publish) => {
+    const touched = await this.#rooms.transact(userId, async (trx, publish) => {
       // From here on, the user can neither make nor join a bill.
       await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
       const entered = trx
@@ -184,15 +188,10 @@ export class BillService {
     return events;
   }
 
-  /** Call it before the transaction changes the bill: what it reads is cached as committed. */
+  /** What it reads stays out of the cache: an earlier write in this transaction may have made it. */
   async #lock(trx: Db, shareCode: string): Promise<StoredBill | undefined> {
     const version = await lockBill(trx, shareCode);
     if (version === undefined) return undefined;
-    return this.#cache.get(shareCode, version) ?? this.#keep(await readBill(trx, shareCode));
-  }
-
-  #keep(stored: StoredBill | undefined): StoredBill | undefined {
-    if (stored) this.#cache.keep(stored);
-    return stored;
+    return this.#cache.get(shareCode, version) ?? readBill(trx, shareCode);
   }
 }

@@ -74,7 +74,7 @@ export async function openPostgresRooms(
   await keepListening();
   const watching = watch();
   return {
-    transact: (work) => db.transaction().execute((trx) => work(trx, publisherOn(trx))),
+    transact: (_subject, work) => db.transaction().execute((trx) => work(trx, publisherOn(trx))),
     subscribe: (listener) => void listeners.push(listener),
     close() {
       closing.abort();

@@ -1,4 +1,5 @@
 import type { BillMessage } from '@receipt-splitting/core';
+import { GroupCommit } from '../db/groupCommit';
 import type { Db } from '../db/tables';
 
 export type Publish = (shareCode: string, message: BillMessage) => Promise<void>;
@@ -11,8 +12,11 @@ export interface RoomListener {
 
 /** Carries each bill's messages from whoever changed it to whoever watches it. */
 export interface Rooms {
-  /** Runs `work` in a transaction. What it publishes is heard only if that commits. */
-  transact<T>(work: (trx: Db, publish: Publish) => Promise<T>): Promise<T>;
+  /**
+   * Runs `work` in a transaction. What it publishes is heard only if that commits.
+   * `subject` is the bill or user that it changes.
+   */
+  transact<T>(subject: string, work: (trx: Db, publish: Publish) => Promise<T>): Promise<T>;
   subscribe(listener: RoomListener): void;
   close(): Promise<void>;
 }
@@ -20,12 +24,13 @@ export interface Rooms {
 /** Rooms for one process. */
 export function createMemoryRooms(db: Db): Rooms {
   const listeners: RoomListener[] = [];
+  const commits = new GroupCommit(db);
   return {
-    async transact(work) {
+    async transact(subject, work) {
       const held: Parameters<Publish>[] = [];
-      const result = await db
-        .transaction()
-        .execute((trx) => work(trx, async (...news) => void held.push(news)));
+      const result = await commits.run(subject, (trx) =>
+        work(trx, async (...news) => void held.push(news)),
+      );
       for (const news of held) for (const listener of listeners) listener.hear(...news);
       return result;
     },
