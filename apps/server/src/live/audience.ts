@@ -6,12 +6,15 @@ import type { RoomListener } from './rooms';
 /** A socket this far behind is dropped: it catches up faster by refetching. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_UNANSWERED_PINGS = 2;
+/** Rooms have their heartbeats in shifts: all at once would hold claims up for a second. */
+export const HEARTBEAT_SHIFTS = 60;
 
 interface Room {
   /** Each socket with the number of pings that it has not answered. */
   sockets: Map<WebSocket, number>;
   /** The highest version that the room has been told. */
   version: number;
+  shift: number;
 }
 
 type ReadVersions = (shareCodes: string[]) => Promise<Map<string, number>>;
@@ -39,6 +42,8 @@ function tellVersion(room: Room, sockets: Iterable<WebSocket>, stored: number | 
 export class Audience implements RoomListener {
   readonly #rooms = new Map<string, Room>();
   readonly #readVersions: ReadVersions;
+  #roomsOpened = 0;
+  #beats = 0;
 
   constructor(readVersions: ReadVersions) {
     this.#readVersions = readVersions;
@@ -46,8 +51,7 @@ export class Audience implements RoomListener {
 
   /** Joins the room before it reads the version, so no write can fall between the two. */
   async admit(shareCode: string, socket: WebSocket): Promise<void> {
-    const room = this.#rooms.get(shareCode) ?? { sockets: new Map(), version: 0 };
-    this.#rooms.set(shareCode, room);
+    const room = this.#rooms.get(shareCode) ?? this.#open(shareCode);
     room.sockets.set(socket, 0);
     socket.on('pong', () => room.sockets.set(socket, 0));
     socket.on('close', () => {
@@ -65,12 +69,26 @@ export class Audience implements RoomListener {
     deliver(room.sockets.keys(), message);
   }
 
-  /**
-   * Tells every room the stored version, which reveals any lost message. If the database does not
-   * answer, it tells them nothing.
-   */
-  async catchUp(): Promise<void> {
-    const rooms = [...this.#rooms];
+  catchUp(): Promise<void> {
+    return this.#tellVersions([...this.#rooms]);
+  }
+
+  /** Serves the next shift: drops its dead sockets, with or without a database, and tells the rest. */
+  heartbeat(): Promise<void> {
+    const shift = this.#beats++ % HEARTBEAT_SHIFTS;
+    const due = [...this.#rooms].filter(([, room]) => room.shift === shift);
+    for (const [, { sockets }] of due) {
+      for (const [socket, unanswered] of sockets) {
+        sockets.set(socket, unanswered + 1);
+        if (unanswered >= MAX_UNANSWERED_PINGS) socket.terminate();
+        else socket.ping();
+      }
+    }
+    return this.#tellVersions(due);
+  }
+
+  /** The stored version reveals any lost message. If the database is silent, so is this. */
+  async #tellVersions(rooms: [string, Room][]): Promise<void> {
     const versions = await this.#readVersions(rooms.map(([shareCode]) => shareCode));
     for (const [shareCode, room] of rooms) {
       tellVersion(room, room.sockets.keys(), versions.get(shareCode));
@@ -79,16 +97,10 @@ export class Audience implements RoomListener {
     }
   }
 
-  /** Drops dead sockets, with or without a database, and catches the rest up. */
-  async heartbeat(): Promise<void> {
-    for (const { sockets } of [...this.#rooms.values()]) {
-      for (const [socket, unanswered] of sockets) {
-        sockets.set(socket, unanswered + 1);
-        if (unanswered >= MAX_UNANSWERED_PINGS) socket.terminate();
-        else socket.ping();
-      }
-      await nextTurn();
-    }
-    await this.catchUp();
+  #open(shareCode: string): Room {
+    const shift = this.#roomsOpened++ % HEARTBEAT_SHIFTS;
+    const room: Room = { sockets: new Map(), version: 0, shift };
+    this.#rooms.set(shareCode, room);
+    return room;
   }
 }

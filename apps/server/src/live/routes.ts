@@ -2,12 +2,13 @@ import type { FastifyRequest } from 'fastify';
 import { billOf, readersOnly } from '../bills/access';
 import { readVersions } from '../bills/read';
 import { billNotFound, Refused } from '../http/errors';
+import { networkOf } from '../http/network';
 import type { Routes } from '../services';
-import { Audience } from './audience';
+import { Audience, HEARTBEAT_SHIFTS } from './audience';
 import { Seats, type Seat } from './seats';
 
 function seatOf(request: FastifyRequest): Seat {
-  return { bill: billOf(request).bill.shareCode, address: request.ip };
+  return { bill: billOf(request).bill.shareCode, address: networkOf(request) };
 }
 
 export const liveRoutes: Routes = async (app, { services }) => {
@@ -16,7 +17,7 @@ export const liveRoutes: Routes = async (app, { services }) => {
   services.rooms.subscribe(audience);
   const timer = setInterval(() => {
     audience.heartbeat().catch((err: unknown) => app.log.error({ err }, 'heartbeat failed'));
-  }, services.settings.heartbeatMs).unref();
+  }, services.settings.heartbeatMs / HEARTBEAT_SHIFTS).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 
   app.route({
