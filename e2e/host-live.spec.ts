@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
@@ -83,6 +84,59 @@ test('a guest’s claim shows within 2 s and moves no row', async ({
   await expect(host.getByText('Already claimed by Sam — mark as shared to split')).toBeVisible();
   await button(host, 'Mark as shared and claim').click();
   await expect(button(host, 'Sam, $13.00')).toBeVisible();
+});
+
+const DRINKS = { items: [{ name: 'Margarita', quantity: 6, priceCents: 7200 }, ...DINNER.items] };
+
+test('a count takes one tap, on targets that fit a narrow phone', async ({
+  seedBill,
+  openHost,
+}) => {
+  const bill = await seedBill(DRINKS);
+  const host = await openHost(bill, { viewport: { width: 320, height: 640 } });
+  await item(host, 'Margarita').click();
+  const counts = host.getByRole('group', { name: 'How many did you have?' }).getByRole('button');
+  await expect(counts).toHaveText(['1', '2', '3', '4', '5', '6']);
+  const box = await counts.first().boundingBox();
+  expect(Math.min(box!.width, box!.height)).toBeGreaterThanOrEqual(44);
+  await counts.first().click();
+  await expect(counts.first()).toHaveAttribute('aria-pressed', 'true');
+  await expect(button(host, /^Your total \$12\.00/)).toBeVisible();
+  await expect.poll(async () => (await bill.read()).claims).toMatchObject([{ portions: 1 }]);
+  const { violations } = await new AxeBuilder({ page: host })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  expect(violations).toEqual([]);
+});
+
+test('several units claimed for the viewer from another phone move no row', async ({
+  seedBill,
+  openHost,
+}) => {
+  const bill = await seedBill(DRINKS);
+  const host = await openHost(bill);
+  const before = await item(host, 'Salad').boundingBox();
+  const { viewerId } = await bill.read();
+  await bill.call('PUT', `/items/${bill.items[0]!.id}/claims/${viewerId}`, { portions: 2 });
+  await expect(item(host, 'Margarita')).toBeChecked();
+  expect(await item(host, 'Salad').boundingBox()).toEqual(before);
+});
+
+test('a long bill scrolls to its people, whose totals follow a claim', async ({
+  seedBill,
+  openHost,
+}) => {
+  const items = Array.from({ length: 200 }, (_, at) => ({ name: `Dish ${at}`, priceCents: 100 }));
+  const host = await openHost(await seedBill({ items }));
+  await item(host, 'Dish 0').click();
+  await expect(async () => {
+    await host.mouse.wheel(0, 3000);
+    await expect(host.getByRole('group', { name: 'Bill total, $200.00' })).toBeInViewport({
+      timeout: 100,
+    });
+  }).toPass({ intervals: [50] });
+  await item(host, 'Dish 199').click();
+  await expect(button(host, 'Maya, $2.00, Host')).toBeVisible();
 });
 
 test('locking freezes the guest page and the totals', async ({ seedBill, openHost, openGuest }) => {

@@ -1,4 +1,4 @@
-import type { BillSummary } from '@receipt-splitting/core';
+import type { BillSummary, BillView } from '@receipt-splitting/core';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { api } from './client';
 
@@ -18,4 +18,8 @@ export function useBillList(role: BillRole): UseInfiniteQueryResult<BillSummary[
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.bills),
   });
+}
+
+export function viewerHosts({ participants, viewerId }: BillView): boolean {
+  return participants.some(({ id, isHost }) => isHost && id === viewerId);
 }

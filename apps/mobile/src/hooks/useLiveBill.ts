@@ -51,9 +51,9 @@ function connect(live: LiveBill): () => void {
 }
 
 function createHeld(shareCode: string): Held {
-  const send: typeof api.send = (...call) => afterPaint().then(() => api.send(...call));
   const live = createLiveBill({
-    api: { ...api, send },
+    api,
+    yieldToScreen: afterPaint,
     shareCode,
     openSocket,
     timers: globalThis,

@@ -42,7 +42,7 @@ export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const signedIn = useSession((state) => state.token !== null);
   const initialState = useSignedOutByChoice() ? DASHBOARD : undefined;
-  const linking = useMemo(linkingOptions, []);
+  const linking = useMemo(() => linkingOptions(), []);
   const shared = { theme: useNavigationTheme(), documentTitle: { formatter: () => t('appName') } };
 
   if (!signedIn) {

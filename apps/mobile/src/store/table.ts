@@ -14,6 +14,7 @@ import type {
 } from '@receipt-splitting/client';
 import type { BillView } from '@receipt-splitting/core';
 import { createStore, type StoreApi } from 'zustand';
+import { viewerHosts } from '@/api/bills';
 import { feelRefusal, feelTap } from '@/hooks/bill/haptics';
 import { keep } from './keep';
 import { showToast } from './toast';
@@ -79,7 +80,7 @@ export function createTable(live: LiveBill, locale: string): Table {
     return {
       ...state,
       bill,
-      hosting: viewer?.isHost ?? false,
+      hosting: viewerHosts(bill),
       subject,
       filter,
       rows: new Map(rows.map((row) => [row.id, row])),

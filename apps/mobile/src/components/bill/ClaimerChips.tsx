@@ -21,7 +21,7 @@ export function ClaimerChips({ row, disabled, onPress }: ClaimerChipsProps): Rea
       tabIndex={-1}
       disabled={disabled}
       onPress={onPress}
-      className="min-h-11 flex-1 flex-row items-center gap-1 pl-4 pr-1 active:bg-ink/5"
+      className="min-h-11 flex-1 flex-row items-center gap-1 pl-4 pr-1 native:active:bg-ink/5"
     >
       {chips.length === 0 && (
         <Txt variant="caption" tone="muted" numberOfLines={1} className="py-1">

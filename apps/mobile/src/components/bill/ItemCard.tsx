@@ -16,6 +16,11 @@ interface ItemCardProps {
   onOptions: (itemId: string) => void;
 }
 
+function unitsText({ chips, status, quantity }: ItemRow): string {
+  if (chips.length === 0) return t('item.noneTaken', { quantity });
+  return status ?? t('item.allTaken', { quantity });
+}
+
 export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null {
   const palette = usePalette();
   const { tap, view } = useTable();
@@ -40,13 +45,9 @@ export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null 
   const disabled = !editable || slow || offline;
   const askingUnits = asking && editable && quantity > 1;
   const hasOptions = editable && (hosting || (row.count !== null && !askingUnits));
-  const mark = slow ? 'busy' : mine ? 'on' : editable && !row.taken ? 'off' : null;
+  // A taken row can still be tapped, to ask to share it, but does not invite the tap.
+  const showsTick = !slow && (mine || (editable && !row.taken));
   const units = quantity > 1 && editable && unitsText(row);
-
-  function unitsText({ chips, status }: ItemRow): string {
-    if (chips.length === 0) return t('item.noneTaken', { quantity });
-    return status ?? t('item.allTaken', { quantity });
-  }
 
   return (
     <View
@@ -60,7 +61,8 @@ export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null 
         accessibilityHint={row.description}
         disabled={disabled}
         onPress={claim}
-        className="min-h-11 flex-row items-center gap-2 rounded-t-card pl-4 pr-2 pt-2 active:bg-ink/5"
+        // In a browser, a pressed shade costs a paint of its own just before the claim's.
+        className="min-h-11 flex-row items-center gap-2 rounded-t-card pl-4 pr-2 pt-2 native:active:bg-ink/5"
       >
         <View className="flex-1">
           <Txt weight="medium">{title}</Txt>
@@ -71,11 +73,11 @@ export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null 
           )}
         </View>
         <Txt weight="bold">{price}</Txt>
-        {mark === 'on' || mark === 'off' ? (
+        {showsTick ? (
           <Tick on={mine} />
         ) : (
           <View className="h-7 w-7 justify-center">
-            {mark && <ActivityIndicator aria-hidden color={palette.accent} />}
+            {slow && <ActivityIndicator aria-hidden color={palette.accent} />}
           </View>
         )}
       </Pressable>

@@ -1,9 +1,10 @@
 import { headCount, paidText, type LiveBill } from '@receipt-splitting/client';
-import { formatAmount, totalOf } from '@receipt-splitting/core';
+import { totalOf } from '@receipt-splitting/core';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EllipsisVerticalIcon, QrCodeIcon } from 'react-native-heroicons/outline';
 import { Frame, IconButton } from '@/components/common';
+import { useMoney } from '@/hooks/bill/useMoney';
 import { TableContext, useTableView } from '@/hooks/bill/useTable';
 import { useLocale } from '@/hooks/useLocale';
 import { createTable } from '@/store/table';
@@ -20,7 +21,6 @@ interface TableFrameProps {
 
 function TableFrame({ onLeave, onShare, onEdit, onOpenPerson }: TableFrameProps): ReactElement {
   const { t } = useTranslation('bill');
-  const locale = useLocale();
   const [sheet, setSheet] = useState<TableSheet | null>(null);
   const { title, hosting, present, totalCents, currency, paid, contested } = useTableView(
     (view) => ({
@@ -33,7 +33,8 @@ function TableFrame({ onLeave, onShare, onEdit, onOpenPerson }: TableFrameProps)
       contested: view.contested !== null,
     }),
   );
-  const total = formatAmount(totalCents, currency, locale);
+  const money = useMoney(currency);
+  const total = money(totalCents);
 
   return (
     <Frame

@@ -13,7 +13,10 @@ interface SharedSwitchProps {
   onPress: () => void;
 }
 
-/** Every row has one, so it is a faint icon until the item is shared. */
+/**
+ * Every row has one, so it is a faint icon until the item is shared.
+ * A narrow phone leaves the word out, to keep its room for the names.
+ */
 export function SharedSwitch({ name, on, disabled, onPress }: SharedSwitchProps): ReactElement {
   const palette = usePalette();
   return (
@@ -26,14 +29,14 @@ export function SharedSwitch({ name, on, disabled, onPress }: SharedSwitchProps)
       className={`min-h-11 flex-row items-center gap-1.5 px-3 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       {on && (
-        <Txt variant="caption" weight="medium" tone="accent">
+        <Txt variant="caption" weight="medium" tone="accent" className="max-[349px]:hidden">
           {t('item.shared')}
         </Txt>
       )}
       <Glyph
         icon={on ? SolidUsersIcon : UsersIcon}
         size={20}
-        color={on ? palette.accent : palette.field}
+        color={on ? palette.accent : palette.hint}
       />
     </Pressable>
   );

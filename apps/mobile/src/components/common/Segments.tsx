@@ -8,7 +8,6 @@ export interface SegmentsProps<Value extends string> {
   onChange: (value: Value) => void;
   /** Names the group for screen readers. */
   label?: string;
-  disabled?: boolean;
 }
 
 export function Segments<Value extends string>({
@@ -16,13 +15,12 @@ export function Segments<Value extends string>({
   value,
   onChange,
   label,
-  disabled,
 }: SegmentsProps<Value>): ReactElement {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-full border border-divider bg-card p-1 ${disabled ? 'opacity-50' : ''}`}
+      className="flex-row rounded-full border border-divider bg-card p-1"
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -32,7 +30,6 @@ export function Segments<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
             className={`min-h-11 flex-1 items-center justify-center rounded-full px-2 active:opacity-70 ${chosen ? 'bg-brand' : ''}`}
           >

@@ -5,14 +5,10 @@ import { Txt } from './Txt';
 const FILLS = {
   accent: 'bg-tint',
   warning: 'bg-warning-tint',
-  danger: 'border border-danger',
-  muted: 'bg-page',
 } as const;
 
-export type ChipTone = keyof typeof FILLS;
-
 export interface StatusChipProps {
-  tone: ChipTone;
+  tone: keyof typeof FILLS;
   label: string;
   className?: string;
 }

@@ -17,7 +17,6 @@ const TONES = {
 } as const;
 
 const VARIANTS = {
-  display: { size: 'text-display', weight: 'bold', tone: 'ink' },
   amount: { size: 'text-amount', weight: 'bold', tone: 'ink' },
   title: { size: 'text-title', weight: 'bold', tone: 'ink' },
   heading: { size: 'text-heading', weight: 'bold', tone: 'ink' },
@@ -27,11 +26,9 @@ const VARIANTS = {
   section: { size: 'text-caption uppercase tracking-widest', weight: 'bold', tone: 'muted' },
 } as const;
 
-export type TxtTone = keyof typeof TONES;
-
 export interface TxtProps extends TextProps {
   variant?: keyof typeof VARIANTS;
-  tone?: TxtTone;
+  tone?: keyof typeof TONES;
   weight?: keyof typeof WEIGHTS;
   className?: string;
 }

@@ -9,7 +9,7 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { StateNotice } from './StateNotice';
-export { StatusChip, type ChipTone } from './StatusChip';
+export { StatusChip } from './StatusChip';
 export { Stepper } from './Stepper';
 export { TextField } from './TextField';
 export { ToastOutlet } from './ToastOutlet';

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReceiptArt } from '@/components/account/ReceiptArt';
 import { SignInChoices } from '@/components/account/SignInChoices';
 import { Txt } from '@/components/common';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
+/** On a shorter screen the picture would push every way in below the fold. */
+const HEIGHT_FOR_ART = 700;
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const keyboardShown = useKeyboardShown();
 
   return (
@@ -30,7 +34,7 @@ export function SignInScreen(): ReactElement {
           </Txt>
           {!keyboardShown && (
             <View className="grow justify-center gap-2">
-              <ReceiptArt />
+              {height >= HEIGHT_FOR_ART && <ReceiptArt />}
               <Txt variant="title" className="mt-4 text-center">
                 {t('signIn.headline')}
               </Txt>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { UserMinusIcon } from 'react-native-heroicons/outline';
+import { viewerHosts } from '@/api/bills';
 import { BillPending } from '@/components/bill/BillPending';
 import { PayTo } from '@/components/bill/PayTo';
 import { PersonActions } from '@/components/bill/PersonActions';
@@ -22,9 +23,7 @@ export function BreakdownScreen({ navigation, route }: SignedInProps<'Breakdown'
   if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
 
   const breakdown = breakdownOf(bill, participantId, locale);
-  const managing =
-    bill.status === 'open' &&
-    bill.participants.some(({ id, isHost }) => isHost && id === bill.viewerId);
+  const managing = bill.status === 'open' && viewerHosts(bill);
   const toBill = (): void => navigation.popTo('BillLive', { shareCode });
   const footer = bill.payHandle ? (
     <PayTo handle={bill.payHandle} />

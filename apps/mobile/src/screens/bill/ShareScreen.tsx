@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ArrowUpOnSquareIcon, DocumentDuplicateIcon } from 'react-native-heroicons/outline';
+import { viewerHosts } from '@/api/bills';
 import { BillPending } from '@/components/bill/BillPending';
 import { QrTile } from '@/components/bill/QrTile';
 import { Card, Frame, IconButton, PillButton, TextField, Txt } from '@/components/common';
@@ -23,7 +24,7 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
 
   if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
 
-  const hosting = bill.participants.some(({ id, isHost }) => isHost && id === bill.viewerId);
+  const hosting = viewerHosts(bill);
   const locked = bill.status === 'locked';
   const joined = bill.participants.length - 1;
 

@@ -2,6 +2,7 @@ import { ApiError } from '@receipt-splitting/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExclamationTriangleIcon, LockClosedIcon } from 'react-native-heroicons/outline';
+import { viewerHosts } from '@/api/bills';
 import { Frame, Spinner, StateNotice } from '@/components/common';
 import { ContentsEditor } from '@/components/editor/ContentsEditor';
 import { useEditableBill } from '@/hooks/editor/useEditableBill';
@@ -14,15 +15,12 @@ export function EditItemsScreen({ navigation, route }: SignedInProps<'EditItems'
 
   const toBills = () => navigation.popTo('Tabs');
   const toBill = () => navigation.popTo('BillLive', { shareCode });
+  const back = () => (navigation.canGoBack() ? navigation.goBack() : toBills());
   const framed = (content: ReactElement) => (
     <Frame title={t('items.heading')} onBack={back}>
       {content}
     </Frame>
   );
-  function back() {
-    if (navigation.canGoBack()) navigation.goBack();
-    else toBills();
-  }
 
   if (isFetching) return framed(<Spinner />);
   if (error instanceof ApiError && error.status === 404) {
@@ -48,9 +46,8 @@ export function EditItemsScreen({ navigation, route }: SignedInProps<'EditItems'
     );
   }
 
-  const { participants, viewerId, status } = data.bill;
-  const hosting = participants.some(({ id, isHost }) => isHost && id === viewerId);
-  if (!hosting || status === 'locked') {
+  const hosting = viewerHosts(data.bill);
+  if (!hosting || data.bill.status === 'locked') {
     const reason = hosting ? 'locked' : 'notHost';
     return framed(
       <StateNotice
