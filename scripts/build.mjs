@@ -34,11 +34,13 @@ const PARTS = {
   },
 };
 
-function isRunning(pid) {
+/** Whether the lock's owner has died. A lock that was released meanwhile is not abandoned. */
+function isAbandoned(lock) {
   try {
-    return process.kill(pid, 0);
-  } catch {
+    process.kill(Number(readFileSync(lock, 'utf8')), 0);
     return false;
+  } catch (error) {
+    return error.code !== 'ENOENT';
   }
 }
 
@@ -50,8 +52,7 @@ async function acquire(lock) {
     } catch (error) {
       if (error.code !== 'EEXIST') throw error;
       await sleep(300);
-      if (existsSync(lock) && !isRunning(Number(readFileSync(lock, 'utf8'))))
-        rmSync(lock, { force: true });
+      if (isAbandoned(lock)) rmSync(lock, { force: true });
     }
   }
 }

@@ -5,12 +5,13 @@ import { join } from 'node:path';
 import { root, run } from './workspace.mjs';
 
 const { env } = process;
+const isGlobal = env.npm_config_global === 'true' || env.npm_config_location === 'global';
 
 function build() {
   // `npm pack`, `--global` and `--omit=dev` all get here without the tools that the build needs.
   const justInstalled =
     ['install', 'ci'].includes(env.npm_command) &&
-    !env.npm_config_global &&
+    !isGlobal &&
     existsSync(join(root, 'node_modules/esbuild'));
   run(`node scripts/install.mjs ${justInstalled ? '--done' : ''}`);
   run('node scripts/build.mjs');
@@ -18,7 +19,7 @@ function build() {
 
 // To prepare a git URL, npm runs `npm install` in a temporary clone, and passes --global on to it.
 // That swaps the folder being installed for a link to the clone, which npm then deletes.
-if (env._PACOTE_NO_PREPARE_ && env.npm_config_global && !env.npm_config_install_links) {
+if (env._PACOTE_NO_PREPARE_ && isGlobal && env.npm_config_install_links !== 'true') {
   const globalModules = execSync('npm root --global', { encoding: 'utf8' }).trim();
   const clear = () =>
     rmSync(join(globalModules, 'receipt-splitting'), { recursive: true, force: true });

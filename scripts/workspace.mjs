@@ -9,7 +9,12 @@ export const root = join(dirname(fileURLToPath(import.meta.url)), '..');
 
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_NEW_ARCH_COMPAT_CHECK: '1' };
 /** npm hands its flags down to scripts, but what they run is about the workspace alone. */
-const NPM_ENV = { npm_config_global: '', npm_config_allow_scripts: '', npm_config_dry_run: '' };
+const NPM_ENV = {
+  npm_config_global: '',
+  npm_config_location: '',
+  npm_config_allow_scripts: '',
+  npm_config_dry_run: '',
+};
 const NOT_SOURCE = /^(?:node_modules|dist|ios|android|test|\..*|.*\.test\.tsx?)$/;
 
 /** Runs a command line in a folder of the workspace, and throws if it fails. */
