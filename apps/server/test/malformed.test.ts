@@ -1,10 +1,16 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { requestOf, send, setScene, startWholeServer } from './routeCalls';
 import { CALLS, PHOTO } from './routeTable';
 
+// For a longer search: SEED=1000 RUNS=500 npx vitest run malformed
 const SEED = Number(process.env.SEED ?? 1);
 const RUNS = Number(process.env.RUNS ?? 80);
+
+beforeEach(() => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  return () => vi.useRealTimers();
+});
 
 const oddText = fc.oneof(
   fc.constantFrom(
@@ -231,8 +237,10 @@ test.each(CALLS.map((call) => [call.route, call]))(
       LOCAL_SIGN_IN: 'network',
     });
     let scene;
-    const damages = fc.sample(damageTo(call), { seed: SEED, numRuns: RUNS });
+    const damages = fc.sample(damageTo(call), { seed: SEED + CALLS.indexOf(call), numRuns: RUNS });
     for (const damage of damages) {
+      // The rate limits read the forged addresses too, but must not answer in the route's place.
+      vi.advanceTimersByTime(60_000);
       scene ??= await setScene(server, 'open');
       const request = damage(await requestOf(scene, call, 'host'));
       const reply = await send(server, request);
