@@ -24,7 +24,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, 
 export const titleSchema = textSchema(LIMITS.title);
 export const displayNameSchema = textSchema(LIMITS.displayName);
 export const itemNameSchema = textSchema(LIMITS.itemName);
-export const centsSchema = wholeNumber(0, LIMITS.amountCents);
+const centsSchema = wholeNumber(0, LIMITS.amountCents);
 export const portionsSchema = wholeNumber(1, LIMITS.portions);
 
 export const payHandleSchema = z

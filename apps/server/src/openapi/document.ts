@@ -15,6 +15,7 @@ const REFUSALS = {
   404: 'No such bill, item, person or photo. A draft is found only by its host',
   409: 'The bill’s state does not allow it; `code` says why',
   413: 'The body is too large',
+  414: 'A code or id in the path is far too long',
   415: 'The body is of another type',
   423: 'The bill is locked',
   424: 'The sign-in provider did not answer',
@@ -44,7 +45,7 @@ const describeRoute: SwaggerTransform = (input) => {
   const statuses: Status[] = [400, 429, 503, ...(schema.refusals ?? [])];
   if (schema.security) statuses.push(401);
   if (input.route.method !== 'GET') statuses.push(413, 415);
-  if (onBill) statuses.push(404);
+  if (onBill) statuses.push(404, 414);
 
   const refusals = statuses.map((status) => [
     status,
