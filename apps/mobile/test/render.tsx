@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ToastLayer } from '@/components/global/ToastLayer';
@@ -8,6 +8,9 @@ import '@/i18n';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { dismissToast } from '@/store/toast';
+
+// By default a query tells its screen from a timer, which may fire after the test's last wait.
+notifyManager.setScheduler(queueMicrotask);
 
 export const testUser = {
   id: 'user-1',

@@ -21,6 +21,8 @@ async function show() {
   await screen.findByText('Dinner');
 }
 
+// The list of people catches up on a timer, which then runs only while a test waits for it.
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllMocks());
 
 test('a tap claims an item, is felt, and moves the total', async () => {
