@@ -55,6 +55,9 @@ export function startFailure(error: unknown): string {
   const { code, syscall, message } = error as NodeJS.ErrnoException;
   if (code === 'EADDRINUSE')
     return 'That port is in use. Choose another with PORT, such as PORT=3001.';
+  if (message.includes('Could not locate the bindings file')) {
+    return 'SQLite was not built, since npm skipped the install script of better-sqlite3. Allow that script and install again.';
+  }
   if (syscall === 'listen' || syscall === 'getaddrinfo') return `Check HOST and PORT: ${message}`;
   if (syscall === 'mkdir' || code?.startsWith('SQLITE_')) return `Check DATA_DIR: ${message}`;
   return message;
