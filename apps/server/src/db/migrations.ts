@@ -156,12 +156,23 @@ async function createPhotos({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+/** Lists the bills that a user joined without reading their entry on each bill that they host. */
+async function indexJoinedBills({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createIndex('participants_by_role')
+    .on('participants')
+    .columns(['user_id', 'is_host', 'bill_id'])
+    .where('user_id', 'is not', null)
+    .execute();
+}
+
 /** They run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
   '001-accounts': { up: createAccounts },
   '002-bills': { up: createBills },
   '003-sign-ins': { up: createSignIns },
   '004-photos': { up: createPhotos },
+  '005-joined-bills': { up: indexJoinedBills },
 };
 
 /** Throws if the database has had a migration that this release does not know. It only reads. */
