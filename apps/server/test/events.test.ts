@@ -68,7 +68,7 @@ const anyCall = fc.oneof(
 
 test('a call’s events turn the old bill into the one that the server returns and stores', async () => {
   const server = await startServer();
-  // Its cache is never current after a write, so it reads each state back from the file.
+  // It reads each state back from the database, or on PostgreSQL may follow it by notification.
   const reader = await startServer({ DATA_DIR: server.dataDir });
   const contents = { ...CONTENTS, items: ITEM_IDS.map((id, n) => line(id, 1000, n + 1)) };
   const finished = [];

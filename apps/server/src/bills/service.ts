@@ -53,6 +53,7 @@ export class BillService {
   constructor(db: Db, rooms: Rooms) {
     this.#db = db;
     this.#rooms = rooms;
+    rooms.subscribe({ hear: (shareCode, message) => this.#cache.follow(shareCode, message) });
   }
 
   /** The bill, if it exists and this caller may see it. */
