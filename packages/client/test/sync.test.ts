@@ -62,6 +62,34 @@ test('a late fetch undoes neither newer events nor a join', async () => {
   expect(state()).toMatchObject({ removed: false, bill: { viewerId: 'new' } });
 });
 
+test.each([
+  ['a heartbeat from behind', (table) => table.broadcast({ version: 0, events: [] })],
+  ['a closed socket', (table) => table.sockets[0].emit('close')],
+])('goes back with a restored database after %s, and follows it again', async (_, reveal) => {
+  const table = await startTable();
+  const backup = table.server.bill;
+  table.write(claim('steak', 'kim'));
+  table.write(claim('nachos', 'kim'));
+  table.server.bill = backup;
+  reveal(table);
+  await pass(1100);
+  expect(table.state().bill.claims).toEqual([]);
+  table.write(claim('steak', 'sam'));
+  expect(table.claimers('steak')).toEqual(['sam']);
+});
+
+test('takes a restored bill that has reached the same version by other claims', async () => {
+  const { live, net, server, write, claimers } = await startTable();
+  const backup = server.bill;
+  write(claim('steak', 'kim'));
+  net.sockets = 'silent';
+  server.bill = backup;
+  write(claim('steak', 'sam'));
+  live.wake();
+  await pass(50);
+  expect(claimers('steak')).toEqual(['sam']);
+});
+
 test.each(['silent', 'throw'])('polls every 10 s while sockets are %s', async (sockets) => {
   const { api, write, claimers, state } = await startTable({}, { sockets });
   write(claim('steak', 'kim'));

@@ -52,6 +52,12 @@ export class BillCache {
     }
   }
 
+  /** After a gap in the messages: a database that failed over may use a version a second time. */
+  clear(): void {
+    this.#entries.clear();
+    this.#rows = 0;
+  }
+
   drop(shareCode: string): void {
     const stored = this.#entries.get(shareCode);
     if (!stored) return;

@@ -53,7 +53,10 @@ export class BillService {
   constructor(db: Db, rooms: Rooms) {
     this.#db = db;
     this.#rooms = rooms;
-    rooms.subscribe({ hear: (shareCode, message) => this.#cache.follow(shareCode, message) });
+    rooms.subscribe({
+      hear: (shareCode, message) => this.#cache.follow(shareCode, message),
+      catchUp: async () => this.#cache.clear(),
+    });
   }
 
   /** The bill, if it exists and this caller may see it. */

@@ -70,6 +70,8 @@ export class Audience implements RoomListener {
   }
 
   catchUp(): Promise<void> {
+    // A database that failed over may be behind what the rooms were told.
+    for (const room of this.#rooms.values()) room.version = 0;
     return this.#tellVersions([...this.#rooms]);
   }
 

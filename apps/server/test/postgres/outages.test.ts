@@ -99,6 +99,28 @@ test('connections that die silently are replaced, and rooms catch up', async () 
   await eventually(() => expect(messages.at(-1)).toEqual(heard.body));
 });
 
+test('a failover that loses the last write takes caches and screens back with it', async () => {
+  const env = { DATABASE_URL: await newDatabaseUrl() };
+  const servers = await Promise.all([startProcess(env), startProcess(env)]);
+  const { bill, guests, claims, storedKeys } = await seedFeast(servers[0], 2);
+  const clients = await Promise.all(guests.map((who, n) => follow(servers[n], bill, who)));
+  await claims[0].send(servers[0]);
+  await expectInStep(clients, bill);
+
+  await runSql(
+    servers[0],
+    `begin; delete from claims; update bills set version = version - 1; commit;
+     select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = current_database() and pid <> pg_backend_pid()`,
+  );
+  await expectInStep(clients, bill);
+  expect(clients[1].live.getState().bill.claims).toEqual([]);
+
+  await claims[3].send(servers[0]);
+  await expectInStep(clients, bill);
+  for (const server of servers) expect(await storedKeys(server)).toEqual([claims[3].key]);
+});
+
 test('a write that fails as it commits is neither heard nor cached', async () => {
   const server = await startServer({}, NO_HEARTBEAT);
   const other = await startServer({ DATA_DIR: server.dataDir });

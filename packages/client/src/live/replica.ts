@@ -8,6 +8,8 @@ import {
 /** The server's bill as far as this client knows it. Its shares are not kept up to date. */
 export interface Replica {
   bill(): BillView | null;
+  /** The highest version that the server has spoken of. */
+  newest(): number;
   /** The server has spoken of a version that the messages at hand cannot reach. */
   isBehind(): boolean;
   wasRemoved(): boolean;
@@ -15,6 +17,8 @@ export interface Replica {
   receive(message: BillMessage): void;
   /** Takes a whole bill, unless a newer one is at hand. */
   adopt(snapshot: BillView): void;
+  /** Takes a whole bill and forgets all later versions, which the server has lost. */
+  rewind(snapshot: BillView): void;
 }
 
 const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
@@ -31,6 +35,7 @@ export function createReplica(initial: BillView | null): Replica {
     for (let events; (events = waiting.get(next.version + 1));) {
       next = { ...applyEvents(next, events), version: next.version + 1 };
     }
+    newest = Math.max(newest, next.version);
     for (const version of waiting.keys()) if (version <= next.version) waiting.delete(version);
 
     const present = next.participants.some(({ id }) => id === claimedViewerId);
@@ -43,6 +48,7 @@ export function createReplica(initial: BillView | null): Replica {
 
   return {
     bill: () => bill,
+    newest: () => newest,
     isBehind: () => !!bill && bill.version < newest,
     wasRemoved: () => removed,
     receive({ version, events }) {
@@ -54,7 +60,12 @@ export function createReplica(initial: BillView | null): Replica {
       // Events never say who the viewer is, so the newest snapshot does, even one behind the bill.
       if (snapshot.version < viewerKnownAt) return;
       viewerKnownAt = snapshot.version;
-      advance(bill && bill.version >= snapshot.version ? bill : snapshot, snapshot.viewerId);
+      advance(bill && bill.version > snapshot.version ? bill : snapshot, snapshot.viewerId);
+    },
+    rewind(snapshot) {
+      waiting.clear();
+      newest = viewerKnownAt = snapshot.version;
+      advance(snapshot, snapshot.viewerId);
     },
   };
 }

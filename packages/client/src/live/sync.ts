@@ -29,9 +29,10 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
     timers,
     random: options.random ?? Math.random,
     onMessage(message) {
+      const beatFromBehind = !message.events.length && message.version < replica.newest();
       receive(message);
       if (fetching) heardSinceFetch = true;
-      else if (offline || replica.isBehind()) void refetch();
+      else if (offline || beatFromBehind || replica.isBehind()) void refetch();
     },
     onLost: () => void refetch(),
   });
@@ -58,7 +59,7 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
 
   function planPoll(): void {
     if (!running) return;
-    const urgent = offline || replica.isBehind();
+    const urgent = offline || error?.status === 503 || replica.isBehind();
     poll.set(
       () => {
         if (error || offline || replica.isBehind() || !channel.isLive()) void refetch();
@@ -70,12 +71,16 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
   async function refetch(): Promise<void> {
     if (gone) return;
     const turn = ++fetches;
+    const heardOf = replica.newest();
     let failure: ApiError | null = null;
     fetching = true;
     heardSinceFetch = false;
     poll.clear();
     try {
-      replica.adopt(await api.getBill(shareCode));
+      const bill = await api.getBill(shareCode);
+      // Only a database that was restored answers with less than it had said before it was asked.
+      if (bill.version < heardOf && turn === fetches) replica.rewind(bill);
+      else replica.adopt(bill);
     } catch (thrown) {
       failure = toApiError(thrown);
       gone ||= failure.code === 'bill_not_found';
