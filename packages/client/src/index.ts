@@ -2,7 +2,7 @@ export { createApi, createBillApi } from './api/api';
 export type { Api, BillApi, BillPage } from './api/api';
 export type { Credentials, Session } from './api/account';
 export { ApiError } from './api/error';
-export type { ApiOptions } from './api/request';
+export { isGatewayFailure } from './api/request';
 export type { BillCommand } from './api/routes';
 export { createGuestBill, createLiveBill } from './live/create';
 export { restingState } from './live/liveBill';

@@ -47,6 +47,8 @@ test.each([
   [400, '{"code":"invalid","message":"No","field":"title"}', { status: 400, field: 'title' }],
   [200, '<html>Wi-Fi sign-in</html>', { status: 0 }],
   [502, 'Bad gateway', { status: 0 }],
+  [503, '{"message":"Service Unavailable"}', { status: 0 }],
+  [503, '{"code":"unavailable","message":"Disk full"}', { status: 503, message: 'Disk full' }],
   [404, '<html>Not here</html>', { status: 404, code: 'unexpected' }],
   [500, 'null', { status: 500, code: 'unexpected' }],
 ])('turns %i %s into an error fit to show', async (status, body, expected) => {

@@ -1,11 +1,8 @@
-import { createApi } from '@receipt-splitting/client';
+import { createApi, isGatewayFailure } from '@receipt-splitting/client';
 import { getRandomValues } from 'expo-crypto';
 import { serverUrl } from '@/config/server';
 import { useConnection } from '@/store/connection';
 import { endSession, useSession } from '@/store/session';
-
-// What a proxy answers for a server that is down.
-const GATEWAY_FAILURES = [502, 503, 504];
 
 export function authHeaders(): Record<string, string> {
   const { token } = useSession.getState();
@@ -20,7 +17,8 @@ async function observedFetch(url: string, init?: RequestInit): Promise<Response>
     setOffline(true);
     throw error;
   });
-  setOffline(GATEWAY_FAILURES.includes(response.status));
+  // The server's own 503, unlike a proxy's, says when to try again.
+  setOffline(isGatewayFailure(response.status) && !response.headers.has('retry-after'));
   // A late answer to an earlier session must not end the present one.
   if (response.status === 401 && token && token === useSession.getState().token) {
     endSession({ expired: true });

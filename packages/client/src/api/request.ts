@@ -20,18 +20,20 @@ export interface ApiOptions<Signal = undefined> {
   createAbort?: () => { signal: Signal; abort(): void };
 }
 
+/** What a proxy answers for a server that is down. */
+export const isGatewayFailure = (status: number): boolean => status >= 502 && status <= 504;
+
 function readAnswer(status: number, text: string): unknown {
-  // A proxy answers these for a server that is down.
-  if (status >= 502 && status <= 504) throw unreachable();
   if (status === 204) return undefined;
   let body;
   try {
     body = JSON.parse(text);
   } catch {
-    // Not our server speaking: typically a restaurant's Wi-Fi sign-in page.
-    throw status < 400 ? unreachable() : unexpected(status);
+    // Not our server speaking: a proxy, or a restaurant's Wi-Fi sign-in page.
+    throw status < 400 || isGatewayFailure(status) ? unreachable() : unexpected(status);
   }
   if (status < 400) return body;
+  if (isGatewayFailure(status) && body?.code !== 'unavailable') throw unreachable();
   throw typeof body?.message === 'string' ? new ApiError(status, body) : unexpected(status);
 }
 
