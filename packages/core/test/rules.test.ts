@@ -102,6 +102,26 @@ test('locking can split what is left, leftover units included, among everyone wi
   expect(owed(bill)).toEqual([3000 + 500 + 1800, 1200 + 500 + 1800, 0]);
 });
 
+test('counts survive splitting the rest, so an unlocked bill can still be put right', () => {
+  const reopened = after(
+    table,
+    claim('steak', 'host'),
+    claim('drinks', 'sam', { portions: 3 }),
+    { type: 'setStatus', status: 'locked', splitUnclaimed: true },
+    { type: 'setStatus', status: 'open' },
+    { type: 'setClaimers', itemId: 'nachos', participantIds: [] },
+  );
+  expect(owed(reopened)).toEqual([3000 + 600, 3600 + 600, 0]);
+  const ownedUp = after(reopened, claim('drinks', 'sam2', { portions: 1 }), {
+    type: 'unclaim',
+    itemId: 'drinks',
+    participantId: 'host',
+  });
+  expect(owed(ownedUp)).toEqual([3000, 3600, 1200]);
+  expect(owed(after(reopened, claim('drinks', 'sam', { portions: 3 })))).toEqual([4200, 3600, 0]);
+  expect(owed(after(reopened, claim('drinks', 'sam2')))).toEqual([3400, 4000, 400]);
+});
+
 test('merging keeps the earlier place and the larger count, and adds payments', () => {
   const bill = after(
     table,

@@ -1,6 +1,6 @@
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
-import { billFromRow, itemFromRow, participantFromRow } from './rows';
+import { billFromRow, claimFromRow, itemFromRow, participantFromRow } from './rows';
 import type { StoredBill } from './stored';
 
 /** The current version of each of these bills that exists. */
@@ -60,7 +60,7 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
     .execute();
   const claims = await trx
     .selectFrom('claims')
-    .select(['item_id as itemId', 'participant_id as participantId', 'portions'])
+    .select(['item_id', 'participant_id', 'portions', 'plus_rest'])
     .where('bill_id', '=', row.id)
     .orderBy('added_in_version')
     .orderBy('ordinal')
@@ -76,7 +76,7 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
       ...billFromRow(row),
       items: items.map(itemFromRow),
       participants: people.map(participantFromRow),
-      claims,
+      claims: claims.map(claimFromRow),
     },
     owners,
   };

@@ -3,6 +3,7 @@ import {
   splitBill,
   totalOf,
   type Bill,
+  type Claim,
   type Item,
   type Participant,
 } from '@receipt-splitting/core';
@@ -108,4 +109,15 @@ export function participantFromRow(row: Row<'participants'>): Participant {
     withdrawn: row.withdrawn === 1,
     joinedAt: row.joined_at,
   };
+}
+
+export function claimColumns(claim: Claim): Pick<NewRow<'claims'>, 'portions' | 'plus_rest'> {
+  return { portions: claim.portions, plus_rest: claim.plusRest ? 1 : 0 };
+}
+
+export function claimFromRow(
+  row: Omit<Row<'claims'>, 'bill_id' | 'added_in_version' | 'ordinal'>,
+): Claim {
+  const claim = { itemId: row.item_id, participantId: row.participant_id, portions: row.portions };
+  return row.plus_rest === 1 ? { ...claim, plusRest: true } : claim;
 }

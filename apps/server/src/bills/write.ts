@@ -3,7 +3,7 @@ import type { Caller } from '../accounts/caller';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
 import { changesById, claimChanges } from './changes';
-import { billColumns, itemColumns, participantColumns } from './rows';
+import { billColumns, claimColumns, itemColumns, participantColumns } from './rows';
 
 type Parts = Pick<Bill, 'items' | 'participants' | 'claims'>;
 
@@ -75,7 +75,7 @@ async function writeClaims(trx: Db, before: Parts, bill: Bill): Promise<void> {
   for (const claim of changed) {
     await trx
       .updateTable('claims')
-      .set({ portions: claim.portions })
+      .set(claimColumns(claim))
       .where('bill_id', '=', bill.id)
       .where('item_id', '=', claim.itemId)
       .where('participant_id', '=', claim.participantId)
@@ -85,7 +85,7 @@ async function writeClaims(trx: Db, before: Parts, bill: Bill): Promise<void> {
     bill_id: bill.id,
     item_id: claim.itemId,
     participant_id: claim.participantId,
-    portions: claim.portions,
+    ...claimColumns(claim),
     added_in_version: bill.version,
     ordinal,
   }));

@@ -166,6 +166,13 @@ async function indexJoinedBills({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function markSharesOfRest({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .alterTable('claims')
+    .addColumn('plus_rest', 'smallint', (column) => column.notNull().defaultTo(0))
+    .execute();
+}
+
 /** They run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
   '001-accounts': { up: createAccounts },
@@ -173,6 +180,7 @@ const migrations: Record<string, Migration> = {
   '003-sign-ins': { up: createSignIns },
   '004-photos': { up: createPhotos },
   '005-joined-bills': { up: indexJoinedBills },
+  '006-shares-of-rest': { up: markSharesOfRest },
 };
 
 /** Throws if the database has had a migration that this release does not know. It only reads. */

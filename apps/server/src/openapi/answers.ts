@@ -60,6 +60,10 @@ const claim = z
       itemId: id,
       participantId: id,
       portions: count.nullable().describe('A stated count, or null for a plain claim'),
+      plusRest: z
+        .literal(true)
+        .optional()
+        .describe('Beside its count, it shares the units left over'),
     }),
   )
   .meta({ id: 'Claim' });

@@ -75,15 +75,8 @@ interface Context {
 const unitsCounted = (claims: Claim[]): number =>
   claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
 
-/**
- * Splitting the rest of a partly counted line restates its counts as proportions, which add up to a
- * multiple of the quantity. They are not what anyone had, so they are shown as plain claims.
- */
-function asStated(item: Item, claims: Claim[]): Claim[] {
-  const counted = unitsCounted(claims);
-  const proportions = item.quantity > 1 && counted > item.quantity && counted % item.quantity === 0;
-  return proportions ? claims.map((claim) => ({ ...claim, portions: null })) : claims;
-}
+/** A count that comes with a part of the rest is not all that is paid for, so it goes unsaid. */
+const asShown = (claim: Claim): Claim => (claim.plusRest ? { ...claim, portions: null } : claim);
 
 function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): CountChoice | null {
   const units = item.quantity > 1;
@@ -111,7 +104,7 @@ function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string |
 function buildRow(item: Item, stored: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
   const split = splitItem(item, stored);
-  const claims = asStated(item, stored);
+  const claims = stored.map(asShown);
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
   const own = claims[place];
   const others = claims.filter(
@@ -162,7 +155,9 @@ const sameClaims = (a: Claim[], b: Claim[]): boolean =>
   a.length === b.length &&
   a.every(
     (claim, at) =>
-      claim.participantId === b[at]!.participantId && claim.portions === b[at]!.portions,
+      claim.participantId === b[at]!.participantId &&
+      claim.portions === b[at]!.portions &&
+      claim.plusRest === b[at]!.plusRest,
   );
 
 /**

@@ -29,18 +29,20 @@ export function claimsByItem(claims: readonly Claim[]): Map<string, Claim[]> {
   return groups;
 }
 
+const sharesRest = (claim: Claim): boolean => claim.portions === null || !!claim.plusRest;
+
 /** A weight for each claim, then one for the units that nobody has taken. */
 function weigh(line: Line, claims: readonly Claim[]): number[] {
   let unitsLeft = line.quantity;
-  let plainClaims = 0;
-  for (const { portions } of claims) {
-    if (portions === null) plainClaims += 1;
-    else unitsLeft -= portions;
+  let sharers = 0;
+  for (const claim of claims) {
+    if (sharesRest(claim)) sharers += 1;
+    unitsLeft -= claim.portions ?? 0;
   }
-  const sharingTheRest = unitsLeft > 0 && plainClaims > 0;
-  const weights = claims.map(({ portions }) => {
-    if (!sharingTheRest) return portions ?? 1;
-    return portions === null ? unitsLeft : portions * plainClaims;
+  const sharingTheRest = unitsLeft > 0 && sharers > 0;
+  const weights = claims.map((claim) => {
+    if (!sharingTheRest) return claim.portions ?? 1;
+    return (claim.portions ?? 0) * sharers + (sharesRest(claim) ? unitsLeft : 0);
   });
   weights.push(sharingTheRest ? 0 : Math.max(unitsLeft, 0));
   return weights;

@@ -32,6 +32,8 @@ export interface Claim {
   participantId: string;
   /** A stated count, or null for a plain claim. */
   portions: number | null;
+  /** Beside its count, it shares the units left over, as a plain claim does. */
+  plusRest?: true;
 }
 
 export interface Charges {

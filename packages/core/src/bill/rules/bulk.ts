@@ -68,20 +68,14 @@ export function treat(bill: Bill, { participantId }: CommandOf<'treat'>): Decisi
   );
 }
 
-const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
-
-/** Restates counts as weights: a person's own units, plus an equal part of those left over. */
-function spreadUnits(
-  item: Item,
-  claims: Claim[],
-  unitsLeft: number,
-  people: string[],
-): BillEvent[] {
-  const counts = new Map(claims.map((claim) => [claim.participantId, claim.portions ?? 0]));
-  const divisor = gcd(people.length, unitsLeft);
-  return rotate(people, item).map((id) =>
-    claimAdded(item.id, id, ((counts.get(id) ?? 0) * people.length + unitsLeft) / divisor),
-  );
+/** Each person keeps the units that they counted, and shares those left over. */
+function shareRest(item: Item, claims: Claim[], people: string[]): BillEvent[] {
+  return rotate(people, item).map((id) => {
+    const counted = claims.find((claim) => claim.participantId === id);
+    return counted
+      ? { type: 'claim.added', ...counted, plusRest: true }
+      : claimAdded(item.id, id, null);
+  });
 }
 
 /** Divides whatever is unclaimed among everyone who has a claim. */
@@ -95,8 +89,7 @@ export function splitUnclaimed(bill: Bill): Decision {
     bill.items.flatMap((item) => {
       const claims = groups.get(item.id);
       if (!claims) return shareAmong(item, people);
-      const { unclaimedUnits } = splitItem(item, claims);
-      return unclaimedUnits > 0 ? spreadUnits(item, claims, unclaimedUnits, people) : [];
+      return splitItem(item, claims).unclaimedUnits > 0 ? shareRest(item, claims, people) : [];
     }),
   );
 }

@@ -28,6 +28,7 @@ function moveClaims(claims: Claim[], fromId: string, toId: string): Claim[] {
     const earlier = moved.get(claim.itemId);
     if (earlier) {
       earlier.portions = Math.max(earlier.portions ?? 0, claim.portions ?? 0) || null;
+      if (claim.plusRest) earlier.plusRest = true;
       return [];
     }
     const kept = { ...claim, participantId: toId };
