@@ -24,12 +24,13 @@ const PARTS = {
     build: (out) => run(`npx vite build --emptyOutDir --outDir ../../${out}`, 'apps/guest'),
   },
   app: {
-    inputs: [...FRONT_END, 'apps/mobile'],
+    inputs: [...FRONT_END, 'apps/mobile', 'scripts/precompress.mjs'],
     build(out) {
       // Expo exports only into its own project.
       run('npx expo export --platform web --output-dir dist/web', 'apps/mobile');
       renameSync(join(root, 'apps/mobile/dist/web'), join(root, out));
       run(`node apps/mobile/scanner/build.mjs ${out}/scanner`);
+      run(`node scripts/precompress.mjs ${out}`);
     },
   },
 };

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { seedBill, startServer, tempDir } from './support';
 
 const SCRIPT = `document.title = '<style>';${' '.repeat(2000)}`;
+const HASHED = `/static/main-${'0a'.repeat(16)}.js`;
 const STYLE = 'body{margin:0}';
 const FILES = {
   'guest/index.html': `<script type="module">${SCRIPT}</script><style>${STYLE}</style><p><!--page--></p><script type="application/json" id="data"><!--data--></script>`,
@@ -13,6 +14,8 @@ const FILES = {
   'guest/assets/font.woff2': 'font',
   'app/index.html': '<div id="root"></div>',
   'app/static/main.js': 'start()',
+  [`app${HASHED}`]: 'start()',
+  [`app${HASHED}.gz`]: gzipSync('start()'),
 };
 
 function startWithPages() {
@@ -117,6 +120,17 @@ test('the app’s screens get its page, files get themselves, and the rest 404',
   );
   for (const path of ['/api/nothing', '/static/gone.js', '/b/assets/gone.woff2']) {
     expect((await app.inject(path)).statusCode).toBe(404);
+  }
+});
+
+test('a file named after its contents comes compressed, and only it is kept for good', async () => {
+  const { app } = await startWithPages();
+  const file = await app.inject({ url: HASHED, headers: { 'accept-encoding': 'gzip' } });
+  expect(String(gunzipSync(file.rawPayload))).toBe('start()');
+  expect(file.headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
+  expect(file.headers['cache-control']).toContain('immutable');
+  for (const path of ['/static/main.js', `/?from=${HASHED}`, `/gone${HASHED}`]) {
+    expect((await app.inject(path)).headers['cache-control']).not.toContain('immutable');
   }
 });
 

@@ -6,6 +6,9 @@ import type { Routes } from '../services';
 import { notBuilt, readIndex } from './builds';
 import { contentPolicy, inlineHashes } from './policy';
 
+/** Expo names its scripts and fonts after their contents. */
+const HASHED_NAME = /^[^?]*[.-][\da-f]{32}\.\w+$/;
+
 /** The app routes in the browser: any other path that is not a file's is one of its screens. */
 function isScreen({ method, url }: FastifyRequest): boolean {
   const path = url.replace(/\?.*/, '');
@@ -42,6 +45,12 @@ export const appPages: Routes = async (app, { services }) => {
         'content-security-policy',
         contentPolicy(request, { 'script-src': ["'self'", "'wasm-unsafe-eval'"] }),
       );
+    }
+  });
+  app.addHook('onSend', async (request, reply) => {
+    reply.header('vary', 'accept-encoding');
+    if (reply.statusCode === 200 && HASHED_NAME.test(request.url)) {
+      reply.header('cache-control', 'public, max-age=31536000, immutable');
     }
   });
   if (index) await app.register(staticFiles, { root, index: false, preCompressed: true });
