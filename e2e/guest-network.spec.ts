@@ -1,73 +1,20 @@
-import type { Locator, Page, WebSocketRoute } from '@playwright/test';
-import { test as base, expect } from './support/fixtures';
-import type { SeededBill } from './support/seed';
+import type { Page, WebSocketRoute } from '@playwright/test';
+import Sqlite from 'better-sqlite3';
+import { expect } from './support/fixtures';
+import {
+  banner,
+  blockSockets,
+  expectStored,
+  hostClaims,
+  item,
+  join,
+  test,
+  total,
+} from './support/smallBill';
 
-const CLAIMS = '**/claims/*';
 const POLL_MS = 10_000;
 /** Longer than a page waits for a heartbeat, and than its first reconnection delay after that. */
 const SILENCE_MS = 27_000;
-
-const test = base.extend<{ bill: SeededBill; phone: Page }>({
-  bill: ({ seedBill }, provide) =>
-    seedBill({
-      items: [
-        { name: 'Nachos', priceCents: 1200 },
-        { name: 'Burger', priceCents: 1800 },
-      ],
-      taxCents: 300,
-    }).then(provide),
-  // Its clock moves only when a test moves it, so a busy machine fires no timeout or poll.
-  phone: async ({ newPhone }, provide) => {
-    const page = await newPhone();
-    await page.clock.install({ time: 0 });
-    await page.clock.pauseAt(3_600_000);
-    await provide(page);
-  },
-});
-
-const item = (page: Page, name: string): Locator => page.getByRole('checkbox', { name });
-const total = (page: Page): Locator => page.getByRole('status').filter({ hasText: 'Your total' });
-const banner = (page: Page): Locator =>
-  page.getByRole('alert').filter({ hasText: 'You’re offline' });
-
-async function join(page: Page, bill: SeededBill): Promise<void> {
-  await page.goto(bill.url);
-  // The page makes its first call after its first frame.
-  const checked = page.waitForResponse(`**/api/bills/${bill.shareCode}`);
-  await page.clock.runFor(100);
-  await (await checked).finished();
-  await page.getByLabel('Your name').fill('Sam');
-  await page.getByRole('button', { name: 'Join the bill' }).click();
-  await expect(total(page)).toContainText('$0.00');
-}
-
-function hostClaims(bill: SeededBill, name: string): Promise<unknown> {
-  const { id } = bill.items.find((entry) => entry.name === name)!;
-  return bill.call('PUT', `/items/${id}/claims/${bill.hostId}`, {});
-}
-
-/** Waits until the server holds exactly these claims, each as "Sam: Nachos". */
-async function expectStored(bill: SeededBill, expected: string[]): Promise<void> {
-  const stored = async (): Promise<string[]> => {
-    const { claims, items, participants } = await bill.read();
-    return claims.map(({ itemId, participantId }) => {
-      const person = participants.find(({ id }) => id === participantId)!;
-      return `${person.displayName}: ${items.find(({ id }) => id === itemId)!.name}`;
-    });
-  };
-  await expect.poll(stored).toEqual(expected);
-}
-
-/** Keeps claims from reaching the server until the returned function is called. */
-async function holdClaims(page: Page): Promise<() => void> {
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(CLAIMS, (route) => released.then(() => route.continue()));
-  return release;
-}
-
-const blockSockets = (page: Page): Promise<void> =>
-  page.routeWebSocket(/\/live$/, (socket) => socket.close());
 
 /** Passes sockets through. `silence` leaves the current ones open, but carrying nothing. */
 async function relaySockets(page: Page): Promise<{ silence(): Promise<void> }> {
@@ -86,128 +33,6 @@ async function relaySockets(page: Page): Promise<{ silence(): Promise<void> }> {
     },
   };
 }
-
-test('a tap shows at once, and a slow one spins with its row disabled', async ({ phone, bill }) => {
-  await join(phone, bill);
-  const release = await holdClaims(phone);
-  const nachos = item(phone, 'Nachos');
-  const spinner = nachos.and(phone.locator('[data-mark=slow][aria-busy=true]'));
-
-  await nachos.click();
-  await expect(nachos).toBeChecked();
-  await expect(total(phone)).toContainText('$13.20');
-  await expect(spinner).toBeHidden();
-  await expectStored(bill, []);
-
-  await phone.clock.runFor(2000);
-  await expect(spinner).toBeVisible();
-  await expect(nachos).toBeDisabled();
-  await expect(item(phone, 'Burger')).toBeEnabled();
-  await nachos.click({ force: true });
-
-  release();
-  await expect(nachos).toBeEnabled();
-  await expect(spinner).toBeHidden();
-  await expect(nachos).toBeChecked();
-  await expectStored(bill, ['Sam: Nachos']);
-});
-
-test('a name sent before the script has started is not lost', async ({ phone, bill }) => {
-  await phone.goto(bill.url);
-  await phone.getByLabel('Your name').fill('Sam');
-  await phone.keyboard.press('Enter');
-  await expect(phone.getByRole('button', { name: 'Join the bill' })).toHaveCSS('opacity', '0.5');
-
-  await phone.clock.runFor(100);
-  await expect(total(phone)).toContainText('$0.00');
-  expect((await bill.read()).participants[1]!.displayName).toBe('Sam');
-});
-
-test('taps before the script has started count once each', async ({ phone, bill }) => {
-  await join(phone, bill);
-  await phone.reload();
-  await item(phone, 'Nachos').dblclick();
-  await item(phone, 'Burger').click();
-  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '0.5');
-  await expectStored(bill, []);
-
-  await phone.clock.runFor(100);
-  await expect(total(phone)).toContainText('$33.00');
-  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '1');
-  await expect.poll(async () => (await bill.read()).claims).toHaveLength(2);
-});
-
-test('a tap that loses a race rolls back with the reason', async ({ phone, bill }) => {
-  await blockSockets(phone);
-  await join(phone, bill);
-  const release = await holdClaims(phone);
-  await item(phone, 'Nachos').click();
-  await expect(total(phone)).toContainText('$13.20');
-
-  await hostClaims(bill, 'Nachos');
-  release();
-  await expect(phone.getByRole('alert')).toContainText('Already claimed by Maya');
-  await expect(item(phone, 'Nachos')).not.toBeChecked();
-  await expect(total(phone)).toContainText('$0.00');
-
-  await phone.getByRole('button', { name: 'Share it' }).click();
-  await expect(total(phone)).toContainText('$6.60');
-  await expectStored(bill, ['Maya: Nachos', 'Sam: Nachos']);
-});
-
-test('a tap that arrives after the lock rolls back with the reason', async ({ phone, bill }) => {
-  await join(phone, bill);
-  const release = await holdClaims(phone);
-  await item(phone, 'Nachos').click();
-  await bill.call('PUT', '/status', { status: 'locked' });
-  release();
-
-  await expect(phone.getByRole('alert')).toContainText(/locked/i);
-  await expect(item(phone, 'Nachos')).not.toBeChecked();
-  await expectStored(bill, []);
-});
-
-test('taps faster than the network end as the last one left them', async ({ phone, bill }) => {
-  await join(phone, bill);
-  const release = await holdClaims(phone);
-  let answers = 0;
-  phone.on('response', (response) => (answers += Number(response.url().includes('/claims/'))));
-  await item(phone, 'Nachos').dblclick();
-  await item(phone, 'Burger').click({ clickCount: 3 });
-  release();
-
-  await expect.poll(() => answers).toBe(5);
-  await expectStored(bill, ['Sam: Burger']);
-  await expect(item(phone, 'Nachos')).not.toBeChecked();
-  await expect(item(phone, 'Burger')).toBeChecked();
-  await expect(total(phone)).toContainText('$19.80');
-});
-
-test('lost replies leave one guest with one claim', async ({ phone, bill }) => {
-  await blockSockets(phone);
-  await phone.route(/\/membership$|\/claims\//, async (route) => {
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
-  await join(phone, bill);
-  const checked = phone.waitForResponse(`**/api/bills/${bill.shareCode}`);
-  await item(phone, 'Nachos').click();
-  await checked;
-
-  await expectStored(bill, ['Sam: Nachos']);
-  expect((await bill.read()).participants).toHaveLength(2);
-  await expect(item(phone, 'Nachos')).toBeChecked();
-  await expect(phone.getByRole('alert')).toBeHidden();
-});
-
-test('a claim lost on its way is sent again', async ({ phone, bill }) => {
-  await join(phone, bill);
-  await phone.route(CLAIMS, (route) => route.abort('connectionreset'), { times: 1 });
-  await item(phone, 'Nachos').click();
-
-  await expectStored(bill, ['Sam: Nachos']);
-  await expect(item(phone, 'Nachos')).toBeChecked();
-});
 
 test('a socket that dies silently is noticed and replaced', async ({ phone, bill }) => {
   const sockets = await relaySockets(phone);
@@ -298,4 +123,38 @@ test('every screen catches up after a restart', async ({ server, bill, openGuest
   await item(sam, 'Burger').click();
   for (const page of screens) await expect(page.getByText('Everything is claimed')).toBeVisible();
   expect(reloads).toBe(0);
+});
+
+test('a tap that cannot be saved rolls back with the server’s reason', async ({
+  server,
+  bill,
+  openGuest,
+}) => {
+  const sam = await openGuest(bill, 'Sam');
+  const intruder = new Sqlite(`${server.dataDir}/bills.sqlite`).exec('begin immediate');
+  await item(sam, 'Burger').click();
+  await expect(sam.getByText('The server can’t save')).toBeVisible();
+  await expect(item(sam, 'Burger')).not.toBeChecked();
+  await expect(banner(sam)).toBeHidden();
+
+  intruder.close();
+  await item(sam, 'Burger').click();
+  await expectStored(bill, ['Sam: Burger']);
+});
+
+test('a link that the server cannot open now is a page that says why, and tries again', async ({
+  server,
+  bill,
+  newPhone,
+}) => {
+  for (let guess = 0; guess < 300; guess += 1) await fetch(`${server.url}/api/bills/guess${guess}`);
+  const page = await newPhone();
+  const link = bill.url.replace(bill.shareCode, 'AAAAAAAAAA');
+  await page.goto(link);
+  await expect(page.getByRole('alert')).toContainText(
+    /Can’t open the bill yet.*Too many unknown links/,
+  );
+  await page.screenshot({ path: test.info().outputPath('busy.png') });
+  const retry = await page.waitForRequest(link);
+  expect(retry.isNavigationRequest()).toBe(true);
 });

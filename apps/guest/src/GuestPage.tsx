@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
 import { BillScreen } from './screens/BillScreen';
 import { NameScreen } from './screens/NameScreen';
-import { NotFoundScreen } from './screens/NotFoundScreen';
+import { NoBillScreen } from './screens/NoBillScreen';
 
 interface Props {
   state: LiveState;
@@ -27,7 +27,7 @@ export function GuestPage({ state, live, locale, storageBlocked = false }: Props
     firstScreen.current = false;
   }, [found, needsName]);
 
-  if (!bill) return <NotFoundScreen />;
+  if (!bill) return <NoBillScreen />;
   if (needsName) return <NameScreen bill={bill} state={state} locale={locale} onJoin={live.join} />;
   return (
     <BillScreen

@@ -4,6 +4,8 @@ import type { BillView } from '@receipt-splitting/core';
 export interface PageData {
   /** Null when the link names no bill. Its `viewerId` is the browser's word, not yet checked. */
   bill: BillView | null;
+  /** Why the server could not look for the bill. */
+  problem?: string;
   /** The browser's language, for amounts and percents. */
   locale: string;
 }

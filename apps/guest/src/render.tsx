@@ -2,12 +2,14 @@ import { restingState, type Outcome } from '@receipt-splitting/client';
 import { renderToString } from 'preact-render-to-string';
 import { GuestPage } from './GuestPage';
 import type { PageData } from './pageData';
+import { NoBillScreen } from './screens/NoBillScreen';
 
 /** Markup has no handlers, so nothing calls this. */
 const inert = (): Promise<Outcome> => new Promise(() => {});
 
 /** The server's entry: the page's first screen as HTML, which `main.tsx` takes over. */
-export function renderPage({ bill, locale }: PageData): string {
+export function renderPage({ bill, problem, locale }: PageData): string {
+  if (problem) return renderToString(<NoBillScreen problem={problem} />);
   return renderToString(
     <GuestPage state={restingState(bill)} live={{ run: inert, join: inert }} locale={locale} />,
   );

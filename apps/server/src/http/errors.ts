@@ -64,14 +64,24 @@ function problemOf(error: FastifyError): Problem {
   return { status, code: 'invalid', message: 'This address or request is not valid' };
 }
 
+/** Logs the error if it is the server's, sets the status and headers, and gives what to say. */
+export function reportError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Omit<Problem, 'status' | 'retryAfterSeconds'> {
+  const { status, retryAfterSeconds, ...body } = problemOf(error);
+  if (status === 500 || error instanceof Outage)
+    request.log.error({ err: error, req: request }, 'request failed');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(status);
+  return body;
+}
+
 export function answerError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, retryAfterSeconds, ...body } = problemOf(error);
-  if (status === 500 || error instanceof Outage)
-    request.log.error({ err: error, req: request }, 'request failed');
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  void reply.code(status).type('application/json').send(body);
+  void reply.type('application/json').send(reportError(error, request, reply));
 }

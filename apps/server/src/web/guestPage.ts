@@ -3,17 +3,24 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import staticFiles from '@fastify/static';
 import type { Bill, BillView } from '@receipt-splitting/core';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { lookUpBill, viewOf } from '../bills/access';
+import { reportError } from '../http/errors';
 import type { Routes } from '../services';
 import { notBuilt, readIndex } from './builds';
 import { contentPolicy, inlineHashes } from './policy';
 
-/** The guest build's `render.mjs`. */
-interface Renderer {
-  renderPage(data: { bill: BillView | null; locale: string }): string;
+interface Subject {
+  bill: BillView | null;
+  problem?: string;
 }
 
+/** The guest build's `render.mjs`. */
+interface Renderer {
+  renderPage(data: Subject & { locale: string }): string;
+}
+
+const RELOAD_AFTER_SECONDS = 5;
 const PLACEHOLDERS = /<!--(page|data)-->/g;
 /** A language with its script and region: every tag of this form is one that `Intl` accepts. */
 const FIRST_LANGUAGE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
@@ -53,21 +60,31 @@ export const guestPage: Routes = async (app, { services }) => {
     });
   }
 
-  app.get('/b/:shareCode', async (request, reply) => {
-    const stored = await lookUpBill(services, request);
+  function sendPage(request: FastifyRequest, reply: FastifyReply, subject: Subject): FastifyReply {
     if (!renderer) throw notBuilt('The guest page');
-    const bill = stored
-      ? { ...viewOf(services, stored, null), viewerId: rememberedViewer(request, stored.bill) }
-      : null;
-    const data = { bill, locale: localeOf(request) };
+    const data = { ...subject, locale: localeOf(request) };
     const parts = {
       page: renderer.renderPage(data),
       data: JSON.stringify(data).replaceAll('<', '\\u003c'),
     };
     return reply
-      .code(bill ? 200 : 404)
       .type('text/html; charset=utf-8')
       .header('content-security-policy', contentPolicy(request, sources))
       .send(template.replace(PLACEHOLDERS, (_, name: keyof typeof parts) => parts[name]));
+  }
+
+  /** A guest gets an outage or a rate limit as a page, which tries again by itself. */
+  function errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+    if (!renderer) throw error;
+    const { message } = reportError(error, request, reply);
+    reply.header('refresh', RELOAD_AFTER_SECONDS);
+    void sendPage(request, reply, { bill: null, problem: message });
+  }
+
+  app.get('/b/:shareCode', { errorHandler }, async (request, reply) => {
+    const stored = await lookUpBill(services, request);
+    if (!stored) return sendPage(request, reply.code(404), { bill: null });
+    const viewerId = rememberedViewer(request, stored.bill);
+    return sendPage(request, reply, { bill: { ...viewOf(services, stored, null), viewerId } });
   });
 };
