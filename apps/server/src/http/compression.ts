@@ -12,7 +12,7 @@ const toGzip = promisify(gzip);
 const ENCODERS = [
   {
     name: 'br',
-    encode: (text: string) => toBrotli(text, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
+    encode: (text: string) => toBrotli(text, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
   },
   { name: 'gzip', encode: (text: string) => toGzip(text) },
 ];
