@@ -30,8 +30,6 @@ export interface Settings {
   socketLimits: SocketLimits;
 }
 
-export class SettingsError extends Error {}
-
 function isOrigin(text: string): boolean {
   if (!URL.canParse(text)) return false;
   const url = new URL(text);
@@ -96,14 +94,14 @@ function defaultWebDir(): string {
   return resolve(here, basename(here) === 'src' ? '../../../dist' : '..');
 }
 
-/** Throws a `SettingsError` that names every bad variable. An empty variable counts as unset. */
+/** Throws an error that names every bad variable. An empty variable counts as unset. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const parsed = environmentSchema.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
   );
   if (!parsed.success) {
     const problems = parsed.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`);
-    throw new SettingsError(problems.join('\n'));
+    throw new Error(problems.join('\n'));
   }
   const given = parsed.data;
   const rateLimits = given.RATE_LIMITS === 'on';

@@ -1,7 +1,7 @@
 import { createAlarm, type Timers } from '../timers';
 import { ApiError, unexpected, unreachable } from './error';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export type Request = <Answer>(method: Method, path: string, body?: object) => Promise<Answer>;

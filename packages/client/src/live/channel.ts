@@ -2,9 +2,9 @@ import type { BillMessage } from '@receipt-splitting/core';
 import { createAlarm, type Timers } from '../timers';
 import type { LiveSocket } from './types';
 
-export const CONNECT_TIMEOUT_MS = 8000;
+const CONNECT_TIMEOUT_MS = 8000;
 /** The server's heartbeat comes every 15 s. */
-export const SILENCE_LIMIT_MS = 25_000;
+const SILENCE_LIMIT_MS = 25_000;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 15_000;
 

@@ -5,7 +5,7 @@ import { createAlarm } from '../timers';
 import { createSync } from './sync';
 import type { LiveBill, LiveBillOptions, LiveState, Outcome } from './types';
 
-export const SLOW_AFTER_MS = 600;
+const SLOW_AFTER_MS = 600;
 
 /** Small, frequent and easy to undo. Anything else shows once the server has agreed. */
 const SHOWN_AT_ONCE = ['claim', 'unclaim', 'setShared', 'setClaimers', 'setPaid'];

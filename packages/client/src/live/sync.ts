@@ -5,9 +5,9 @@ import { createChannel } from './channel';
 import { createReplica } from './replica';
 import type { LiveBill, LiveBillOptions, LiveState } from './types';
 
-export const POLL_MS = 10_000;
+const POLL_MS = 10_000;
 /** While offline or behind, so that the screen recovers soon after the network does. */
-export const RECOVERY_MS = 2000;
+const RECOVERY_MS = 2000;
 
 export interface Sync extends Pick<LiveBill, 'start' | 'stop' | 'wake' | 'setOnline'> {
   read(): Omit<LiveState, 'slowItemIds' | 'slowPersonIds'>;

@@ -44,7 +44,7 @@ export function initials(name: string): string {
 }
 
 /** A person's first choice of colour: from the id alone, so that it stays with them. */
-export function avatarColorIndex(participantId: string): number {
+function avatarColorIndex(participantId: string): number {
   let hash = 0;
   for (const character of participantId) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
   return hash % AVATAR_COLORS;
