@@ -1,5 +1,5 @@
 import type { LiveBill } from '@receipt-splitting/client';
-import type { BillView } from '@receipt-splitting/core';
+import type { UnsplitView } from '@receipt-splitting/core';
 import { hydrate, render, type VNode } from 'preact';
 import { GuestPage } from './GuestPage';
 import { useLiveState } from './hooks/useLiveState';
@@ -13,7 +13,7 @@ function LivePage(props: { live: LiveBill; locale: string; storageBlocked: boole
   return <GuestPage {...props} state={useLiveState(props.live)} />;
 }
 
-function takeOver(page: HTMLElement, bill: BillView, locale: string): void {
+function takeOver(page: HTMLElement, bill: UnsplitView, locale: string): void {
   const identity = loadIdentity(bill.shareCode);
   // A browser that has lost its token is a new guest, whoever the server drew the page for.
   const stranger = identity.isNew && !!bill.viewerId;

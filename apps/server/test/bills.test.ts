@@ -139,7 +139,7 @@ test('a count and its share of the rest are both stored', async () => {
 
   const second = await startServer({ DATA_DIR: first.dataDir });
   const { body } = await second.call(bill.host, 'GET', bill.path);
-  expect(body.claims[1]).toMatchObject({ participantId: sam.id, portions: 3, plusRest: true });
+  expect(body.claims[1]).toMatchObject({ participantId: sam.id, portions: 3, leftover: true });
   expect(body.shares.map((share) => share.itemsCents)).toEqual([2000 + 600, 3600 + 600]);
 });
 

@@ -103,6 +103,15 @@ test('the lock prompt names the amount and offers only what works', () => {
   expect(lockPrompt(after(bill, prompt.choices[0].command), 'en-US')).toBeNull();
 });
 
+test('the lock prompt counts those who have claimed nothing', () => {
+  const messageAfter = (...commands) => lockPrompt(after(dinner(), ...commands), 'en-US').message;
+  expect(messageAfter(claim('steak', 'sam'))).toContain('2 people have claimed nothing.');
+  expect(messageAfter(claim('steak', 'sam'), claim('nachos', 'kim'))).toContain(
+    '1 person has claimed nothing.',
+  );
+  expect(messageAfter(nachosForAll)).not.toContain('claimed nothing');
+});
+
 test('the summary isolates right-to-left names and no others', () => {
   const bill = after(
     dinner({ guests: ['Sam', 'נועה'] }),

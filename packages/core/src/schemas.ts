@@ -25,6 +25,8 @@ export const titleSchema = textSchema(LIMITS.title);
 export const displayNameSchema = textSchema(LIMITS.displayName);
 export const itemNameSchema = textSchema(LIMITS.itemName);
 const centsSchema = wholeNumber(0, LIMITS.amountCents);
+/** Room for the total of the largest bill. */
+export const paidCentsSchema = wholeNumber(0, LIMITS.amountCents * 1000);
 export const portionsSchema = wholeNumber(1, LIMITS.portions);
 
 export const payHandleSchema = z

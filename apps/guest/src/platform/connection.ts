@@ -1,5 +1,5 @@
 import { createBillApi, createGuestBill, type LiveBill } from '@receipt-splitting/client';
-import type { BillView } from '@receipt-splitting/core';
+import type { UnsplitView } from '@receipt-splitting/core';
 import type { Identity } from './identity';
 
 /** A message, because a page that has just been left gets few timers and no frames. */
@@ -12,7 +12,7 @@ function nextTask(): Promise<void> {
 }
 
 /** Makes the bill that came with the page live. */
-export function connect(bill: BillView, identity: Identity): LiveBill {
+export function connect(bill: UnsplitView, identity: Identity): LiveBill {
   const live = createGuestBill({
     api: createBillApi<AbortSignal>({
       baseUrl: location.origin,

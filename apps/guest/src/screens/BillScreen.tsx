@@ -3,6 +3,7 @@ import {
   createItemRows,
   peopleOf,
   personRow,
+  type ItemRow,
   type LiveBill,
   type LiveState,
 } from '@receipt-splitting/client';
@@ -31,18 +32,21 @@ interface Props {
 
 export function BillScreen({ bill, state, live, locale, storageBlocked }: Props): VNode {
   const [rowsOf] = useState(() => createItemRows());
-  const [followUp, actions] = useItemActions(live);
+  const [followUps, actions] = useItemActions(live);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const [openPersonId, setOpenPersonId] = useState<string | null>(null);
 
   const rows = rowsOf(bill, locale);
   const viewer = personRow(bill, bill.viewerId, locale);
-  const openRow = rows.find((row) => row.id === openItemId);
-  // A lock ends every follow-up but the news that it refused a tap.
-  const following = bill.status === 'open' || followUp?.refusal?.code === 'locked';
+  const rowOf = (itemId?: string | null): ItemRow | undefined =>
+    rows.find((row) => row.id === itemId);
+  const openRow = rowOf(openItemId);
+  const followUp = followUps.find(({ itemId, refusal }) =>
+    // A lock ends every follow-up but the news that it refused a tap.
+    refusal ? bill.status === 'open' || refusal.code === 'locked' : rowOf(itemId)?.count,
+  );
   // Offline, nothing in the tray works, so it waits for the connection.
-  const followedRow =
-    following && !state.offline && !openRow && rows.find((row) => row.id === followUp?.itemId);
+  const followedRow = !state.offline && !openRow && rowOf(followUp?.itemId);
   const breakdown = openPersonId && breakdownOf(bill, openPersonId, locale);
   const isHeld = (itemId: string): boolean => state.offline || state.slowItemIds.has(itemId);
   const peopleList = <PeopleList bill={bill} locale={locale} onOpen={setOpenPersonId} />;
@@ -93,7 +97,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
           actions={actions}
           onClose={() => {
             setOpenItemId(null);
-            actions.dismiss();
+            actions.dismiss(openRow);
           }}
         />
       )}

@@ -41,7 +41,7 @@ export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
       {state.removed ? (
         <div role="alert">
           <Note tone="warning">
-            The host removed you from this bill. Enter your name to join again.
+            The host removed you from this bill. Join again, unless you had joined twice.
           </Note>
         </div>
       ) : (

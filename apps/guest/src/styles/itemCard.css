@@ -25,6 +25,13 @@
 .item-line {
   @apply flex justify-between gap-x-3;
 }
+/* A long price drops below the name rather than squeeze it. */
+.item-line:first-child {
+  @apply flex-wrap;
+}
+.item-line bdi {
+  @apply w-[6rem] max-w-full grow;
+}
 .item-line b {
   @apply max-w-full shrink-0;
 }
@@ -84,17 +91,13 @@
   border-top-color: transparent;
 }
 /* The tick. */
-[data-mark='mine']::after,
-[data-mark='taken']::after {
+[data-mark='mine']::after {
   left: 23px;
   width: 7px;
   height: 12px;
   border: solid rgb(var(--on-brand));
   border-width: 0 2px 2px 0;
   transform: translateY(-1px) rotate(45deg);
-}
-[data-mark='taken']::after {
-  @apply border-muted;
 }
 
 .item-options {
@@ -128,5 +131,8 @@
 @container (max-width: 15rem) {
   .item-line {
     flex-direction: column;
+  }
+  .item-line bdi {
+    width: auto;
   }
 }

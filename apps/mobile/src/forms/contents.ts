@@ -124,7 +124,7 @@ function readCharges(
   notation: Notation,
   report?: Report,
 ): TypedContents {
-  const amount = (field: 'tax' | 'tipAmount' | 'service' | 'discount') =>
+  const amount = (field: 'tax' | 'tipAmount' | 'service') =>
     readAmount(values[field], notation, [field], report);
   const subtotal = subtotalOf(items);
 
@@ -134,7 +134,9 @@ function readCharges(
     if (parsed.ok) tipPercent = parsed.percent;
     else report?.(['tipPercent'], { message: parsed.reason });
   }
-  const discountCents = amount('discount');
+  // Receipts print a discount as "-10.00", "10.00-" or "(10.00)".
+  const discount = values.discount.replace(/^(\D*)[-−–(]/, '$1').replace(/[-−–)]\s*$/, '');
+  const discountCents = readAmount(discount, notation, ['discount'], report);
   if (discountCents > subtotal) report?.(['discount'], { rule: 'discount' });
 
   return {

@@ -7,6 +7,7 @@ import {
   idSchema,
   newBillSchema,
   payHandleSchema,
+  paidCentsSchema,
   portionsSchema,
   titleSchema,
 } from '@receipt-splitting/core/schemas';
@@ -122,7 +123,12 @@ export const setPaid = {
   operationId: 'setPaid',
   summary: 'Mark a person paid or unpaid',
   params: personParams,
-  body: z.object({ paid: z.boolean() }),
+  body: z.object({
+    paid: z.boolean(),
+    paidCents: paidCentsSchema
+      .optional()
+      .describe('What they have paid in all. A new mark defaults to what they owe'),
+  }),
   refusals: [403] as const,
 };
 

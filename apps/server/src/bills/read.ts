@@ -60,7 +60,7 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
     .execute();
   const claims = await trx
     .selectFrom('claims')
-    .select(['item_id', 'participant_id', 'portions', 'plus_rest'])
+    .select(['item_id', 'participant_id', 'portions', 'leftover'])
     .where('bill_id', '=', row.id)
     .orderBy('added_in_version')
     .orderBy('ordinal')

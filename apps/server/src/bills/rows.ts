@@ -111,13 +111,13 @@ export function participantFromRow(row: Row<'participants'>): Participant {
   };
 }
 
-export function claimColumns(claim: Claim): Pick<NewRow<'claims'>, 'portions' | 'plus_rest'> {
-  return { portions: claim.portions, plus_rest: claim.plusRest ? 1 : 0 };
+export function claimColumns(claim: Claim): Pick<NewRow<'claims'>, 'portions' | 'leftover'> {
+  return { portions: claim.portions, leftover: claim.leftover ? 1 : 0 };
 }
 
 export function claimFromRow(
   row: Omit<Row<'claims'>, 'bill_id' | 'added_in_version' | 'ordinal'>,
 ): Claim {
   const claim = { itemId: row.item_id, participantId: row.participant_id, portions: row.portions };
-  return row.plus_rest === 1 ? { ...claim, plusRest: true } : claim;
+  return row.leftover === 1 ? { ...claim, leftover: true } : claim;
 }

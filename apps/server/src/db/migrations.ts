@@ -166,10 +166,10 @@ async function indexJoinedBills({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
-async function markSharesOfRest({ schema }: Kysely<unknown>): Promise<void> {
+async function markLeftovers({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .alterTable('claims')
-    .addColumn('plus_rest', 'smallint', (column) => column.notNull().defaultTo(0))
+    .addColumn('leftover', 'smallint', (column) => column.notNull().defaultTo(0))
     .execute();
 }
 
@@ -180,7 +180,7 @@ const migrations: Record<string, Migration> = {
   '003-sign-ins': { up: createSignIns },
   '004-photos': { up: createPhotos },
   '005-joined-bills': { up: indexJoinedBills },
-  '006-shares-of-rest': { up: markSharesOfRest },
+  '006-leftovers': { up: markLeftovers },
 };
 
 /** Throws if the database has had a migration that this release does not know. It only reads. */

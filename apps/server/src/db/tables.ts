@@ -84,7 +84,7 @@ export interface Tables {
     item_id: string;
     participant_id: string;
     portions: number | null;
-    plus_rest: number;
+    leftover: number;
   };
 }
 

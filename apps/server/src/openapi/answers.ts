@@ -60,10 +60,10 @@ const claim = z
       itemId: id,
       participantId: id,
       portions: count.nullable().describe('A stated count, or null for a plain claim'),
-      plusRest: z
+      leftover: z
         .literal(true)
         .optional()
-        .describe('Beside its count, it shares the units left over'),
+        .describe('The lock gave it a part of what was unclaimed'),
     }),
   )
   .meta({ id: 'Claim' });

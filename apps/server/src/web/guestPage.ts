@@ -2,16 +2,16 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import staticFiles from '@fastify/static';
-import type { Bill, BillView } from '@receipt-splitting/core';
+import type { Bill, UnsplitView } from '@receipt-splitting/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { lookUpBill, viewOf } from '../bills/access';
+import { lookUpBill } from '../bills/access';
 import { reportError } from '../http/errors';
 import type { Routes } from '../services';
 import { notBuilt, readIndex } from './builds';
 import { contentPolicy, inlineHashes } from './policy';
 
 interface Subject {
-  bill: BillView | null;
+  bill: UnsplitView | null;
   problem?: string;
 }
 
@@ -85,6 +85,7 @@ export const guestPage: Routes = async (app, { services }) => {
     const stored = await lookUpBill(services, request);
     if (!stored) return sendPage(request, reply.code(404), { bill: null });
     const viewerId = rememberedViewer(request, stored.bill);
-    return sendPage(request, reply, { bill: { ...viewOf(services, stored, null), viewerId } });
+    const shareUrl = services.shareUrl(stored.bill.shareCode);
+    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, shareUrl } });
   });
 };

@@ -27,7 +27,7 @@ export function routeOf(command: BillCommand): [method: Method, path: string, bo
         person + (command.moveClaimsTo ? `?moveClaimsTo=${command.moveClaimsTo}` : ''),
       ];
     case 'setPaid':
-      return ['PUT', `${person}/paid`, { paid: command.paid }];
+      return ['PUT', `${person}/paid`, { paid: command.paid, paidCents: command.paidCents }];
     case 'treat':
       return ['PUT', `${person}/treated`, {}];
     case 'setStatus':

@@ -1,4 +1,10 @@
-import { applyEvents, splitBill, type BillView, type Decision } from '@receipt-splitting/core';
+import {
+  applyEvents,
+  splitBill,
+  type BillView,
+  type Decision,
+  type UnsplitView,
+} from '@receipt-splitting/core';
 import { ApiError, toApiError, unreachable } from '../api/error';
 import type { BillCommand } from '../api/routes';
 import { createAlarm } from '../timers';
@@ -12,7 +18,7 @@ const SHOWN_AT_ONCE = ['claim', 'unclaim', 'setShared', 'setClaimers', 'setPaid'
 const DONE: Outcome = { ok: true };
 
 /** What the server will make of a command, or null where only the server can say. */
-type Judge = (bill: BillView, command: BillCommand) => Decision | null;
+type Judge = (bill: UnsplitView, command: BillCommand) => Decision | null;
 
 interface Write {
   command: BillCommand;
@@ -56,7 +62,7 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
   const listeners = new Set<() => void>();
   const sync = createSync(options, publish);
   let writes: Write[] = [];
-  let shown: { base: BillView | null; writes: Write[]; bill: BillView | null } | undefined;
+  let shown: { base: UnsplitView | null; writes: Write[]; bill: BillView | null } | undefined;
   let state = restingState(null);
 
   function isDone(command: BillCommand): boolean {
@@ -66,7 +72,7 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
     return !!decision?.ok && !decision.events.length;
   }
 
-  function withWrites(base: BillView): BillView {
+  function withWrites(base: UnsplitView): BillView {
     let bill = base;
     for (const { command } of writes) {
       const decision = SHOWN_AT_ONCE.includes(command.type) && judge(bill, command);

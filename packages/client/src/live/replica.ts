@@ -2,12 +2,12 @@ import {
   applyEvents,
   type BillEvent,
   type BillMessage,
-  type BillView,
+  type UnsplitView,
 } from '@receipt-splitting/core';
 
-/** The server's bill as far as this client knows it. Its shares are not kept up to date. */
+/** The server's bill as far as this client knows it. */
 export interface Replica {
-  bill(): BillView | null;
+  bill(): UnsplitView | null;
   /** The highest version that the server has spoken of. */
   newest(): number;
   /** The server has spoken of a version that the messages at hand cannot reach. */
@@ -16,21 +16,21 @@ export interface Replica {
   /** Takes messages in any order, any number of times. */
   receive(message: BillMessage): void;
   /** Takes a whole bill, unless a newer one is at hand. */
-  adopt(snapshot: BillView): void;
+  adopt(snapshot: UnsplitView): void;
   /** Takes a whole bill and forgets all later versions, which the server has lost. */
-  rewind(snapshot: BillView): void;
+  rewind(snapshot: UnsplitView): void;
 }
 
 const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
 
-export function createReplica(initial: BillView | null): Replica {
+export function createReplica(initial: UnsplitView | null): Replica {
   const waiting = new Map<number, BillEvent[]>();
   let bill = initial;
   let newest = 0;
   let viewerKnownAt = -1;
   let removed = false;
 
-  function advance(from: BillView, claimedViewerId: string | null): void {
+  function advance(from: UnsplitView, claimedViewerId: string | null): void {
     let next = from;
     for (let events; (events = waiting.get(next.version + 1));) {
       next = { ...applyEvents(next, events), version: next.version + 1 };

@@ -1,4 +1,4 @@
-import type { BillMessage, BillView } from '@receipt-splitting/core';
+import type { BillMessage, UnsplitView } from '@receipt-splitting/core';
 import { toApiError, type ApiError } from '../api/error';
 import { createAlarm } from '../timers';
 import { createChannel } from './channel';
@@ -10,10 +10,10 @@ const POLL_MS = 10_000;
 const RECOVERY_MS = 2000;
 
 export interface Sync extends Pick<LiveBill, 'start' | 'stop' | 'wake' | 'setOnline'> {
-  read(): Omit<LiveState, 'slowItemIds' | 'slowPersonIds'>;
+  read(): Omit<LiveState, 'bill' | 'slowItemIds' | 'slowPersonIds'> & { bill: UnsplitView | null };
   /** Takes a write's answer, and resolves once the bill includes it or a refetch has failed. */
   confirm(message: BillMessage): Promise<void>;
-  joined(bill: BillView): void;
+  joined(bill: UnsplitView): void;
   /** Resolves after a fetch that began no earlier than this call. Never rejects. */
   refetch(): Promise<void>;
   isLive(): boolean;

@@ -1,4 +1,4 @@
-import type { BillView } from '@receipt-splitting/core';
+import type { BillView, UnsplitView } from '@receipt-splitting/core';
 import type { BillApi } from '../api/api';
 import type { ApiError } from '../api/error';
 import type { BillCommand } from '../api/routes';
@@ -15,7 +15,7 @@ export interface LiveBillOptions {
   api: BillApi;
   shareCode: string;
   /** Shown at once and checked on `start`. Its `viewerId` may be a remembered one. */
-  initial?: BillView | null;
+  initial?: UnsplitView | null;
   /** `(url) => new WebSocket(url)`. It may throw. */
   openSocket: (url: string) => LiveSocket;
   timers: Timers;

@@ -26,7 +26,9 @@ export interface Breakdown {
   items: BreakdownLine[];
   /** Item subtotal, tax and tip, then service charge and discount if the bill has them. */
   charges: BreakdownLine[];
-  /** The total as a payment app takes it: "26.00". */
+  /** What is left to pay after an earlier payment. */
+  stillDue: string | null;
+  /** That, or else the total, as a payment app takes it: "26.00". */
   copyAmount: string;
   caveat: string | null;
 }
@@ -103,19 +105,23 @@ export function breakdownOf(
     if (place < 0) return [];
     const split = splitItem(item, claims);
     const fraction = split.fractions[place]!;
+    const why = claims[place]!.leftover ? '; the host split what nobody claimed' : '';
+    const hadItAll = fraction[0] === fraction[1] && !why;
     return {
       key: item.id,
       label: itemLabel(item, fraction),
-      detail: fraction[0] === fraction[1] ? null : `${money(item.priceCents)} in all`,
+      detail: hadItAll ? null : `${money(item.priceCents)} in all${why}`,
       amount: money(split.cents[place]!),
     };
   });
 
+  const short = person.paid && person.dueCents > 0;
   return {
     person,
     items,
     charges: chargeLines(bill, share, locale),
-    copyAmount: amountText(share.totalCents, bill.currency, locale),
+    stillDue: short ? money(person.dueCents) : null,
+    copyAmount: amountText(short ? person.dueCents : share.totalCents, bill.currency, locale),
     caveat: totalCaveat(bill, participantId),
   };
 }

@@ -46,6 +46,8 @@ export interface ItemRow {
   taken: boolean;
   /** All or some of it is nobody's. */
   unclaimed: boolean;
+  /** People have counted more units than there are, which makes each one cheaper. */
+  overcounted: boolean;
   /** In claim order. */
   claimerIds: string[];
   /** The subject's chip comes first, so it is never among the collapsed ones. */
@@ -76,7 +78,7 @@ const unitsCounted = (claims: Claim[]): number =>
   claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
 
 /** A count that comes with a part of the rest is not all that is paid for, so it goes unsaid. */
-const asShown = (claim: Claim): Claim => (claim.plusRest ? { ...claim, portions: null } : claim);
+const asShown = (claim: Claim): Claim => (claim.leftover ? { ...claim, portions: null } : claim);
 
 function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): CountChoice | null {
   const units = item.quantity > 1;
@@ -95,7 +97,7 @@ function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): C
 function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string | null {
   if (!claims.length) return 'Unclaimed';
   const counted = unitsCounted(claims);
-  if (unclaimedUnits || (item.quantity > 1 && counted === item.quantity)) {
+  if (unclaimedUnits || (item.quantity > 1 && counted >= item.quantity)) {
     return `${counted} of ${item.quantity} taken`;
   }
   return claims.length > 1 ? `Split ${claims.length} ways` : null;
@@ -135,6 +137,7 @@ function buildRow(item: Item, stored: Claim[], context: Context): ItemRow {
     myAmount: myCents === item.priceCents ? null : money(myCents),
     taken: !own && !item.shared && others.length > 0,
     unclaimed: !visible.length || split.unclaimedUnits > 0,
+    overcounted: item.quantity > 1 && unitsCounted(claims) > item.quantity,
     claimerIds: claims.map((claim) => claim.participantId),
     chips,
     more: hidden ? `+${hidden}` : null,
@@ -157,7 +160,7 @@ const sameClaims = (a: Claim[], b: Claim[]): boolean =>
     (claim, at) =>
       claim.participantId === b[at]!.participantId &&
       claim.portions === b[at]!.portions &&
-      claim.plusRest === b[at]!.plusRest,
+      claim.leftover === b[at]!.leftover,
   );
 
 /**

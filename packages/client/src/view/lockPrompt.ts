@@ -26,6 +26,8 @@ export function lockPrompt(bill: BillView, locale: string): LockPrompt | null {
     totalCents === progress.unclaimedCents
       ? ''
       : `With its part of the charges, that is ${money(totalCents)}. `;
+  const idle = bill.participants.filter((person) => !person.withdrawn).length - claimers;
+  const waitingFor = idle ? `${headCount(idle)} ${idle > 1 ? 'have' : 'has'} claimed nothing.` : '';
   const lock = { type: 'setStatus', status: 'locked' } as const;
   const choices: LockPrompt['choices'] = [
     { key: 'leave', label: 'Leave it unassigned', command: lock },
@@ -39,7 +41,7 @@ export function lockPrompt(bill: BillView, locale: string): LockPrompt | null {
   }
   return {
     title: `${progress.amount} is still unclaimed`,
-    message: `${withCharges}Left unassigned, it is in nobody’s share.`,
+    message: `${withCharges}Left unassigned, it is in nobody’s share. ${waitingFor}`.trim(),
     tipNote:
       bill.tipMode === 'even' && bill.tipCents && claimers
         ? `${headCount(claimers)} will carry the whole ${money(bill.tipCents)} tip.`

@@ -23,6 +23,8 @@ export interface PersonRow extends Person {
   amount: string;
   hasClaim: boolean;
   paid: boolean;
+  /** The total less what they have paid. Negative when they overpaid. */
+  dueCents: number;
   /** "$2.00 still due" or "$2.00 overpaid", when the bill changed after the paid mark. */
   balance: string | null;
 }
@@ -85,21 +87,14 @@ export function peopleOf(bill: Table): Map<string, Person> {
   return people;
 }
 
-function balanceOf(
-  entry: Participant,
-  owedCents: number,
-  money: (cents: number) => string,
-): string | null {
-  if (!entry.paid || entry.paidCents === null || entry.withdrawn) return null;
-  const due = owedCents - entry.paidCents;
-  return due === 0 ? null : `${money(Math.abs(due))} ${due > 0 ? 'still due' : 'overpaid'}`;
-}
-
 function rowOf(bill: BillView, entry: Participant, locale: string): PersonRow {
   const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
   const isTheirs = ({ participantId }: { participantId: string }): boolean =>
     participantId === entry.id;
   const totalCents = bill.shares.find(isTheirs)?.totalCents ?? 0;
+  const dueCents = entry.withdrawn ? 0 : totalCents - (entry.paidCents ?? 0);
+  const balance = (): string =>
+    `${money(Math.abs(dueCents))} ${dueCents > 0 ? 'still due' : 'overpaid'}`;
   return {
     ...peopleOf(bill).get(entry.id)!,
     totalCents,
@@ -107,7 +102,8 @@ function rowOf(bill: BillView, entry: Participant, locale: string): PersonRow {
     // Only a claim makes anyone owe, so most people need no search.
     hasClaim: totalCents > 0 || bill.claims.some(isTheirs),
     paid: entry.paid,
-    balance: balanceOf(entry, totalCents, money),
+    dueCents,
+    balance: entry.paid && dueCents ? balance() : null,
   };
 }
 

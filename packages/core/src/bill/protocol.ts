@@ -22,7 +22,8 @@ export type Command =
   | { type: 'join'; id: string; displayName: string }
   | { type: 'addPerson'; id: string; displayName: string }
   | { type: 'removePerson'; participantId: string; moveClaimsTo?: string }
-  | { type: 'setPaid'; participantId: string; paid: boolean }
+  /** Without `paidCents`, a new mark records what the person owes and an old one stays. */
+  | { type: 'setPaid'; participantId: string; paid: boolean; paidCents?: number }
   /** Makes exactly these people the claimers of an item. */
   | { type: 'setClaimers'; itemId: string; participantIds: string[] }
   | { type: 'treat'; participantId: string }

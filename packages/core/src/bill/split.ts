@@ -29,7 +29,7 @@ export function claimsByItem(claims: readonly Claim[]): Map<string, Claim[]> {
   return groups;
 }
 
-const sharesRest = (claim: Claim): boolean => claim.portions === null || !!claim.plusRest;
+const sharesRest = (claim: Claim): boolean => claim.portions === null || !!claim.leftover;
 
 /** A weight for each claim, then one for the units that nobody has taken. */
 function weigh(line: Line, claims: readonly Claim[]): number[] {

@@ -32,8 +32,8 @@ export interface Claim {
   participantId: string;
   /** A stated count, or null for a plain claim. */
   portions: number | null;
-  /** Beside its count, it shares the units left over, as a plain claim does. */
-  plusRest?: true;
+  /** The lock gave it a part of what was unclaimed, beside any count. Unlocking takes that back. */
+  leftover?: true;
 }
 
 export interface Charges {
@@ -83,11 +83,14 @@ export interface Split {
   unassigned: Amounts;
 }
 
-/** A bill as the API returns it. */
-export interface BillView extends Bill, Split {
+/** All that a client needs, since it computes the shares itself. */
+export interface UnsplitView extends Bill {
   viewerId: string | null;
   shareUrl: string;
 }
+
+/** A bill as the API returns it. */
+export interface BillView extends UnsplitView, Split {}
 
 export interface Contents {
   items: ItemInput[];

@@ -61,11 +61,17 @@ function splitDecimals(number: string, locale: string): { whole: string; decimal
 /** Reads an amount as people type it. A refusal's reason is fit to show beside the field. */
 export function parseAmount(typed: string, currency: string, locale: string): AmountReading {
   const refuse = (reason: string): AmountReading => ({ ok: false, reason });
-  // "12,-" is twelve with no cents.
-  const text = toPlainDigits(typed).replace(/(\d)[.,][-–—]+/, '$1');
+  // "12,-" is twelve with no cents, and "12€50" twelve and a half.
+  const text = toPlainDigits(typed)
+    .replace(/(\d)[.,][-–—]+/, '$1')
+    .replace(/^(\d+) ?\p{Sc} ?(\d\d)$/u, '$1.$2');
   if (text === '') return refuse('Enter an amount');
   if (/^\D*[-−–(]\D*\d|\d\D*[-−–]\D*$/.test(text)) {
     return refuse('An amount can’t be negative. Put money off in the Discount field');
+  }
+  if (/[%٪]/.test(text)) return refuse('Enter an amount here, not a percent');
+  if (/\d ?(k|rb)$/i.test(text) && !namesCurrency('k', currency, locale)) {
+    return refuse('Write thousands in full, such as 45000');
   }
 
   // A dot after letters ends an abbreviation ("Rs.50"); elsewhere it is a decimal mark ("$.50").

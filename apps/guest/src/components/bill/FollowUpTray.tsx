@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Follows a tap that needs more: why it was refused, or how many the guest had. */
-export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | null {
+export function FollowUpTray({ row, refusal, held, actions }: Props): VNode {
   const tray = useRef<HTMLDivElement>(null);
   const origin = useRef<HTMLElement | null>(null);
   const offersSharing = refusal?.code === 'already_claimed' && row.editable;
@@ -31,7 +31,6 @@ export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | nu
     action();
   }
 
-  if (!refusal && row.count?.kind !== 'units') return null;
   return (
     <div
       ref={tray}
@@ -61,7 +60,7 @@ export function FollowUpTray({ row, refusal, held, actions }: Props): VNode | nu
         label="Dismiss"
         icon="close"
         class="absolute right-0 top-0.5 text-muted"
-        onPress={() => leave(actions.dismiss)}
+        onPress={() => leave(() => actions.dismiss(row))}
       />
     </div>
   );

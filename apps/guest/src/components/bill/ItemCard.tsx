@@ -20,8 +20,9 @@ function markOf({ row, slow, offline }: Props): string | undefined {
 
 /** The one thing worth saying beside the claimers. */
 function remarkOn(row: ItemRow): string | null {
-  if (row.unclaimed && row.chips.length > 0) return row.status;
+  if (row.overcounted || (row.unclaimed && row.chips.length > 0)) return row.status;
   if (row.myAmount) return `${row.myAmount} yours`;
+  if (row.mine && row.quantity > 1) return `All ${row.quantity} yours`;
   return row.shared ? 'Shared' : null;
 }
 

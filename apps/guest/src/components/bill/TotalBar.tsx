@@ -11,7 +11,7 @@ interface Props {
 }
 
 function noteFor(bill: BillView, viewer: PersonRow): string {
-  const due = bill.status === 'locked' && !viewer.paid && viewer.totalCents > 0;
+  const due = bill.status === 'locked' && viewer.dueCents > 0;
   if (due && bill.payHandle) return `Pay ${isolateName(bill.payHandle)}`;
   return totalCaveat(bill, viewer.id) ?? 'Includes your part of tax and tip';
 }

@@ -11,7 +11,7 @@ export interface CountProps {
 
 export function Stepper({ label, value, max, disabled, onChange }: CountProps): VNode {
   return (
-    <div role="group" aria-label={label} class="flex items-center">
+    <div role="group" aria-label={label} class="mx-auto flex items-center">
       <IconButton
         label="Fewer"
         icon="minus"

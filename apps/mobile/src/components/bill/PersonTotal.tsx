@@ -26,7 +26,12 @@ export function PersonTotal({ breakdown }: { breakdown: Breakdown }): ReactEleme
           <IconButton
             icon={DocumentDuplicateIcon}
             label={t('breakdown.copyAmount')}
-            onPress={() => void copy(breakdown.copyAmount, t('breakdown.amountCopied'))}
+            onPress={() =>
+              void copy(
+                breakdown.copyAmount,
+                t(breakdown.stillDue ? 'breakdown.dueCopied' : 'breakdown.amountCopied'),
+              )
+            }
           />
         </View>
         {person.paid && (

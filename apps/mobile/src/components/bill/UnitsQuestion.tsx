@@ -23,51 +23,47 @@ export function UnitsQuestion({
   const { count, quantity } = row;
   const choose = (units: number): void => tap(countCommand(row, units));
 
-  if (quantity > MOST_PILLS) {
-    return (
-      <View className="mx-4 flex-row items-center gap-2 border-t border-accent/20 py-1">
-        <Txt variant="small" className="min-w-0 flex-1">
-          {question}
-        </Txt>
-        <Stepper
-          label={t('item.countLabel', { name: row.name })}
-          value={count?.value ?? 0}
-          min={1}
-          max={count?.max ?? quantity}
-          disabled={disabled}
-          onChange={choose}
-        />
-      </View>
-    );
-  }
-
   // A plain claim beside others is an equal share, which need not be a whole number of units.
   const had = count && (count.stated || row.claimerIds.length === 1) ? count.value : null;
   return (
     <View className="mx-2 gap-2 border-t border-accent/20 py-2">
-      <Txt aria-hidden variant="small" className="px-2">
-        {question}
-      </Txt>
+      <View className="flex-row items-center gap-2 px-2">
+        <Txt aria-hidden variant="small" className="min-w-0 flex-1">
+          {question}
+        </Txt>
+        {quantity > MOST_PILLS && (
+          <Stepper
+            label={t('item.countLabel', { name: row.name })}
+            value={count?.value ?? 0}
+            min={1}
+            max={count?.max ?? quantity}
+            disabled={disabled}
+            onChange={choose}
+          />
+        )}
+      </View>
       <View
         role="group"
         aria-label={question}
         className="flex-row rounded-full border border-divider bg-card"
       >
-        {Array.from({ length: quantity }, (_, place) => place + 1).map((units) => (
-          <Pressable
-            key={units}
-            role="button"
-            aria-pressed={units === had}
-            accessibilityState={{ selected: units === had }}
-            disabled={disabled}
-            onPress={() => choose(units)}
-            className={`min-h-11 flex-1 items-center justify-center rounded-full active:opacity-60 ${units === had ? 'bg-brand' : ''}`}
-          >
-            <Txt weight="bold" tone={units === had ? 'onBrand' : disabled ? 'muted' : 'accent'}>
-              {units}
-            </Txt>
-          </Pressable>
-        ))}
+        {Array.from({ length: Math.min(quantity, MOST_PILLS) }, (_, place) => place + 1).map(
+          (units) => (
+            <Pressable
+              key={units}
+              role="button"
+              aria-pressed={units === had}
+              accessibilityState={{ selected: units === had }}
+              disabled={disabled}
+              onPress={() => choose(units)}
+              className={`min-h-11 flex-1 items-center justify-center rounded-full active:opacity-60 ${units === had ? 'bg-brand' : ''}`}
+            >
+              <Txt weight="bold" tone={units === had ? 'onBrand' : disabled ? 'muted' : 'accent'}>
+                {units}
+              </Txt>
+            </Pressable>
+          ),
+        )}
       </View>
     </View>
   );

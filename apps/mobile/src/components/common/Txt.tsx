@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const WEIGHTS = {
@@ -33,11 +33,17 @@ export interface TxtProps extends TextProps {
   className?: string;
 }
 
+/** Text takes the direction of its first letter. A name or amount set into English must not decide it. */
+function leftToRight(text: ReactNode): ReactNode {
+  return typeof text === 'string' && /[\u2068\u200f]/.test(text) ? `\u200e${text}` : text;
+}
+
 export function Txt({
   variant = 'body',
   tone,
   weight,
   className = '',
+  children,
   ...rest
 }: TxtProps): ReactElement {
   const look = VARIANTS[variant];
@@ -45,6 +51,8 @@ export function Txt({
     <Text
       className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${TONES[tone ?? look.tone]} ${className}`}
       {...rest}
-    />
+    >
+      {leftToRight(children)}
+    </Text>
   );
 }

@@ -90,7 +90,7 @@ test('service and discount appear on demand, and a discount stays within the sub
   await press('Save & share');
   await screen.findByText('The discount can’t be more than the subtotal');
 
-  await type('Discount', '2');
+  await type('Discount', '-2.00');
   await press('Save & share');
   await shared();
   expect(server.bill).toMatchObject({ serviceCents: 150, discountCents: 200 });

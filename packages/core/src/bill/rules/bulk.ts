@@ -1,6 +1,6 @@
 import type { BillEvent, Decision } from '../protocol';
 import { claimsByItem, splitItem } from '../split';
-import type { Bill, Claim, Item } from '../types';
+import type { Bill, Item } from '../types';
 import {
   accept,
   canClaim,
@@ -15,13 +15,13 @@ import {
 } from './outcome';
 
 /** In joining order. */
-function peopleWithClaims(bill: Bill): string[] {
+export function peopleWithClaims(bill: Bill): string[] {
   const claiming = new Set(bill.claims.map((claim) => claim.participantId));
   return bill.participants.filter((p) => claiming.has(p.id) && !p.withdrawn).map((p) => p.id);
 }
 
 /** Each item starts with another person, so that leftover cents do not pile on one. */
-function rotate(people: string[], item: Item): string[] {
+export function rotate(people: string[], item: Item): string[] {
   const start = item.position % people.length;
   return [...people.slice(start), ...people.slice(0, start)];
 }
@@ -64,32 +64,6 @@ export function treat(bill: Bill, { participantId }: CommandOf<'treat'>): Decisi
       if (!own) return [];
       const hadItAll = claims.length === 1 && splitItem(item, claims).unclaimedUnits === 0;
       return [claimRemoved(own), ...(hadItAll ? shareAmong(item, others) : [])];
-    }),
-  );
-}
-
-/** Each person keeps the units that they counted, and shares those left over. */
-function shareRest(item: Item, claims: Claim[], people: string[]): BillEvent[] {
-  return rotate(people, item).map((id) => {
-    const counted = claims.find((claim) => claim.participantId === id);
-    return counted
-      ? { type: 'claim.added', ...counted, plusRest: true }
-      : claimAdded(item.id, id, null);
-  });
-}
-
-/** Divides whatever is unclaimed among everyone who has a claim. */
-export function splitUnclaimed(bill: Bill): Decision {
-  const people = peopleWithClaims(bill);
-  if (people.length === 0) {
-    return refuse('conflict', 'Nobody has claimed anything yet, so there is nobody to split among');
-  }
-  const groups = claimsByItem(bill.claims);
-  return accept(
-    bill.items.flatMap((item) => {
-      const claims = groups.get(item.id);
-      if (!claims) return shareAmong(item, people);
-      return splitItem(item, claims).unclaimedUnits > 0 ? shareRest(item, claims, people) : [];
     }),
   );
 }

@@ -32,8 +32,7 @@ export function claim(bill: Bill, command: CommandOf<'claim'>): Decision {
   // Taking every unit of an unshared item is a plain claim; any other count shares the item.
   const portions = !openToAll && stated === item.quantity ? null : stated;
   const events = sharing(item, openToAll || portions !== null);
-  const recounted = own?.portions !== portions || (own.plusRest && command.portions);
-  if (recounted) events.push(claimAdded(item.id, command.participantId, portions));
+  if (own?.portions !== portions) events.push(claimAdded(item.id, command.participantId, portions));
   return accept(events);
 }
 

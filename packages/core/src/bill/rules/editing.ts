@@ -2,7 +2,7 @@ import { LIMITS } from '../../limits';
 import type { BillFields, Decision } from '../protocol';
 import { subtotalOf, tipFromPercent } from '../totals';
 import type { Bill, Item } from '../types';
-import { splitUnclaimed } from './bulk';
+import { releaseLeftovers, splitUnclaimed } from './leftovers';
 import { accept, claimRemoved, refuse, type CommandOf } from './outcome';
 
 const needsAnItem = (): Decision => refuse('invalid', 'Add at least one item', { field: 'items' });
@@ -99,7 +99,11 @@ export function setStatus(bill: Bill, command: CommandOf<'setStatus'>, now: stri
   if (command.status === 'open') {
     const withdrawn = new Set(bill.participants.filter((p) => p.withdrawn).map((p) => p.id));
     const lapsed = bill.claims.filter((claim) => withdrawn.has(claim.participantId));
-    return accept([{ type: 'bill.unlocked' }, ...lapsed.map(claimRemoved)]);
+    return accept([
+      { type: 'bill.unlocked' },
+      ...releaseLeftovers(bill),
+      ...lapsed.map(claimRemoved),
+    ]);
   }
   const before = command.splitUnclaimed ? splitUnclaimed(bill) : accept();
   return before.ok ? accept([...before.events, { type: 'bill.locked', lockedAt: now }]) : before;

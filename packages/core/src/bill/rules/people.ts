@@ -28,7 +28,6 @@ function moveClaims(claims: Claim[], fromId: string, toId: string): Claim[] {
     const earlier = moved.get(claim.itemId);
     if (earlier) {
       earlier.portions = Math.max(earlier.portions ?? 0, claim.portions ?? 0) || null;
-      if (claim.plusRest) earlier.plusRest = true;
       return [];
     }
     const kept = { ...claim, participantId: toId };
@@ -66,15 +65,16 @@ export function removePerson(bill: Bill, command: CommandOf<'removePerson'>): De
 
 export function setPaid(
   bill: Bill,
-  { participantId, paid }: CommandOf<'setPaid'>,
+  { participantId, paid, paidCents }: CommandOf<'setPaid'>,
   now: string,
 ): Decision {
   const person = findPerson(bill, participantId);
   if (!person) return noSuchPerson();
-  if (person.paid === paid) return accept();
+  const restated = paid && paidCents !== undefined && paidCents !== person.paidCents;
+  if (person.paid === paid && !restated) return accept();
   const share = splitBill(bill).shares[bill.participants.indexOf(person)]!;
   const mark = paid
-    ? { paidAt: now, paidCents: share.totalCents }
+    ? { paidAt: now, paidCents: paidCents ?? share.totalCents }
     : { paidAt: null, paidCents: null };
   return accept([{ type: 'paid.changed', participantId, paid, ...mark }]);
 }
