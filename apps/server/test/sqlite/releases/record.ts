@@ -98,8 +98,16 @@ const bills = {
     discountCents: 500,
     receiptTotalCents: 9921,
   }),
+  split: await draft('split', 'عشاء', 'KWD', {
+    items: [line('a', 'شاي', 6, 3005), line('b', 'مجبوس', 1, 7250), line('c', 'حمص', 1, 1100)],
+    taxCents: 0,
+    tipCents: 1000,
+    tipMode: 'proportional',
+  }),
 };
 await dine(bills.open);
+await dine(bills.split);
+await call(host, 'PUT', `${bills.split}/status`, { status: 'locked', splitUnclaimed: true });
 const diners = await dine(bills.locked);
 
 const photo = sharp({ create: { width: 24, height: 32, channels: 3, background: 'ivory' } });
