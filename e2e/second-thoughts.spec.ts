@@ -59,6 +59,23 @@ test('everyone sees when more units are counted than there are', async ({
   for (const page of screens) await expect(item(page, 'Wine')).toContainText('6 of 4 taken');
 });
 
+test('a locked line still tells who had how many', async ({ seedBill, openGuest, openHost }) => {
+  const bill = await seedBill({ items: ROUND.items.slice(0, 1) });
+  const sam = await openGuest(bill, 'Sam');
+  for (const [id, portions] of Object.entries({ Ana: 1, Ben: 2, Cy: 10 })) {
+    await bill.call('POST', '/participants', { id, displayName: id });
+    await bill.call('PUT', `/items/${bill.items[0].id}/claims/${id}`, { portions });
+  }
+  const host = await openHost(bill);
+  await button(host, 'Lock bill').click();
+  await expect(host.getByText('Beer: 13 of 12 taken.')).toBeVisible();
+  await button(host, 'Lock anyway').click();
+  await host.getByRole('button', { name: /Ben ×2/ }).click();
+  await expect(host.getByText('Cy ×10')).toBeVisible();
+  await button(sam, 'Options for Beer').click();
+  await expect(sam.getByRole('dialog')).toContainText('Cy ×10');
+});
+
 test('after paying, a guest copies only what is still due, and the host settles it', async ({
   seedBill,
   openGuest,
@@ -77,9 +94,13 @@ test('after paying, a guest copies only what is still due, and the host settles 
   await button(sam, 'Copy amount').click();
   expect(await sam.evaluate(() => navigator.clipboard.readText())).toBe('7.00');
 
+  await host.clock.setFixedTime(Date.now());
   await host.getByRole('switch', { name: 'Settle: Sam' }).click();
   await expect(sam.getByRole('dialog')).not.toContainText(/still due/i);
   expect((await bill.read()).participants[1]).toMatchObject({ paid: true, paidCents: 2500 });
+
+  await host.getByRole('switch', { name: 'Paid: Sam' }).click();
+  await expect(sam.getByRole('dialog')).toContainText('$7.00 still due');
 });
 
 test('what the lock split is explained, and is unclaimed again after an unlock', async ({

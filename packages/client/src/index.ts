@@ -7,6 +7,7 @@ export { createGuestBill, createLiveBill } from './live/create';
 export { restingState } from './live/liveBill';
 export type * from './live/types';
 export { breakdownOf, type Breakdown, type BreakdownLine } from './view/breakdown';
+export { effectsOf } from './view/effects';
 export { createRowFilter, ITEM_FILTERS, offersFilters, type ItemFilter } from './view/filters';
 export { createItemRows, type ItemRow } from './view/itemRows';
 export { lockPrompt } from './view/lockPrompt';

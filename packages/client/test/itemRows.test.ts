@@ -139,9 +139,23 @@ test('splitting the rest of a counted line shows no counts that nobody stated', 
   // Sam's own $12, and a fifth of the $36 left.
   expect(rowOf(bill, 'drinks')).toMatchObject({
     myAmount: '$19.20',
-    status: 'Split 5 ways',
-    chips: [{ label: 'Sam' }, { label: 'Kim' }],
+    status: '4 of 4 taken',
+    chips: [{ label: 'Sam ×1+' }, { label: 'Kim' }],
   });
+});
+
+test('beside counts, a plain claim shows the units that it pays for', () => {
+  const labels = (bill) =>
+    rowOf(bill, 'drinks')
+      .allChips()
+      .map((chip) => chip.label);
+  const bill = after(dinner(), claim('drinks', 'kim', { portions: 1 }), claim('drinks', 'sam'));
+  expect(labels(bill)).toEqual(['Sam ×3', 'Kim ×1']);
+  expect(labels(after(bill, claim('drinks', 'host')))).toEqual(['Sam', 'Kim ×1', 'Ana']);
+
+  const over = after(bill, claim('drinks', 'host', { portions: 3 }));
+  expect(labels(over)).toEqual(['Sam ×1', 'Kim ×1', 'Ana ×3']);
+  expect(rowOf(over, 'drinks')).toMatchObject({ status: '5 of 4 taken', overcounted: true });
 });
 
 test('no two of eight people share a colour, and a newcomer changes nobody’s', () => {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   breakdownOf,
+  effectsOf,
   initials,
   lockPrompt,
   paidText,
@@ -9,7 +10,7 @@ import {
   summaryText,
   totalCaveat,
 } from '../src';
-import { after, claim, dinner } from './bills';
+import { after, claim, dinner, viewOf } from './bills';
 
 const nachosForAll = {
   type: 'setClaimers',
@@ -110,6 +111,51 @@ test('the lock prompt counts those who have claimed nothing', () => {
     '1 person has claimed nothing.',
   );
   expect(messageAfter(nachosForAll)).not.toContain('claimed nothing');
+});
+
+test('locking asks about counts past the quantity', () => {
+  const drinks = [claim('drinks', 'sam', { portions: 3 }), claim('drinks', 'kim', { portions: 2 })];
+  const bill = after(dinner(), ...drinks);
+  expect(lockPrompt(bill, 'en-US').message).toContain('Margaritas: 5 of 4 taken.');
+  expect(lockPrompt(after(bill, nachosForAll, claim('steak', 'sam')), 'en-US')).toMatchObject({
+    title: 'More was counted than ordered',
+    choices: [{ command: lock }],
+  });
+});
+
+test('a breakdown keeps a count apart from what the lock split', () => {
+  const bill = after(dinner(), nachosForAll, claim('drinks', 'sam', { portions: 2 }), {
+    ...lock,
+    splitUnclaimed: true,
+  });
+  expect(breakdownOf(bill, 'sam', 'en-US').items).toMatchObject([
+    { label: '⅓ of Nachos' },
+    { label: '2 of 4 Margaritas + ⅓ of 2 × Margaritas', amount: '$32.00' },
+    { label: '⅓ of Steak' },
+  ]);
+});
+
+test('after a payment, the difference is copied, and someone short does not count as paid', () => {
+  const paid = after(dinner(), claim('steak', 'sam'), samPaid);
+  const short = after(paid, claim('nachos', 'sam'));
+  const over = after(paid, claim('steak', 'kim', { share: true, portions: 3 }));
+  expect([paid, short, over].map(paidText)).toEqual(['1/1 paid', '0/1 paid', '1/2 paid']);
+  expect([short, over].map((bill) => breakdownOf(bill, 'sam', 'en-US'))).toMatchObject([
+    { payment: { label: 'Still due', amount: '$15.60' }, copyAmount: '15.60' },
+    { payment: { label: 'Overpaid', amount: '$19.50' }, copyAmount: '19.50' },
+  ]);
+});
+
+test('a treat’s effects name every total that it moves', () => {
+  const treat = { type: 'treat', participantId: 'sam' };
+  const alone = after(dinner(), claim('steak', 'sam'), claim('drinks', 'sam', { portions: 1 }));
+  expect(effectsOf(viewOf(alone, 'host'), treat, 'en-US')).toEqual([]);
+  const bill = viewOf(after(alone, claim('nachos', 'kim')), 'host');
+  expect(texts(effectsOf(bill, treat, 'en-US'))).toEqual([
+    ['Sam', '$0.00 in all', '−$41.60'],
+    ['Kim', '$41.60 in all', '+$26.00'],
+    ['Unclaimed', '$62.40 in all', '+$15.60'],
+  ]);
 });
 
 test('the summary isolates right-to-left names and no others', () => {

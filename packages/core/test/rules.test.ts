@@ -122,6 +122,19 @@ test('a paid mark keeps its amount until the host states another', () => {
   expect(decide(settled, as('host'), settle, NOW).events).toEqual([]);
 });
 
+test('units that a treat frees do not fall to a plain claim', () => {
+  const bill = after(table, claim('drinks', 'sam', { portions: 3 }), claim('drinks', 'host'));
+  const treated = after(bill, { type: 'treat', participantId: 'sam' });
+  expect(owed(treated)).toEqual([1200, 0, 0]);
+  expect(splitBill(treated).unassigned.itemsCents).toBe(3600);
+});
+
+test('in a merge, a plain claim counts as the units that it paid for', () => {
+  const bill = after(table, claim('drinks', 'sam2', { portions: 1 }), claim('drinks', 'sam'));
+  const merged = after(bill, { type: 'removePerson', participantId: 'sam2', moveClaimsTo: 'sam' });
+  expect(merged.claims).toEqual([{ itemId: 'drinks', participantId: 'sam', portions: 3 }]);
+});
+
 test('merging keeps the earlier place and the larger count, and adds payments', () => {
   const bill = after(
     table,

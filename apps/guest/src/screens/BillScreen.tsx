@@ -1,7 +1,6 @@
 import {
   breakdownOf,
   createItemRows,
-  peopleOf,
   personRow,
   type ItemRow,
   type LiveBill,
@@ -91,7 +90,6 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
       {openRow && (
         <ItemSheet
           row={openRow}
-          people={[...peopleOf(bill).values()]}
           refusal={followUp?.itemId === openRow.id ? followUp.refusal : null}
           held={isHeld(openRow.id)}
           actions={actions}

@@ -6,7 +6,7 @@ import {
   splitItem,
   subtotalOf,
 } from '@receipt-splitting/core';
-import type { BillView, Item, Share } from '@receipt-splitting/core';
+import type { BillView, Claim, Item, Share } from '@receipt-splitting/core';
 import { headCount, personRow, type PersonRow } from './people';
 import { totalCaveat } from './progress';
 
@@ -26,9 +26,9 @@ export interface Breakdown {
   items: BreakdownLine[];
   /** Item subtotal, tax and tip, then service charge and discount if the bill has them. */
   charges: BreakdownLine[];
-  /** What is left to pay after an earlier payment. */
-  stillDue: string | null;
-  /** That, or else the total, as a payment app takes it: "26.00". */
+  /** The money that has yet to change hands, or else the total. */
+  payment: { label: 'Total' | 'Still due' | 'Overpaid'; amount: string };
+  /** Its amount as a payment app takes it: "26.00". */
   copyAmount: string;
   caveat: string | null;
 }
@@ -47,6 +47,13 @@ function itemLabel({ name, quantity }: Item, [part, whole]: [number, number]): s
   const divisor = gcd(part, whole);
   const [top, bottom] = [part / divisor, whole / divisor];
   return `${FRACTION_GLYPHS[bottom]?.[top - 1] ?? `${top}/${bottom}`} of ${title}`;
+}
+
+/** "2 of 12 Beers + ⅓ of 4 × Beers": the person's own count, and their part of what the lock split. */
+function leftoverLabel(item: Item, claims: Claim[], { portions }: Claim): string {
+  const quantity = claims.reduce((left, claim) => left - (claim.portions ?? 0), item.quantity);
+  const part = itemLabel({ ...item, quantity }, [1, claims.length]);
+  return portions ? `${itemLabel(item, [portions, item.quantity])} + ${part}` : part;
 }
 
 function chargeLines(bill: BillView, share: Share, locale: string): BreakdownLine[] {
@@ -105,23 +112,25 @@ export function breakdownOf(
     if (place < 0) return [];
     const split = splitItem(item, claims);
     const fraction = split.fractions[place]!;
-    const why = claims[place]!.leftover ? '; the host split what nobody claimed' : '';
+    const own = claims[place]!;
+    const why = own.leftover ? '; the host split what nobody claimed' : '';
     const hadItAll = fraction[0] === fraction[1] && !why;
     return {
       key: item.id,
-      label: itemLabel(item, fraction),
+      label: own.leftover ? leftoverLabel(item, claims, own) : itemLabel(item, fraction),
       detail: hadItAll ? null : `${money(item.priceCents)} in all${why}`,
       amount: money(split.cents[place]!),
     };
   });
 
-  const short = person.paid && person.dueCents > 0;
+  const cents = person.balance ? Math.abs(person.dueCents) : share.totalCents;
+  const side = person.dueCents > 0 ? 'Still due' : 'Overpaid';
   return {
     person,
     items,
     charges: chargeLines(bill, share, locale),
-    stillDue: short ? money(person.dueCents) : null,
-    copyAmount: amountText(short ? person.dueCents : share.totalCents, bill.currency, locale),
+    payment: { label: person.balance ? side : 'Total', amount: money(cents) },
+    copyAmount: amountText(cents, bill.currency, locale),
     caveat: totalCaveat(bill, participantId),
   };
 }

@@ -12,7 +12,7 @@ import { peopleOf, type Person } from './people';
 const MAX_CHIPS = 2;
 
 export interface Chip extends Person {
-  /** "Sam", or "Sam ×2" with a stated count. */
+  /** "Sam", or "Sam ×2" on a counted line. "Sam ×2+" also pays for what the lock split. */
   label: string;
 }
 
@@ -54,6 +54,8 @@ export interface ItemRow {
   chips: Chip[];
   /** "+9". */
   more: string | null;
+  /** With the collapsed ones. Made on demand, since a bill can hold 10,000. */
+  allChips(): Chip[];
   /** "Unclaimed", "3 of 4 taken" or "Split 3 ways". */
   status: string | null;
   /** Price, claimers and status in one sentence, for a screen reader. */
@@ -73,17 +75,10 @@ interface Context {
   money(cents: number): string;
 }
 
-/** The units stated on a line, or NaN if any claim is plain. */
-const unitsCounted = (claims: Claim[]): number =>
-  claims.reduce((units, claim) => units + (claim.portions ?? NaN), 0);
-
-/** A count that comes with a part of the rest is not all that is paid for, so it goes unsaid. */
-const asShown = (claim: Claim): Claim => (claim.leftover ? { ...claim, portions: null } : claim);
-
-function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): CountChoice | null {
+function countChoice(item: Item, own: Claim, paidFor: number): CountChoice | null {
   const units = item.quantity > 1;
   if (!units && !item.shared) return null;
-  const value = own.portions ?? Math.max(1, Math.round((item.quantity * part) / whole));
+  const value = Math.max(1, Math.round(paidFor));
   return {
     kind: units ? 'units' : 'portions',
     label: units ? 'How many did you have?' : 'Portions',
@@ -94,33 +89,34 @@ function countChoice(item: Item, own: Claim, [part, whole]: [number, number]): C
   };
 }
 
-function statusOf(item: Item, claims: Claim[], unclaimedUnits: number): string | null {
-  if (!claims.length) return 'Unclaimed';
-  const counted = unitsCounted(claims);
-  if (unclaimedUnits || (item.quantity > 1 && counted >= item.quantity)) {
-    return `${counted} of ${item.quantity} taken`;
-  }
-  return claims.length > 1 ? `Split ${claims.length} ways` : null;
+function chipLabel(name: string, { portions, leftover }: Claim, units: number | null): string {
+  if (leftover) return portions ? `${name} ×${portions}+` : name;
+  const count = units ?? (portions === 1 ? null : portions);
+  return Number.isInteger(count) ? `${name} ×${count}` : name;
 }
 
-function buildRow(item: Item, stored: Claim[], context: Context): ItemRow {
+function buildRow(item: Item, claims: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
-  const split = splitItem(item, stored);
-  const claims = stored.map(asShown);
+  const split = splitItem(item, claims);
+  const counted = item.quantity > 1 && claims.some((claim) => claim.portions);
+  const unitsTaken = Math.round(split.units.reduce((all, units) => all + units, 0));
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
   const own = claims[place];
   const others = claims.filter(
     (claim) => claim !== own && !people.get(claim.participantId)!.withdrawn,
   );
   const visible = own ? [own, ...others] : others;
-  const chips = visible.slice(0, MAX_CHIPS).map(({ participantId, portions }) => {
-    const person = people.get(participantId)!;
-    const worthSaying = portions !== null && (portions > 1 || item.quantity > 1);
-    return { ...person, label: worthSaying ? `${person.name} ×${portions}` : person.name };
-  });
+  const chipOf = (claim: Claim): Chip => {
+    const person = people.get(claim.participantId)!;
+    const units = counted ? split.units[claims.indexOf(claim)]! : null;
+    return { ...person, label: chipLabel(person.name, claim, units) };
+  };
+  const chips = visible.slice(0, MAX_CHIPS).map(chipOf);
   const hidden = visible.length - chips.length;
   const price = money(item.priceCents);
-  const status = visible.length ? statusOf(item, claims, split.unclaimedUnits) : 'Unclaimed';
+  const ways = claims.length > 1 ? `Split ${claims.length} ways` : null;
+  const claimed = counted ? `${unitsTaken} of ${item.quantity} taken` : ways;
+  const status = visible.length ? claimed : 'Unclaimed';
   const claimers =
     chips.map((chip) => chip.label).join(', ') + (hidden ? ` and ${hidden} more` : '');
   const editable = context.open && !!subjectId;
@@ -137,13 +133,14 @@ function buildRow(item: Item, stored: Claim[], context: Context): ItemRow {
     myAmount: myCents === item.priceCents ? null : money(myCents),
     taken: !own && !item.shared && others.length > 0,
     unclaimed: !visible.length || split.unclaimedUnits > 0,
-    overcounted: item.quantity > 1 && unitsCounted(claims) > item.quantity,
+    overcounted: counted && unitsTaken > item.quantity,
     claimerIds: claims.map((claim) => claim.participantId),
     chips,
     more: hidden ? `+${hidden}` : null,
+    allChips: () => visible.map(chipOf),
     status,
     description: [price, claimers && `Claimed by ${claimers}`, status].filter(Boolean).join('. '),
-    count: own && editable ? countChoice(item, own, split.fractions[place]!) : null,
+    count: own && editable ? countChoice(item, own, split.units[place]!) : null,
     editable,
   };
 }

@@ -15,6 +15,8 @@ export interface ItemSplit {
   cents: number[];
   /** Each claim's part of the line, unreduced. */
   fractions: [numerator: number, denominator: number][];
+  /** Each claim's count, or the units that fall to it without one. These may be fractions. */
+  units: number[];
   unclaimedCents: number;
   unclaimedUnits: number;
 }
@@ -55,7 +57,14 @@ export function splitItem(line: Line, claims: readonly Claim[]): ItemSplit {
   const cents = allocate(line.priceCents, weights);
   const unclaimedCents = cents.pop()!;
   const unclaimedUnits = weights.pop()!;
-  return { cents, fractions: weights.map((w) => [w, whole]), unclaimedCents, unclaimedUnits };
+  const allCounted = sum(claims.map((claim) => claim.portions ?? 0)) >= line.quantity;
+  return {
+    cents,
+    fractions: weights.map((weight) => [weight, whole]),
+    units: allCounted ? weights : weights.map((weight) => (weight * line.quantity) / whole),
+    unclaimedCents,
+    unclaimedUnits,
+  };
 }
 
 /** What each participant owes, and what is nobody's yet. Together they are the bill's total. */

@@ -22,14 +22,15 @@ export function tipFromPercent(subtotalCents: number, percent: number): number {
   return scale(subtotalCents, Math.round(percent * 100), 10_000);
 }
 
-/** "1/2 paid" counts the people who owe something or are marked paid. */
+/** "1/2 paid": those who have paid in full, of those who owe something or are marked paid. */
 export function paidTally(
-  participants: readonly Pick<Participant, 'id' | 'paid'>[],
+  participants: readonly Pick<Participant, 'id' | 'paid' | 'paidCents'>[],
   shares: readonly Share[],
 ): { paidCount: number; payerCount: number } {
-  const owing = new Set(shares.filter((s) => s.totalCents > 0).map((s) => s.participantId));
+  const owed = new Map(shares.map((share) => [share.participantId, share.totalCents]));
+  const payers = participants.filter(({ id, paid }) => paid || owed.get(id));
   return {
-    paidCount: participants.filter((person) => person.paid).length,
-    payerCount: participants.filter((person) => person.paid || owing.has(person.id)).length,
+    paidCount: payers.filter(({ id, paidCents }) => (paidCents ?? 0) >= owed.get(id)!).length,
+    payerCount: payers.length,
   };
 }

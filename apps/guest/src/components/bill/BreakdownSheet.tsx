@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function BreakdownSheet({ breakdown, payHandle, onClose }: Props): VNode {
-  const { person, items, charges, stillDue, copyAmount, caveat } = breakdown;
+  const { person, items, charges, payment, copyAmount, caveat } = breakdown;
   return (
     <Sheet label={`Breakdown for ${person.name}`} onClose={onClose}>
       <div class="mb-4 flex flex-wrap items-center gap-x-4 pr-8">
@@ -52,8 +52,8 @@ export function BreakdownSheet({ breakdown, payHandle, onClose }: Props): VNode 
         )}
         {items.length > 0 && (
           <CopyRow
-            label={stillDue ? 'Still due' : 'Total'}
-            shown={stillDue ?? person.amount}
+            label={payment.label}
+            shown={payment.amount}
             text={copyAmount}
             buttonLabel="Copy amount"
           />

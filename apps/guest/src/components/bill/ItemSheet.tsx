@@ -1,4 +1,4 @@
-import { sharedCommand, type ItemRow, type Person } from '@receipt-splitting/client';
+import { sharedCommand, type ItemRow } from '@receipt-splitting/client';
 import type { VNode } from 'preact';
 import type { FollowUp, ItemActions } from '../../hooks/useItemActions';
 import { Avatar } from '../common/Avatar';
@@ -9,7 +9,6 @@ import { CountControl } from './CountControl';
 
 interface Props {
   row: ItemRow;
-  people: Person[];
   refusal: FollowUp['refusal'];
   /** Offline, or waiting for a slow call. */
   held: boolean;
@@ -17,8 +16,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function ItemSheet({ row, people, refusal, held, actions, onClose }: Props): VNode {
-  const claimers = people.filter(({ id, withdrawn }) => !withdrawn && row.claimerIds.includes(id));
+export function ItemSheet({ row, refusal, held, actions, onClose }: Props): VNode {
+  const claimers = row.allChips();
   return (
     <Sheet label={row.name} onClose={onClose}>
       <div class="flex flex-col gap-4 pb-2">
@@ -36,7 +35,7 @@ export function ItemSheet({ row, people, refusal, held, actions, onClose }: Prop
                 class="flex items-center gap-1.5 rounded-card bg-ink/5 py-1.5 pl-1.5 pr-3 text-small"
               >
                 <Avatar person={person} size="chip" />
-                {person.name}
+                {person.label}
               </li>
             ))}
           </ul>

@@ -47,7 +47,7 @@ export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null 
   const hasOptions = editable && (hosting || (row.count !== null && !askingUnits));
   // A taken row can still be tapped, to ask to share it, but does not invite the tap.
   const showsTick = !slow && (mine || (editable && !row.taken));
-  const units = quantity > 1 && editable && unitsText(row);
+  const units = quantity > 1 && (editable || row.overcounted) && unitsText(row);
 
   return (
     <View
@@ -67,7 +67,7 @@ export function ItemCard({ id, onOptions }: ItemCardProps): ReactElement | null 
         <View className="flex-1">
           <Txt weight="medium">{title}</Txt>
           {units && (
-            <Txt variant="caption" tone="muted" numberOfLines={1}>
+            <Txt variant="caption" tone={row.overcounted ? 'warning' : 'muted'} numberOfLines={1}>
               {units}
             </Txt>
           )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { CheckIcon } from 'react-native-heroicons/outline';
 import { Glyph, Txt } from '@/components/common';
@@ -6,20 +6,38 @@ import { useTable, useTableView } from '@/hooks/bill/useTable';
 import { usePalette } from '@/hooks/usePalette';
 import { billText as t } from '@/i18n';
 
+/** For this long after a settlement, a second tap brings the earlier payment back. */
+const UNDO_MS = 10_000;
+
 /** A small pill inside a full-size touch target. While a payment is short or over, it settles that. */
 export function PaidSwitch({ id, name }: { id: string; name: string }): ReactElement {
   const palette = usePalette();
-  const { tap } = useTable();
-  const { paid, settleAt, slow, offline } = useTableView((view) => {
+  const { tap, view: store } = useTable();
+  const { paid, unsettled, slow, offline } = useTableView((view) => {
     const person = view.people.get(id);
     return {
       paid: !!person?.paid && !person.balance,
-      settleAt: person?.balance ? person.totalCents : undefined,
+      unsettled: !!person?.balance,
       slow: view.slowPersonIds.has(id),
       offline: view.offline,
     };
   });
-  const unsettled = settleAt !== undefined;
+  const earlier = useRef({ paidCents: 0, until: 0 });
+
+  function toggle(): void {
+    const mark = { type: 'setPaid', participantId: id, paid: true } as const;
+    const person = store.getState().people.get(id);
+    if (person?.balance) {
+      const paidCents = person.totalCents - person.dueCents;
+      earlier.current = { paidCents, until: Date.now() + UNDO_MS };
+      tap({ ...mark, paidCents: person.totalCents });
+    } else if (paid && Date.now() < earlier.current.until) {
+      tap({ ...mark, paidCents: earlier.current.paidCents });
+    } else {
+      tap({ ...mark, paid: !paid });
+    }
+  }
+
   const disabled = slow || offline;
   return (
     <>
@@ -29,9 +47,7 @@ export function PaidSwitch({ id, name }: { id: string; name: string }): ReactEle
         aria-label={t(unsettled ? 'people.settleLabel' : 'people.paidLabel', { name })}
         aria-checked={paid}
         disabled={disabled}
-        onPress={() =>
-          tap({ type: 'setPaid', participantId: id, paid: !paid, paidCents: settleAt })
-        }
+        onPress={toggle}
         className={`min-h-11 justify-center active:opacity-60 ${disabled ? 'opacity-50' : ''}`}
       >
         <View

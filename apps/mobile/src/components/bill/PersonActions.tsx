@@ -52,7 +52,7 @@ export function PersonActions({
           onPress={() => setSheet('remove')}
         />
       )}
-      {sheet === 'treat' && <TreatSheet person={person} live={live} onClose={close} />}
+      {sheet === 'treat' && <TreatSheet bill={bill} person={person} live={live} onClose={close} />}
       {sheet === 'remove' && (
         <RemoveSheet
           person={person}

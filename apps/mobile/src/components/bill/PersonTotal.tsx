@@ -29,7 +29,9 @@ export function PersonTotal({ breakdown }: { breakdown: Breakdown }): ReactEleme
             onPress={() =>
               void copy(
                 breakdown.copyAmount,
-                t(breakdown.stillDue ? 'breakdown.dueCopied' : 'breakdown.amountCopied'),
+                person.balance
+                  ? t('breakdown.balanceCopied', { balance: person.balance })
+                  : t('breakdown.amountCopied'),
               )
             }
           />

@@ -60,6 +60,11 @@ export function RemoveSheet({
         </ScrollView>
       )}
       {!mergeable && <Txt tone="muted">{t('remove.harmless')}</Txt>}
+      {person.paid && !heir && (
+        <Txt variant="small" tone="warning">
+          {t('remove.paid', { name: person.name })}
+        </Txt>
+      )}
       <Refusal message={error} />
       <PillButton
         variant={heir ? 'primary' : 'danger'}

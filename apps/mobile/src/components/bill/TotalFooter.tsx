@@ -101,9 +101,17 @@ function LockButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   }));
   const [busy, wait] = useWaiting();
 
+  async function unlock(): Promise<Outcome> {
+    const wasSplit = view.getState().bill.claims.some((claim) => claim.leftover);
+    const outcome = await live.run({ type: 'setStatus', status: 'open' });
+    if (outcome.ok && wasSplit) showToast(t('live.splitUndone'));
+    return outcome;
+  }
+
   function toggle(): void {
-    if (!locked && lockPrompt(view.getState().bill, locale)) onConfirm();
-    else wait(live.run({ type: 'setStatus', status: locked ? 'open' : 'locked' }));
+    if (locked) wait(unlock());
+    else if (lockPrompt(view.getState().bill, locale)) onConfirm();
+    else wait(live.run({ type: 'setStatus', status: 'locked' }));
   }
 
   return (

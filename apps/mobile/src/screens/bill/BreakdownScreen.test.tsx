@@ -37,6 +37,7 @@ test('a treat is refused until someone else has a claim', async () => {
   await press('button', 'Share their items');
   expect(screen.getByText(/nobody to pay/)).toBeOnTheScreen();
   await table.happen(claim('salad', 'alex'));
+  expect(screen.getByLabelText('Alex, +$26.00, $39.00 in all')).toBeOnTheScreen();
   await press('button', 'Share their items');
   expect(totals(table)).toEqual([3900, 0]);
 });
@@ -47,6 +48,14 @@ test('removing a person releases their claims', async () => {
   await press('button', 'Remove and release claims');
   expect(totals(table)).toEqual([0]);
   expect(screen.getByText(`At BillLive ${shareCode}`)).toBeOnTheScreen();
+});
+
+test('removing someone who has paid says that the payment goes too', async () => {
+  await showSam(claim('steak', 'sam'), { type: 'setPaid', participantId: 'sam', paid: true });
+  await press('button', 'Remove or merge');
+  expect(screen.getByText(/forgets that payment/)).toBeOnTheScreen();
+  await press('radio', 'Alex');
+  expect(screen.queryByText(/forgets that payment/)).toBeNull();
 });
 
 test('a locked bill offers neither', async () => {

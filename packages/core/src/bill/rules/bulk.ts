@@ -1,6 +1,6 @@
 import type { BillEvent, Decision } from '../protocol';
 import { claimsByItem, splitItem } from '../split';
-import type { Bill, Item } from '../types';
+import type { Bill, Claim, Item } from '../types';
 import {
   accept,
   canClaim,
@@ -50,6 +50,15 @@ export function setClaimers(bill: Bill, command: CommandOf<'setClaimers'>): Deci
   ]);
 }
 
+/** Gives plain claims the counts that they pay for now, so that freed units do not fall to them. */
+function pinCounts(claims: Claim[], units: number[]): BillEvent[] {
+  return claims.flatMap(({ itemId, participantId, portions }, place) =>
+    portions === null && Number.isInteger(units[place])
+      ? claimAdded(itemId, participantId, units[place]!)
+      : [],
+  );
+}
+
 export function treat(bill: Bill, { participantId }: CommandOf<'treat'>): Decision {
   if (!canClaim(bill, participantId)) return noSuchPerson();
   const others = peopleWithClaims(bill).filter((id) => id !== participantId);
@@ -62,8 +71,12 @@ export function treat(bill: Bill, { participantId }: CommandOf<'treat'>): Decisi
       const claims = groups.get(item.id) ?? [];
       const own = claims.find((claim) => claim.participantId === participantId);
       if (!own) return [];
-      const hadItAll = claims.length === 1 && splitItem(item, claims).unclaimedUnits === 0;
-      return [claimRemoved(own), ...(hadItAll ? shareAmong(item, others) : [])];
+      const { units, unclaimedUnits } = splitItem(item, claims);
+      if (claims.length === 1 && unclaimedUnits === 0) {
+        return [claimRemoved(own), ...shareAmong(item, others)];
+      }
+      const freesUnits = item.quantity > 1 && own.portions !== null;
+      return [claimRemoved(own), ...(freesUnits ? pinCounts(claims, units) : [])];
     }),
   );
 }

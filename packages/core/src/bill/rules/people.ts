@@ -1,9 +1,9 @@
 import { LIMITS } from '../../limits';
 import { newParticipant } from '../create';
 import type { BillEvent, Decision } from '../protocol';
-import { splitBill } from '../split';
+import { splitBill, splitItem } from '../split';
 import type { Bill, Claim, Participant } from '../types';
-import { accept, canClaim, noSuchPerson, refuse, type CommandOf } from './outcome';
+import { accept, canClaim, findLine, noSuchPerson, refuse, type CommandOf } from './outcome';
 
 const findPerson = (bill: Bill, id: string): Participant | undefined =>
   bill.participants.find((person) => person.id === id);
@@ -20,14 +20,24 @@ export function addPerson(
   return accept([{ type: 'participant.joined', participant: newParticipant(person, now) }]);
 }
 
+/** Beside a count, a plain claim stands for the whole units that it pays for. */
+function largerCount(bill: Bill, itemId: string, entries: string[]): number | null {
+  const { item, claims } = findLine(bill, itemId);
+  const { units } = splitItem(item!, claims);
+  const both = claims.filter((claim) => entries.includes(claim.participantId));
+  if (both.every((claim) => claim.portions === null)) return null;
+  return Math.floor(Math.max(...both.map((claim) => units[claims.indexOf(claim)]!)));
+}
+
 /** Where both entries claim an item, the earlier place and the larger count stay. */
-function moveClaims(claims: Claim[], fromId: string, toId: string): Claim[] {
+function moveClaims(bill: Bill, fromId: string, toId: string): Claim[] {
+  const entries = [fromId, toId];
   const moved = new Map<string, Claim>();
-  return claims.flatMap((claim) => {
-    if (claim.participantId !== fromId && claim.participantId !== toId) return [claim];
+  return bill.claims.flatMap((claim) => {
+    if (!entries.includes(claim.participantId)) return [claim];
     const earlier = moved.get(claim.itemId);
     if (earlier) {
-      earlier.portions = Math.max(earlier.portions ?? 0, claim.portions ?? 0) || null;
+      earlier.portions = largerCount(bill, claim.itemId, entries);
       return [];
     }
     const kept = { ...claim, participantId: toId };
@@ -48,7 +58,7 @@ export function removePerson(bill: Bill, command: CommandOf<'removePerson'>): De
     if (heir === leaver) {
       return refuse('invalid', 'Choose someone else to take the claims', { field: 'moveClaimsTo' });
     }
-    const claims = moveClaims(bill.claims, leaver.id, heir.id);
+    const claims = moveClaims(bill, leaver.id, heir.id);
     events.push({ type: 'bill.changed', fields: { claims } });
     if (leaver.paid) {
       events.push({
