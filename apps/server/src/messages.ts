@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { relyingPartyId } from './accounts/passkeys';
 import { isLoopbackAddress, publicOrigin } from './addresses';
 import type { Settings } from './settings';
 
@@ -32,10 +33,23 @@ export function usageFailure(words: string[]): string {
 }
 
 const SIGN_IN_NOTES: Record<Settings['localSignIn'], string> = {
-  off: 'off. Set LOCAL_SIGN_IN=loopback to sign in by name on this computer',
+  off: 'not by name. Set LOCAL_SIGN_IN=loopback to sign in by name on this computer',
   loopback: 'by name, on this computer only (LOCAL_SIGN_IN=loopback)',
   network: 'by name. Anyone who reaches this server can sign in as anyone (LOCAL_SIGN_IN=network)',
 };
+
+function signInMethods(settings: Settings): string {
+  const { google, apple, microsoft } = settings.providers;
+  const domain = relyingPartyId(settings);
+  const methods = [
+    domain && `passkeys at ${domain}`,
+    google && 'Google',
+    apple && 'Apple',
+    microsoft && 'Microsoft',
+    SIGN_IN_NOTES[settings.localSignIn],
+  ];
+  return methods.filter(Boolean).join('; ');
+}
 
 function browsableHost(host: string): string {
   if (host === '0.0.0.0' || host === '::' || isLoopbackAddress(host)) return 'localhost';
@@ -47,7 +61,7 @@ export function startNotice(settings: Settings, port: number): string {
   App          http://${browsableHost(settings.host)}:${port}
   Share links  ${publicOrigin(settings.publicUrl, port)}
   Data         ${settings.databaseUrl ? 'PostgreSQL (DATABASE_URL)' : settings.dataDir}
-  Sign-in      ${SIGN_IN_NOTES[settings.localSignIn]}`;
+  Sign-in      ${signInMethods(settings)}`;
 }
 
 /** Why the server did not start, and which setting to change. */

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { networkAddress } from '../src/addresses';
+import { startNotice } from '../src/messages';
 import { readSettings } from '../src/settings';
 
 test('the defaults are safe, and an empty variable is unset', () => {
@@ -34,4 +35,12 @@ test('share links prefer a real network interface', () => {
   const at = (address, internal = false) => [{ address, internal, family: 'IPv4' }];
   const interfaces = { lo: at('127.0.0.1', true), docker0: at('192.0.2.1'), en0: at('192.0.2.7') };
   expect(networkAddress(interfaces)).toBe('192.0.2.7');
+});
+
+test('the start notice names every way to sign in', () => {
+  const notice = (env) => startNotice(readSettings(env), 3000);
+  expect(notice({ PUBLIC_URL: 'https://split.example.com', MICROSOFT_CLIENT_ID: 'id' })).toMatch(
+    /Sign-in +passkeys at split\.example\.com; Microsoft; not by name/,
+  );
+  expect(notice({ PUBLIC_URL: 'http://192.0.2.1' })).toMatch(/Sign-in +not by name/);
 });

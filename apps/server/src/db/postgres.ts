@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { migrate, refuseNewerDatabase } from './migrations';
 import { Outage } from './outage';
@@ -60,11 +60,21 @@ function connect(config: pg.PoolConfig): Db {
   return new Kysely<Tables>({ dialect });
 }
 
+/** SQL_ASCII converts nothing, so it too holds every name. */
+async function refuseNarrowEncoding(db: Db): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]!.server_encoding;
+  if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+    throw new Error(`the database's encoding is ${encoding}. Create one with UTF8`);
+  }
+}
+
 /** Connects and migrates. Servers that start together take turns, under Kysely's advisory lock. */
 export async function openPostgres(url: string): Promise<Db> {
   // A migration, or the wait for another server's, may take any time.
   const unhurried = connect({ connectionString: url, connectionTimeoutMillis: PATIENCE_MS });
   try {
+    await refuseNarrowEncoding(unhurried);
     await refuseNewerDatabase(unhurried);
     await migrate(unhurried);
   } catch (cause) {

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely } from 'kysely';
@@ -24,6 +24,8 @@ export async function openSqlite(dataDir: string): Promise<Db> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = join(dataDir, 'bills.sqlite');
   if (existsSync(file)) await inspect(file);
+  // The folder may be one that others can read. SQLite gives its log the mode of this file.
+  else writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const database = new Sqlite(file, { timeout: LOCK_PATIENCE_MS });
   try {
     database.pragma('journal_mode = WAL');

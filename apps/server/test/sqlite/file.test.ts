@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, openSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
@@ -64,4 +64,11 @@ test('a newer release’s file keeps every byte, even with the log that a crash 
 
   await expect(startServer({ DATA_DIR: server.dataDir })).rejects.toThrow('from a newer release');
   expect(contents()).toEqual(before);
+});
+
+test.skipIf(process.platform === 'win32')('only its owner can read the database', async () => {
+  const server = await startServer();
+  await seedBill(server);
+  const modeOf = (name) => statSync(join(server.dataDir, name)).mode & 0o777;
+  expect(readdirSync(server.dataDir).map(modeOf)).toEqual([0o600, 0o600, 0o600]);
 });
