@@ -130,7 +130,7 @@ test('a breakdown keeps a count apart from what the lock split', () => {
   });
   expect(breakdownOf(bill, 'sam', 'en-US').items).toMatchObject([
     { label: '⅓ of Nachos' },
-    { label: '2 of 4 Margaritas + ⅓ of 2 × Margaritas', amount: '$32.00' },
+    { label: '2 of 4 Margaritas + ⅓ of 2 × unclaimed Margaritas', amount: '$32.00' },
     { label: '⅓ of Steak' },
   ]);
 });

@@ -49,10 +49,11 @@ function itemLabel({ name, quantity }: Item, [part, whole]: [number, number]): s
   return `${FRACTION_GLYPHS[bottom]?.[top - 1] ?? `${top}/${bottom}`} of ${title}`;
 }
 
-/** "2 of 12 Beers + ⅓ of 4 × Beers": the person's own count, and their part of what the lock split. */
+/** "2 of 6 Tacos + 1 of 4 unclaimed Tacos": one's own count, and a part of what the lock split. */
 function leftoverLabel(item: Item, claims: Claim[], { portions }: Claim): string {
   const quantity = claims.reduce((left, claim) => left - (claim.portions ?? 0), item.quantity);
-  const part = itemLabel({ ...item, quantity }, [1, claims.length]);
+  const name = quantity < item.quantity ? `unclaimed ${item.name}` : item.name;
+  const part = itemLabel({ ...item, name, quantity }, [1, claims.length]);
   return portions ? `${itemLabel(item, [portions, item.quantity])} + ${part}` : part;
 }
 
