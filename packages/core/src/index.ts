@@ -7,6 +7,7 @@ export { claimsByItem, splitBill, splitItem } from './bill/split';
 export { paidTally, subtotalOf, tipFromPercent, totalOf } from './bill/totals';
 export type * from './bill/types';
 export { LIMITS } from './limits';
+export { sum } from './money/allocate';
 export { CURRENCY_CODES } from './money/currencies';
 export { amountText, currencySign, formatAmount } from './money/format';
 export { parseAmount, parsePercent } from './money/parse';

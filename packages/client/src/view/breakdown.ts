@@ -5,6 +5,7 @@ import {
   isolateName,
   splitItem,
   subtotalOf,
+  sum,
 } from '@receipt-splitting/core';
 import type { BillView, Claim, Item, Share } from '@receipt-splitting/core';
 import { headCount, personRow, type PersonRow } from './people';
@@ -51,7 +52,7 @@ function itemLabel({ name, quantity }: Item, [part, whole]: [number, number]): s
 
 /** "2 of 6 Tacos + 1 of 4 unclaimed Tacos": one's own count, and a part of what the lock split. */
 function leftoverLabel(item: Item, claims: Claim[], { portions }: Claim): string {
-  const quantity = claims.reduce((left, claim) => left - (claim.portions ?? 0), item.quantity);
+  const quantity = item.quantity - sum(claims.map((claim) => claim.portions ?? 0));
   const name = quantity < item.quantity ? `unclaimed ${item.name}` : item.name;
   const part = itemLabel({ ...item, name, quantity }, [1, claims.length]);
   return portions ? `${itemLabel(item, [portions, item.quantity])} + ${part}` : part;

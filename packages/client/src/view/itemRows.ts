@@ -4,6 +4,7 @@ import {
   isolateName,
   LIMITS,
   splitItem,
+  sum,
 } from '@receipt-splitting/core';
 import type { BillView, Claim, Item } from '@receipt-splitting/core';
 import { peopleOf, type Person } from './people';
@@ -99,7 +100,7 @@ function buildRow(item: Item, claims: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
   const split = splitItem(item, claims);
   const counted = item.quantity > 1 && claims.some((claim) => claim.portions);
-  const unitsTaken = Math.round(split.units.reduce((all, units) => all + units, 0));
+  const unitsTaken = Math.round(sum(split.units));
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
   const own = claims[place];
   const others = claims.filter(

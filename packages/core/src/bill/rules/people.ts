@@ -1,9 +1,9 @@
 import { LIMITS } from '../../limits';
 import { newParticipant } from '../create';
 import type { BillEvent, Decision } from '../protocol';
-import { splitBill, splitItem } from '../split';
-import type { Bill, Claim, Participant } from '../types';
-import { accept, canClaim, findLine, noSuchPerson, refuse, type CommandOf } from './outcome';
+import { claimsByItem, splitBill, splitItem } from '../split';
+import type { Bill, Claim, Item, Participant } from '../types';
+import { accept, canClaim, noSuchPerson, refuse, type CommandOf } from './outcome';
 
 const findPerson = (bill: Bill, id: string): Participant | undefined =>
   bill.participants.find((person) => person.id === id);
@@ -21,9 +21,8 @@ export function addPerson(
 }
 
 /** Beside a count, a plain claim stands for the whole units that it pays for. */
-function largerCount(bill: Bill, itemId: string, entries: string[]): number | null {
-  const { item, claims } = findLine(bill, itemId);
-  const { units } = splitItem(item!, claims);
+function largerCount(item: Item, claims: Claim[], entries: string[]): number | null {
+  const { units } = splitItem(item, claims);
   const both = claims.filter((claim) => entries.includes(claim.participantId));
   if (both.every((claim) => claim.portions === null)) return null;
   return Math.floor(Math.max(...both.map((claim) => units[claims.indexOf(claim)]!)));
@@ -32,12 +31,14 @@ function largerCount(bill: Bill, itemId: string, entries: string[]): number | nu
 /** Where both entries claim an item, the earlier place and the larger count stay. */
 function moveClaims(bill: Bill, fromId: string, toId: string): Claim[] {
   const entries = [fromId, toId];
+  const groups = claimsByItem(bill.claims);
   const moved = new Map<string, Claim>();
   return bill.claims.flatMap((claim) => {
     if (!entries.includes(claim.participantId)) return [claim];
     const earlier = moved.get(claim.itemId);
     if (earlier) {
-      earlier.portions = largerCount(bill, claim.itemId, entries);
+      const item = bill.items.find(({ id }) => id === claim.itemId)!;
+      earlier.portions = largerCount(item, groups.get(item.id)!, entries);
       return [];
     }
     const kept = { ...claim, participantId: toId };
