@@ -10,4 +10,5 @@ export const LIMITS = {
   itemName: 80,
   displayName: 30,
   payHandle: 60,
+  typedAmount: 100,
 } as const;

@@ -17,6 +17,17 @@ export const textSchema = (maxLength: number): z.ZodType<string, string> =>
     .meta({ minLength: 1, maxLength })
     .transform((typed, context) => readText(typed, maxLength, context));
 
+/** zod checks every entry before the length, so a list past its limit is cut to one too many. */
+export const listSchema = <Entry extends z.ZodType>(
+  entry: Entry,
+  max: number,
+  tooMany: string,
+): z.ZodType<z.output<Entry>[]> =>
+  z.preprocess(
+    (list) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
+    z.array(entry).max(max, tooMany),
+  );
+
 const wholeNumber = (min: number, max: number): z.ZodInt =>
   z.int(`Use a whole number from ${min} to ${max}`).min(min).max(max);
 
@@ -57,13 +68,10 @@ const itemSchema = z.object({
 });
 
 export const contentsSchema = z.object({
-  items: z
-    .array(itemSchema)
-    .max(LIMITS.items, `A bill holds at most ${LIMITS.items} items`)
-    .refine(
-      (items) => new Set(items.map((item) => item.id)).size === items.length,
-      'Give each item its own id',
-    ),
+  items: listSchema(itemSchema, LIMITS.items, `A bill holds at most ${LIMITS.items} items`).refine(
+    (items) => new Set(items.map((item) => item.id)).size === items.length,
+    'Give each item its own id',
+  ),
   taxCents: centsSchema,
   tipCents: centsSchema,
   tipMode: z.enum(['even', 'proportional']),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   amountText,
   checkText,
@@ -98,7 +98,22 @@ test('a tip in percent rounds half up', () => {
 test('text is trimmed, composed and measured in code points', () => {
   expect(checkText(' Jose\u0301 ', 4)).toEqual({ ok: true, text: 'José' });
   expect(checkText('🎂🎂', 2).ok).toBe(true);
-  for (const bad of ['', '\u200b', 'a\nb', 'a\u202eb', '\ud800', 'toolong']) {
+  for (const bad of ['', '\u200b', '\u2800', '\u0301', 'a\nb', 'a\u202eb', '\ud800', 'toolong']) {
     expect(checkText(bad, 4).ok).toBe(false);
   }
+});
+
+test('overlong input is refused before it is normalised, which takes quadratic time', () => {
+  const accents = 'a' + '\u0301'.repeat(60_000) + '\u0316'.repeat(60_000);
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  expect(checkText(accents, 30)).toEqual({ ok: false, reason: 'Use at most 30 characters' });
+  expect(parseAmount(accents, 'USD', 'en-US').ok).toBe(false);
+  expect(parsePercent(accents).ok).toBe(false);
+  expect(normalize.mock.contexts.filter((text) => text.length > 1000)).toEqual([]);
+  normalize.mockRestore();
+});
+
+test('a name whose every letter is typed in parts still fits', () => {
+  const name = 'ᾂ'.repeat(30);
+  expect(checkText(name.normalize('NFD'), 30)).toEqual({ ok: true, text: name });
 });

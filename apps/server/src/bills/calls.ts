@@ -5,6 +5,7 @@ import {
   currencySchema,
   displayNameSchema,
   idSchema,
+  listSchema,
   newBillSchema,
   payHandleSchema,
   paidCentsSchema,
@@ -153,9 +154,11 @@ export const setClaimers = {
   summary: 'Make exactly these people the claimers of an item',
   params: itemParams,
   body: z.object({
-    participantIds: z
-      .array(idSchema)
-      .max(LIMITS.participants, `A bill has at most ${LIMITS.participants} people`),
+    participantIds: listSchema(
+      idSchema,
+      LIMITS.participants,
+      `A bill has at most ${LIMITS.participants} people`,
+    ),
   }),
 };
 

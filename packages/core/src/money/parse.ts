@@ -61,6 +61,7 @@ function splitDecimals(number: string, locale: string): { whole: string; decimal
 /** Reads an amount as people type it. A refusal's reason is fit to show beside the field. */
 export function parseAmount(typed: string, currency: string, locale: string): AmountReading {
   const refuse = (reason: string): AmountReading => ({ ok: false, reason });
+  if (typed.length > LIMITS.typedAmount) return refuse(NOT_AN_AMOUNT);
   // "12,-" is twelve with no cents, and "12€50" twelve and a half.
   const text = toPlainDigits(typed)
     .replace(/(\d)[.,][-–—]+/, '$1')
@@ -100,7 +101,7 @@ export function parseAmount(typed: string, currency: string, locale: string): Am
 
 /** Reads "18", "12,5" or "20 %". */
 export function parsePercent(typed: string): PercentReading {
-  const text = toPlainDigits(typed)
+  const text = toPlainDigits(typed.length > LIMITS.typedAmount ? '' : typed)
     .replace(/^[%٪]\s*|\s*[%٪]$/, '')
     .replace(/[,٫]/, '.');
   if (!/^(?:\d+\.?|\d*\.\d{1,2})$/.test(text) || Number(text) > LIMITS.tipPercent) {
