@@ -10,7 +10,7 @@ const APPS = [
 ];
 const VALIDATION = ['zod', '@receipt-splitting/core/schemas'];
 
-/** Imports point one way: apps → client → core. */
+/** Imports point one way: apps → client → core → words. */
 const forbidImports = (files, group) => ({
   files,
   ignores: TESTS,
@@ -40,7 +40,11 @@ export default typescript.config(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  forbidImports(['packages/core/src/**'], ['@receipt-splitting/*', '**/apps/**', 'node:*']),
+  forbidImports(['packages/words/src/**'], ['@receipt-splitting/*', '**/apps/**', 'node:*']),
+  forbidImports(
+    ['packages/core/src/**'],
+    ['@receipt-splitting/*', '!@receipt-splitting/words', '**/apps/**', 'node:*'],
+  ),
   forbidImports(
     ['packages/client/src/**'],
     [...APPS, ...VALIDATION, 'i18next', 'react', 'preact', 'node:*'],

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fingerprint, isStamped, root, run, writeStamp } from './workspace.mjs';
 
-const SHARED = ['package-lock.json', 'scripts/build.mjs', 'packages/core'];
+const SHARED = ['package-lock.json', 'scripts/build.mjs', 'packages/core', 'packages/words'];
 const FRONT_END = [...SHARED, 'packages/client', 'packages/theme'];
 
 const PARTS = {

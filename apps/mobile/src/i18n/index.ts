@@ -1,14 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import en from '@receipt-splitting/words/en';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import account from './en/account';
-import bill from './en/bill';
-import common from './en/common';
-import editor from './en/editor';
-import scan from './en/scan';
-
-const en = { common, account, editor, bill, scan };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,3 +1,5 @@
+import { createWords, type Reason, type Values } from '@receipt-splitting/words';
+import english from '@receipt-splitting/words/en';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Outage } from '../db/outage';
 
@@ -7,18 +9,26 @@ export interface Problem {
   status: number;
   code: string;
   message: string;
+  reason?: Reason;
+  values?: Values;
   field?: string;
   claimedBy?: string;
   retryAfterSeconds?: number;
 }
 
-/** A refusal whose message is fit to show. */
+const words = createWords(english, 'en');
+
+/** A refusal. Its message is its reason, in English. */
 export class Refused extends Error {
   readonly problem: Problem;
 
-  constructor(problem: Problem) {
-    super(problem.message);
-    this.problem = problem;
+  constructor(problem: Problem | (Omit<Problem, 'message'> & { reason: Reason })) {
+    super(
+      'message' in problem
+        ? problem.message
+        : words.say(`refusal.${problem.reason}`, problem.values),
+    );
+    this.problem = { ...problem, message: this.message };
   }
 }
 

@@ -12,6 +12,7 @@ import type {
   SignInOptions,
   User,
 } from '@receipt-splitting/core';
+import type { Reason } from '@receipt-splitting/words';
 import { z } from 'zod';
 import type { Session } from '../accounts/store';
 import type { BillPage } from '../bills/list';
@@ -186,7 +187,14 @@ export const problemAnswer = z
   .toZod<Omit<Problem, 'status' | 'retryAfterSeconds'>>()(
     z.object({
       code: z.string(),
-      message: z.string().describe('Fit to show'),
+      message: z.string().describe('The reason in English, fit to show'),
+      reason: (z.string() as unknown as z.ZodType<Reason>)
+        .optional()
+        .describe('Names the cause more exactly than `code`, for wording in another language'),
+      values: z
+        .record(z.string(), z.union([z.string(), z.number()]))
+        .optional()
+        .describe('What the reason’s sentence mentions'),
       field: z.string().optional().describe('The input at fault, such as `items.2.priceCents`'),
       claimedBy: z.string().optional().describe('With `already_claimed`: the claimer’s name'),
     }),

@@ -1,0 +1,3 @@
+export default {
+  billNotFound: 'Bill not found',
+} as const;
