@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { isPublished } from './accounts/localSignIn';
 import { relyingPartyId } from './accounts/passkeys';
 import { isLoopbackAddress, publicOrigin } from './addresses';
 import type { Settings } from './settings';
@@ -46,7 +47,9 @@ function signInMethods(settings: Settings): string {
     google && 'Google',
     apple && 'Apple',
     microsoft && 'Microsoft',
-    SIGN_IN_NOTES[settings.localSignIn],
+    settings.localSignIn === 'loopback' && isPublished(settings)
+      ? 'not by name: LOCAL_SIGN_IN=loopback has no effect with a proxy or a public address'
+      : SIGN_IN_NOTES[settings.localSignIn],
   ];
   return methods.filter(Boolean).join('; ');
 }

@@ -1,4 +1,9 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { startNotice } from '../src/messages';
+import { readSettings } from '../src/settings';
+import { assertion, newPasskey, registration } from './authenticator';
 import { startServer } from './support';
 
 const IDENTITY = { provider: 'local', subject: 'hana', displayName: 'Hana' };
@@ -24,9 +29,65 @@ test.each([
   { headers: { origin: 'https://other.example' } },
   { headers: { origin: 'null' } },
 ])('loopback refuses %j, naming the setting', async (options) => {
-  const { status, body } = await attempt(await startServer({ TRUST_PROXY: 'true' }), options);
+  const { status, body } = await attempt(await startServer(), options);
   expect(status).toBe(403);
   expect(body.message).toContain('LOCAL_SIGN_IN');
+});
+
+test.each([
+  { TRUST_PROXY: '127.0.0.1' },
+  { PUBLIC_URL: 'https://split.example' },
+  { PUBLIC_URL: 'http://split.example:3000' },
+  { PUBLIC_URL: 'https://localhost' },
+  { PUBLIC_URL: 'http://192.168.1.20' },
+])('with %j, loopback admits nobody, and its earlier sessions stop', async (env) => {
+  const first = await startServer();
+  const hana = await first.signIn('Hana');
+  await first.app.close();
+
+  const server = await startServer({ DATA_DIR: first.dataDir, ...env });
+  const body = { reason: 'localSignInPublished' };
+  expect(await attempt(server)).toMatchObject({ status: 403, body });
+  expect(await server.call(hana, 'GET', '/me')).toMatchObject({ status: 401, body });
+  expect((await server.call(null, 'GET', '/sign-in-options')).body.local).toBe(false);
+  expect(startNotice(readSettings({ LOCAL_SIGN_IN: 'loopback', ...env }), 3000)).toContain(
+    'not by name',
+  );
+});
+
+test('links to the server’s own port on a home network leave loopback on', async () => {
+  const server = await startServer({ PUBLIC_URL: 'http://192.168.1.20:3000' });
+  expect((await attempt(server)).status).toBe(200);
+});
+
+test('with no settings, a request as a bare nginx passes it on is refused', async () => {
+  const server = await startServer({ PUBLIC_URL: undefined });
+  const { token } = await server.signIn('Hana');
+  const { host, port } = new URL(server.url);
+  async function status(version, route, body = '') {
+    const socket = connect(Number(port), '127.0.0.1');
+    socket.write(
+      `${route} HTTP/${version}\r\nHost: ${host}\r\nConnection: close\r\nAuthorization: Bearer ${token}\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+    return Number((await text(socket)).split(' ')[1]);
+  }
+  expect(await status('1.1', 'POST /api/sessions', JSON.stringify(IDENTITY))).toBe(200);
+  expect(await status('1.0', 'POST /api/sessions', JSON.stringify(IDENTITY))).toBe(403);
+  expect(await status('1.1', 'GET /api/me')).toBe(200);
+  expect(await status('1.0', 'GET /api/me')).toBe(401);
+});
+
+test('a passkey does not open an account made by name from elsewhere', async () => {
+  const server = await startServer();
+  const [hana, passkey] = [await server.signIn('Hana'), newPasskey()];
+  const options = await server.call(hana, 'POST', '/passkey-options', {});
+  await server.call(hana, 'POST', '/passkeys', registration(passkey, options.body.challenge));
+  const { challenge } = (await server.call(null, 'POST', '/challenges')).body;
+  const answer = await server.call(null, 'POST', '/sessions', assertion(passkey, challenge), {
+    remoteAddress: '192.0.2.7',
+  });
+  expect(answer).toMatchObject({ status: 403, body: { reason: 'localSignInElsewhere' } });
 });
 
 test('network admits another device', async () => {

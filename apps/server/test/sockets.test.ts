@@ -6,7 +6,7 @@ const from = (address) => ({ headers: { 'x-forwarded-for': address } });
 
 async function serverWith(limits) {
   const server = await startServer(
-    { TRUST_PROXY: 'true' },
+    { TRUST_PROXY: 'true', LOCAL_SIGN_IN: 'network' },
     { socketLimits: { ...ROOMY, ...limits } },
   );
   return { server, bill: await seedBill(server), other: await seedBill(server) };

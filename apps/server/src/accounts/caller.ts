@@ -1,9 +1,9 @@
 import type { User } from '@receipt-splitting/core';
 import type { FastifyRequest } from 'fastify';
-import { badInput, signInRequired } from '../http/errors';
+import { badInput, Refused, signInRequired } from '../http/errors';
 import { hashToken } from '../secrets';
 import type { Services } from '../services';
-import { LOCAL_PROVIDER } from './localSignIn';
+import { LOCAL_PROVIDER, localSignInBar } from './localSignIn';
 import { userOfSession } from './store';
 
 /** Someone who sent a token. A guest has no `user`. */
@@ -39,9 +39,8 @@ export async function identify(
       isNoGuess: user && isDiner && (() => isDiner({ tokenHash, user })),
     });
     if (!user) throw signInRequired('Your session has ended. Sign in again.');
-    if (user.provider === LOCAL_PROVIDER && services.settings.localSignIn === 'off') {
-      throw signInRequired('Sign-in by name is off on this server (LOCAL_SIGN_IN).');
-    }
+    const reason = user.provider === LOCAL_PROVIDER && localSignInBar(services.settings, request);
+    if (reason) throw new Refused({ status: 401, code: 'unauthorized', reason });
     return { tokenHash, user };
   }
   if (guestToken === undefined) return null;

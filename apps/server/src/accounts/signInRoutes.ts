@@ -7,7 +7,7 @@ import { identify } from './caller';
 import * as calls from './calls';
 import { issueChallenge } from './challenges';
 import { identityOfToken } from './idTokens';
-import { guardLocalSignIn, LOCAL_PROVIDER, offersLocalSignIn } from './localSignIn';
+import { guardLocalSignIn, LOCAL_PROVIDER, localSignInBar } from './localSignIn';
 import { creationOptions, registerPasskey, relyingPartyId, signInWithPasskey } from './passkeys';
 import { startSession, type Session } from './store';
 
@@ -28,12 +28,14 @@ export const signInRoutes: Routes = async (app, { services }) => {
       return signInWithPasskey(services, body.challenge, body.credential);
     if (body.provider !== LOCAL_PROVIDER)
       return startSession(db, await identityOfToken(db, settings.providers, body));
-    guardLocalSignIn(settings.localSignIn, request);
+    guardLocalSignIn(settings, request);
     return startSession(db, body);
   }
 
   /** A new session must work on its own network, even while someone there is guessing others. */
   async function handOver(request: FastifyRequest, session: Session): Promise<Session> {
+    // Whoever could use the name could also have given its account a passkey.
+    if (session.user.provider === LOCAL_PROVIDER) guardLocalSignIn(settings, request);
     await limits.screen('unknownToken', request, {
       secret: hashToken(session.token),
       outcome: 'right',
@@ -45,7 +47,7 @@ export const signInRoutes: Routes = async (app, { services }) => {
   app.get('/sign-in-options', { schema: calls.getSignInOptions }, async (request) => {
     const rpId = relyingPartyId(settings);
     return {
-      local: offersLocalSignIn(settings.localSignIn, request),
+      local: !localSignInBar(settings, request),
       passkey: rpId ? { rpId } : null,
       google: google ? { clientId: google.audiences[0]! } : null,
       apple: apple ? { servicesId: apple.servicesId ?? null } : null,
