@@ -31,6 +31,9 @@ export function parseReceipt(lines: readonly RecognizedLine[], currency: string)
   };
   return {
     items,
+    adjustments: [],
+    merchant: null,
+    guessed: false,
     taxCents: charge('tax'),
     tipCents: charge('tip'),
     serviceCents: charge('service'),
