@@ -13,10 +13,10 @@ export interface UnsavedEdit {
 export const unsavedPrefix = (userId: string): string => `unsaved-edit.v2.${userId}.`;
 
 // Storage may be full or blocked. The editor works without it, so failures are dropped.
-export async function readUnsavedEdit(key: string): Promise<UnsavedEdit | null> {
+export async function readUnsavedEdit(key: string): Promise<unknown> {
   try {
     const stored = await AsyncStorage.getItem(key);
-    return stored ? (JSON.parse(stored) as UnsavedEdit) : null;
+    return stored ? JSON.parse(stored) : null;
   } catch {
     return null;
   }

@@ -1,6 +1,7 @@
 import type { BillView } from '@receipt-splitting/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/api/client';
+import { checkedEdit } from '@/forms/storedEdit';
 import { useSession } from '@/store/session';
 import { readUnsavedEdit, unsavedPrefix, type UnsavedEdit } from '@/store/unsavedEdits';
 
@@ -19,7 +20,7 @@ export function useEditableBill(shareCode: string): UseQueryResult<EditableBill>
       const prefix = unsavedPrefix(useSession.getState().user?.id ?? '');
       const bill = await api.getBill(shareCode);
       const unsavedKey = prefix + bill.id;
-      return { bill, unsaved: await readUnsavedEdit(unsavedKey), unsavedKey };
+      return { bill, unsaved: checkedEdit(await readUnsavedEdit(unsavedKey)), unsavedKey };
     },
     gcTime: 0,
     staleTime: 'static',

@@ -1,4 +1,4 @@
-import { useCallback, type RefCallback } from 'react';
+import { useCallback, useEffect, useState, type RefCallback } from 'react';
 import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { ContentsValues, TypedContents } from '@/forms/contents';
@@ -23,6 +23,17 @@ export function useTextField(
 ): BoundField {
   const { field, fieldState } = useController({ control, name });
   const ref = useCallback((input: TextInput | null) => focus.attachInput(key, input), [focus, key]);
+  // By the time of the check, the row may have moved or gone.
+  const [left, setLeft] = useState(false);
+  const { onBlur } = field;
+  useEffect(() => {
+    if (!left) return;
+    const timer = setTimeout(() => {
+      setLeft(false);
+      onBlur();
+    }, CHECK_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [left, onBlur]);
   return {
     error: fieldState.error?.message,
     input: {
@@ -32,7 +43,7 @@ export function useTextField(
       onFocus: () => focus.focused(key),
       onBlur: () => {
         focus.blurred(key);
-        setTimeout(field.onBlur, CHECK_AFTER_MS);
+        setLeft(true);
       },
       autoComplete: 'off',
       returnKeyType: 'next',

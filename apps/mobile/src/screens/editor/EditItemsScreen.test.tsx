@@ -148,6 +148,29 @@ test('typing survives leaving the screen, until it is discarded', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('a row removed just after a field was left does not break the form', async () => {
+  const server = serveBill(OPEN);
+  await open();
+  await typeRow(2, 'Soup', '4');
+  fireEvent(field('Item 3 name'), 'blur');
+  await press('Remove item 1');
+  await act(() => new Promise((done) => setTimeout(done, 400)));
+  await press('Save & share');
+  await shared();
+  expect(server.bill.items).toMatchObject([{ name: 'Soup' }]);
+});
+
+test('a damaged stored edit opens with what can be read of it', async () => {
+  serveBill();
+  const items = [{ id: 'a', name: 'Soup', quantity: '', price: '4' }, null, { name: '' }];
+  await AsyncStorage.setItem(
+    'unsaved-edit.v2.user-1.bill-1',
+    JSON.stringify({ values: { items, tax: 5 }, currency: 'EUR', contentsVersion: 0 }),
+  );
+  await open();
+  expect(total()).toHaveTextContent('€4.00');
+});
+
 test('typing outlasts an expired session, for the same account alone', async () => {
   serveBill(OPEN);
   const leave = ({ unmount }, ending) =>
