@@ -1,7 +1,5 @@
-import { parseReceipt } from '@receipt-splitting/core';
 import { useEffect, useRef, useState } from 'react';
-import { api, createId } from '@/api/client';
-import { usePhotoUpload } from '@/api/photo';
+import { useScanDelivery } from '@/hooks/editor/useScanDelivery';
 import { preparePhoto } from '@/scan/preparePhoto';
 import { recognizeReceipt } from '@/scan/recognizeReceipt';
 
@@ -22,7 +20,7 @@ export interface Scan {
 /** Takes a photo through recognition and parsing into the draft bill's contents. */
 export function useScan(shareCode: string, onRead: () => void): Scan {
   const [state, setState] = useState<ScanState>({ step: 'aiming' });
-  const upload = usePhotoUpload(shareCode);
+  const deliver = useScanDelivery(shareCode);
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
@@ -32,30 +30,12 @@ export function useScan(shareCode: string, onRead: () => void): Scan {
     const photo = await preparePhoto(uri).catch(() => null);
     if (!photo) return show({ step: 'unreadable' });
     try {
-      const [lines, bill] = await Promise.all([
-        recognizeReceipt(photo, {
-          signal,
-          onProgress: (progress) => show({ step: 'reading', progress }),
-        }),
-        api.getBill(shareCode),
-      ]);
-      const { items, totalCents, ...charges } = parseReceipt(lines, bill.currency);
-      if (items.length === 0) return show({ step: 'unreadable' });
+      const lines = await recognizeReceipt(photo, {
+        signal,
+        onProgress: (progress) => show({ step: 'reading', progress }),
+      });
       if (signal.aborted) return;
-      // A scan starts a bill. Reached again by its address, it must not replace items in use.
-      if (bill.status === 'draft') {
-        await api.send(shareCode, {
-          type: 'setContents',
-          contents: {
-            ...charges,
-            items: items.map((item) => ({ ...item, id: createId() })),
-            tipMode: bill.tipMode,
-            receiptTotalCents: totalCents,
-            contentsVersion: bill.contentsVersion,
-          },
-        });
-        upload.mutate(photo);
-      }
+      if (!(await deliver(lines, photo))) return show({ step: 'unreadable' });
       if (!signal.aborted) onRead();
     } catch {
       show({ step: 'failed', uri });
