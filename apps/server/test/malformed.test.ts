@@ -214,7 +214,7 @@ function damageTo({ method, pattern, body }) {
     );
   }
   if (body) {
-    const arbitrary = pattern.endsWith('/photo')
+    const arbitrary = /\/photos?$/.test(pattern)
       ? brokenMultipart.map(
           (bytes) => (request) => withBody(request, 'multipart/form-data; boundary=x', bytes),
         )

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createApi, createLiveBill } from '@receipt-splitting/client';
 import { beforeAll, expect, onTestFinished } from 'vitest';
@@ -28,6 +29,11 @@ export async function startProcess(env = {}, logs = undefined) {
 
   const health = async () => (await fetch(`${server.url}/healthz`)).status;
   return { ...server, databaseUrl, call, health, signIn: (name) => signIn(call, name) };
+}
+
+/** The most memory that the process has held. Linux only. */
+export function peakMegabytes(server) {
+  return /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${server.pid()}/status`, 'utf8'))[1] / 1024;
 }
 
 export const UNAVAILABLE = {

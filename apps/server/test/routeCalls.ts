@@ -40,7 +40,7 @@ export async function setScene(server, status) {
   await bill.call(host, 'POST', '/participants', { id: 'pat', displayName: 'Patricia' });
   await bill.call(host, 'POST', '/participants', { id: 'lou', displayName: 'Louisa' });
   await bill.call(host, 'PUT', '/items/b/claims/pat', {});
-  await bill.call(host, 'POST', '/photo', photoForm());
+  await bill.call(host, 'POST', '/photos', photoForm({ id: 'front' }));
   const people = {
     host,
     member: await bill.join('Omar', await server.signIn('Omar')),

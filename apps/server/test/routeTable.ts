@@ -22,9 +22,10 @@ export const PHOTO = await sharp({
   .png()
   .toBuffer();
 
-export function photoForm() {
+export function photoForm({ id, bytes = PHOTO } = {}) {
   const form = new FormData();
-  form.append('photo', new Blob([PHOTO]), 'receipt.png');
+  if (id) form.append('id', id);
+  form.append('photo', new Blob([bytes]), 'receipt.png');
   return form;
 }
 
@@ -144,6 +145,13 @@ const TABLE = [
   [`DELETE ${BILL}`, { open: host(200) }],
   [`GET ${BILL}/photo`, { open: host(200) }],
   [`POST ${BILL}/photo`, { body: photoForm, open: host(204), locked: host(423) }],
+  [`GET ${BILL}/photos`, { open: host(200) }],
+  [`POST ${BILL}/photos`, { body: photoForm, ...BY_HOST }],
+  [`GET ${BILL}/photos/:photoId`, { params: { photoId: 'front' }, open: host(200) }],
+  [
+    `DELETE ${BILL}/photos/:photoId`,
+    { params: { photoId: 'front' }, open: host(204), locked: host(423) },
+  ],
 ];
 
 export const CALLS = TABLE.map(([route, call]) => {

@@ -2,6 +2,7 @@
 export const LIMITS = {
   participants: 50,
   items: 200,
+  photos: 10,
   quantity: 99,
   portions: 99,
   amountCents: 100_000_000_000,

@@ -33,7 +33,7 @@ export interface Tables {
     expires_at: string;
   };
   spent_tokens: { hash: string; expires_at: string };
-  photos: { bill_id: string; jpeg: Buffer };
+  photos: { bill_id: string; id: string; position: number; jpeg: Buffer };
   bills: {
     id: string;
     share_code: string;

@@ -16,13 +16,19 @@ export interface Problem {
   retryAfterSeconds?: number;
 }
 
+/** Why something is refused. */
+export interface Cause {
+  reason: Reason;
+  values?: Values;
+}
+
 const words = createWords(english, 'en');
 
 /** A refusal. Its message is its reason, in English. */
 export class Refused extends Error {
   readonly problem: Problem;
 
-  constructor(problem: Problem | (Omit<Problem, 'message'> & { reason: Reason })) {
+  constructor(problem: Problem | (Omit<Problem, 'message'> & Cause)) {
     super(
       'message' in problem
         ? problem.message

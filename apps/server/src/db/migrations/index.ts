@@ -6,6 +6,7 @@ import { createSignIns } from './003-sign-ins';
 import { createPhotos } from './004-photos';
 import { indexJoinedBills } from './005-joined-bills';
 import { markLeftovers } from './006-leftovers';
+import { allowSeveralPhotos } from './008-several-photos';
 
 /** They run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -15,6 +16,7 @@ const migrations: Record<string, Migration> = {
   '004-photos': { up: createPhotos },
   '005-joined-bills': { up: indexJoinedBills },
   '006-leftovers': { up: markLeftovers },
+  '008-several-photos': { up: allowSeveralPhotos },
 };
 
 /** Throws if the database has had a migration that this release does not know. It only reads. */
