@@ -30,7 +30,7 @@ const PARTS = {
       run('npx expo export --platform web --output-dir dist/web', 'apps/mobile');
       renameSync(join(root, 'apps/mobile/dist/web'), join(root, out));
       run(`node apps/mobile/scanner/build.mjs ${out}/scanner`);
-      run(`node scripts/precompress.mjs ${out}`);
+      run(`node scripts/precompress.mjs ${out} dist/app`);
     },
   },
 };

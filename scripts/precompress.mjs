@@ -1,21 +1,29 @@
-// Writes a Brotli and a gzip copy beside each script, font and WebAssembly file in a folder.
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+// Writes a Brotli and a gzip copy beside each file in a folder that gains from one.
+// Usage: precompress.mjs FOLDER PREVIOUS. A file that the previous build shares takes its copies.
+import { existsSync } from 'node:fs';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+const COMPRESSIBLE = /\.(js|css|json|txt|ttf|wasm|onnx|ort|bin)$/;
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const ENCODINGS = {
+  br: (bytes) => promisify(brotliCompress)(bytes, BROTLI),
+  gz: promisify(gzip),
+};
 
-async function precompress(path) {
+const [folder, previous] = process.argv.slice(2);
+
+async function precompress(name) {
+  const [path, old] = [join(folder, name), join(previous, name)];
   const bytes = await readFile(path);
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, BROTLI));
-  await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+  const unchanged = existsSync(`${old}.br`) && bytes.equals(await readFile(old));
+  for (const [suffix, encode] of Object.entries(ENCODINGS)) {
+    if (unchanged) await copyFile(`${old}.${suffix}`, `${path}.${suffix}`);
+    else await writeFile(`${path}.${suffix}`, await encode(bytes));
+  }
 }
 
-const [folder] = process.argv.slice(2);
 const names = await readdir(folder, { recursive: true });
-await Promise.all(
-  names
-    .filter((name) => /\.(js|css|ttf|wasm)$/.test(name))
-    .map((name) => precompress(join(folder, name))),
-);
+await Promise.all(names.filter((name) => COMPRESSIBLE.test(name)).map(precompress));
