@@ -11,6 +11,8 @@ module.exports = {
         'poppins-medium': ['Poppins_500Medium'],
         'poppins-bold': ['Poppins_700Bold'],
       },
+      keyframes: { rise: { from: { transform: 'translateY(100%)' } } },
+      animation: { rise: 'rise 180ms ease-out' },
     },
   },
   plugins: [

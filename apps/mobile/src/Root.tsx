@@ -4,11 +4,11 @@ import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreDashboard } from '@/api/persistence';
 import { keepQueriesFresh, queryClient } from '@/api/queryClient';
 import { watchReachability } from '@/api/reachability';
+import { TapShield } from '@/components/common/TapShield';
 import { CrashBoundary } from '@/components/global/CrashBoundary';
 import { ToastLayer } from '@/components/global/ToastLayer';
 import { fonts } from '@/config/fonts';
@@ -38,7 +38,7 @@ export function Root(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <TapShield>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <View className="flex-1 bg-page">
@@ -53,6 +53,6 @@ export function Root(): ReactElement | null {
           </View>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </TapShield>
   );
 }

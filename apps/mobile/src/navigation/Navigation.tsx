@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { guardTaps } from '@/components/common';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { BillLiveScreen } from '@/screens/bill/BillLiveScreen';
 import { BreakdownScreen } from '@/screens/bill/BreakdownScreen';
@@ -43,7 +44,11 @@ export function Navigation(): ReactElement {
   const signedIn = useSession((state) => state.token !== null);
   const initialState = useSignedOutByChoice() ? DASHBOARD : undefined;
   const linking = useMemo(() => linkingOptions(), []);
-  const shared = { theme: useNavigationTheme(), documentTitle: { formatter: () => t('appName') } };
+  const shared = {
+    theme: useNavigationTheme(),
+    documentTitle: { formatter: () => t('appName') },
+    onStateChange: guardTaps,
+  };
 
   if (!signedIn) {
     return (

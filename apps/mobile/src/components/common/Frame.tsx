@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { IconButton, IconToneContext } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
+import { useTapGuard } from './tapGuard';
 import { Txt } from './Txt';
 
 export interface FrameProps {
@@ -32,6 +33,7 @@ export function Frame({
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardShown = useKeyboardShown();
   const homeBar = aboveTabBar || keyboardShown ? 0 : insets.bottom;
+  useTapGuard();
   return (
     <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
       <IconToneContext value="onBrand">

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Glyph, type IconType } from './Glyph';
+import { useSinglePress } from './tapGuard';
 
 const TONES = {
   accent: { box: '', color: 'accent' },
@@ -36,12 +37,13 @@ export function IconButton({
   const inherited = useContext(IconToneContext);
   const look = TONES[tone ?? inherited];
   const palette = usePalette();
+  const press = useSinglePress(onPress, label);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${look.box} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >

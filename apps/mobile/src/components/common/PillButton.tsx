@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Glyph, type IconType } from './Glyph';
+import { useSinglePress } from './tapGuard';
 import { Txt } from './Txt';
 
 const VARIANTS = {
@@ -33,13 +34,14 @@ export function PillButton({
   const look = VARIANTS[variant];
   const color = usePalette()[look.color];
   const inactive = Boolean(disabled) || loading;
+  const press = useSinglePress(onPress, label);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={loading}
       disabled={inactive}
-      onPress={() => onPress()}
+      onPress={press}
       className={`flex-row items-center justify-center gap-2 rounded-full py-2 active:scale-[0.96] ${look.box} ${disabled ? 'opacity-50' : ''} ${className}`}
       {...rest}
     >

@@ -11,6 +11,7 @@ export { Spinner } from './Spinner';
 export { StateNotice } from './StateNotice';
 export { StatusChip } from './StatusChip';
 export { Stepper } from './Stepper';
+export { guardTaps, useSinglePress, useTapGuard } from './tapGuard';
 export { TextField } from './TextField';
 export { ToastOutlet } from './ToastOutlet';
 export { Txt } from './Txt';
