@@ -1,5 +1,6 @@
 export { createApi, createBillApi } from './api/api';
 export type { Credentials, Session } from './api/account';
+export type { Joiner } from './api/api';
 export { ApiError } from './api/error';
 export { isGatewayFailure } from './api/request';
 export type { BillCommand } from './api/routes';

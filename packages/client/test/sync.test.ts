@@ -159,10 +159,31 @@ test('a failed first load says why and retries', async () => {
 test('a removed viewer is told, and can join again', async () => {
   const { live, write, state } = await startTable();
   write({ type: 'removePerson', participantId: 'sam' });
+  await pass(50);
   expect(state()).toMatchObject({ removed: true, bill: { viewerId: null } });
   void live.join('Sam');
   await pass(50);
   expect(state()).toMatchObject({ removed: false, bill: { viewerId: 'new' } });
+});
+
+test('a merged viewer carries on as the other entry, and is never nobody', async () => {
+  const { live, server, write, state } = await startTable();
+  const viewers = new Set();
+  live.subscribe(() => viewers.add(state().bill.viewerId));
+  server.viewerId = 'kim';
+  write({ type: 'removePerson', participantId: 'sam', moveClaimsTo: 'kim' });
+  await pass(50);
+  expect([...viewers]).toEqual(['kim']);
+});
+
+test('after an unknown event it shows the server’s amounts and predicts nothing', async () => {
+  const { live, api, broadcast, state } = await startTable();
+  const shares = [{ participantId: 'sam', totalCents: 777 }];
+  api.getBill.mockResolvedValue({ ...state().bill, version: 1, shares });
+  broadcast({ version: 1, events: [{ type: 'voucher.added' }] });
+  await pass(50);
+  void live.run(claim('steak', 'sam'));
+  expect(state()).toMatchObject({ outdated: true, bill: { version: 1, shares, claims: [] } });
 });
 
 test('a remembered id that the server does not confirm is dropped', async () => {

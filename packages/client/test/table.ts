@@ -77,21 +77,41 @@ export function createTable({ viewerId = 'sam', ...options } = {}) {
     return socket;
   }
 
-  const live = createLiveBill({
-    api,
-    shareCode: 'code',
-    initial: view(),
-    openSocket,
-    timers: globalThis,
-    random: () => 1,
-    ...options,
-  });
-  const claimers = (itemId) =>
-    live
+  const device = { taps: '[]' };
+  const outbox = {
+    load: () => JSON.parse(device.taps),
+    save: (taps) => (device.taps = JSON.stringify(taps)),
+  };
+  const openTab = () =>
+    createLiveBill({
+      api,
+      shareCode: 'code',
+      initial: view(),
+      openSocket,
+      outbox,
+      timers: globalThis,
+      random: () => 1,
+      ...options,
+    });
+  const live = openTab();
+  const claimers = (itemId, tab = live) =>
+    tab
       .getState()
       .bill.claims.filter((c) => c.itemId === itemId)
       .map((c) => c.participantId);
-  return { live, api, net, server, sockets, write, broadcast, claimers, state: live.getState };
+  return {
+    live,
+    openTab,
+    device,
+    api,
+    net,
+    server,
+    sockets,
+    write,
+    broadcast,
+    claimers,
+    state: live.getState,
+  };
 }
 
 export async function startTable(options = {}, net = {}) {

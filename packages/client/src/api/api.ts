@@ -8,11 +8,13 @@ export interface BillPage {
   nextCursor: string | null;
 }
 
+/** A name, or an entry that the host added. A signed-in user needs neither. */
+export type Joiner = string | { participantId: string };
+
 /** The calls that a live bill makes. */
 export interface BillApi {
   getBill(shareCode: string): Promise<BillView>;
-  /** A signed-in user may leave the name out. */
-  join(shareCode: string, displayName?: string): Promise<BillView>;
+  join(shareCode: string, joiner?: Joiner): Promise<BillView>;
   send(shareCode: string, command: BillCommand): Promise<BillMessage>;
   socketUrl(shareCode: string): string;
 }
@@ -29,8 +31,12 @@ export function createBillApi<Signal = undefined>(options: ApiOptions<Signal>): 
   const request = createRequest(options);
   return {
     getBill: (shareCode) => request('GET', billPath(shareCode)),
-    join: (shareCode, displayName) =>
-      request('PUT', `${billPath(shareCode)}/membership`, { displayName }),
+    join: (shareCode, joiner) =>
+      request(
+        'PUT',
+        `${billPath(shareCode)}/membership`,
+        typeof joiner === 'object' ? joiner : { displayName: joiner },
+      ),
     send(shareCode, command) {
       const [method, path, body] = routeOf(command);
       return request(method, billPath(shareCode) + path, body);

@@ -1,35 +1,48 @@
-import type { Refusal } from '@receipt-splitting/core';
+import type { Reason, Values } from '@receipt-splitting/words';
+import english from '@receipt-splitting/words/en/clientRefusals';
 
-type Details = Pick<Refusal, 'message' | 'field' | 'claimedBy'> & { code: string };
+interface Details {
+  code: string;
+  message?: string;
+  reason?: Reason;
+  values?: Values;
+  field?: string;
+  claimedBy?: string;
+}
 
-/** A refused or failed call. Its message is fit to show. */
+/** A refused or failed call. A screen words it by its reason; the message is English. */
 export class ApiError extends Error {
   /** The HTTP status, or 0 when the server did not answer. */
   readonly status: number;
   readonly code: string;
+  readonly reason: Reason | undefined;
+  readonly values: Values | undefined;
   readonly field: string | undefined;
   readonly claimedBy: string | undefined;
 
   constructor(status: number, details: Details) {
-    super(details.message);
+    super(details.message ?? details.reason);
     this.name = 'ApiError';
     this.status = status;
     this.code = details.code;
+    this.reason = details.reason;
+    this.values = details.values;
     this.field = details.field;
     this.claimedBy = details.claimedBy;
   }
 }
 
-export function unreachable(): ApiError {
-  return new ApiError(0, {
-    code: 'unreachable',
-    message: 'No connection. Try again when you’re back online.',
-  });
-}
+const ownError = (status: number, code: string, reason: keyof typeof english): ApiError =>
+  new ApiError(status, { code, reason, message: english[reason] });
 
-export function unexpected(status: number): ApiError {
-  return new ApiError(status, { code: 'unexpected', message: 'Something went wrong. Try again.' });
-}
+export const unreachable = (): ApiError => ownError(0, 'unreachable', 'unreachable');
+
+export const unexpected = (status: number): ApiError =>
+  ownError(status, 'unexpected', 'unexpected');
+
+/** A kept tap that it would be wrong to send now. */
+export const staleTap = (reason: 'tapOvertaken' | 'tapExpired'): ApiError =>
+  ownError(409, 'stale_tap', reason);
 
 export function toApiError(thrown: unknown): ApiError {
   return thrown instanceof ApiError ? thrown : unexpected(500);

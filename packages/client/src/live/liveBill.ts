@@ -1,45 +1,34 @@
-import {
-  applyEvents,
-  splitBill,
-  type BillView,
-  type Decision,
-  type UnsplitView,
-} from '@receipt-splitting/core';
-import { ApiError, toApiError, unreachable } from '../api/error';
+import { applyEvents, splitBill, type BillView, type UnsplitView } from '@receipt-splitting/core';
+import { unreachable, type ApiError } from '../api/error';
 import type { BillCommand } from '../api/routes';
 import { createAlarm } from '../timers';
+import { createDelivery, DONE, failed, type Judge, type Write } from './delivery';
+import { createTapStore, isTap, keepTap, subjectOf } from './keptTaps';
 import { createSync } from './sync';
-import type { LiveBill, LiveBillOptions, LiveState, Outcome } from './types';
+import type { KeptTap, LiveBill, LiveBillOptions, LiveState, Outcome, RefusedTap } from './types';
 
 const SLOW_AFTER_MS = 600;
+const OVERDUE_AFTER_MS = 3000;
 
 /** Small, frequent and easy to undo. Anything else shows once the server has agreed. */
-const SHOWN_AT_ONCE = ['claim', 'unclaim', 'setShared', 'setClaimers', 'setPaid'];
-const DONE: Outcome = { ok: true };
+const showsAtOnce = (command: BillCommand): boolean => isTap(command) || command.type === 'setPaid';
 
-/** What the server will make of a command, or null where only the server can say. */
-type Judge = (bill: UnsplitView, command: BillCommand) => Decision | null;
-
-interface Write {
-  command: BillCommand;
-  itemId: string | undefined;
-  personId: string | undefined;
-  slow: boolean;
-  /** Sent, and the server's bill did not yet say what it asks for. */
-  awaited: boolean;
-  outcome: Promise<Outcome>;
-  settle(outcome: Outcome): void;
-}
+const itemOf = (command: BillCommand): string | undefined =>
+  'itemId' in command ? command.itemId : undefined;
 
 /** Writes to different rows may overtake each other. All others go in the order asked. */
-function mustFollow(earlier: Write, later: Write): boolean {
-  if (earlier.itemId && later.itemId) return earlier.itemId === later.itemId;
-  const bothPaid = earlier.command.type === 'setPaid' && later.command.type === 'setPaid';
-  return !bothPaid || earlier.personId === later.personId;
+function mustFollow(earlier: BillCommand, later: BillCommand): boolean {
+  if (itemOf(earlier) && itemOf(later)) return itemOf(earlier) === itemOf(later);
+  const bothPaid = earlier.type === 'setPaid' && later.type === 'setPaid';
+  return !bothPaid || earlier.participantId === later.participantId;
 }
 
-function keepIfEqual(old: ReadonlySet<string>, ids: (string | undefined)[]): ReadonlySet<string> {
-  const next = new Set(ids.filter((id) => id !== undefined));
+function idsOf(
+  writes: Write[],
+  key: 'itemId' | 'personId',
+  old: ReadonlySet<string>,
+): ReadonlySet<string> {
+  const next = new Set(writes.map((write) => write[key]).filter((id) => id !== undefined));
   return next.size === old.size && [...next].every((id) => old.has(id)) ? old : next;
 }
 
@@ -51,31 +40,33 @@ export function restingState(bill: BillView | null): LiveState {
     error: null,
     offline: false,
     removed: false,
+    outdated: false,
     slowItemIds: new Set(),
     slowPersonIds: new Set(),
+    unsavedItemIds: new Set(),
+    refusedTaps: [],
   };
 }
 
 /** One bill, kept in step with the server, with the viewer's own taps shown ahead of it. */
-export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
-  const { api, shareCode, timers } = options;
+export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
   const listeners = new Set<() => void>();
   const sync = createSync(options, publish);
+  const store = createTapStore(options.outbox);
+  const judge: Judge = (bill, command) => (sync.read().outdated ? null : rules(bill, command));
+  const delivery = createDelivery(options, sync, store, judge);
   let writes: Write[] = [];
   let shown: { base: UnsplitView | null; writes: Write[]; bill: BillView | null } | undefined;
   let state = restingState(null);
-
-  function isDone(command: BillCommand): boolean {
-    const { bill, phase } = sync.read();
-    if (!bill) return phase === 'gone' && command.type === 'delete';
-    const decision = judge(bill, command);
-    return !!decision?.ok && !decision.events.length;
-  }
+  let { refusedTaps } = state;
+  let restored = false;
 
   function withWrites(base: UnsplitView): BillView {
+    const served = sync.servedAmounts();
+    if (served) return { ...served, ...base };
     let bill = base;
     for (const { command } of writes) {
-      const decision = SHOWN_AT_ONCE.includes(command.type) && judge(bill, command);
+      const decision = showsAtOnce(command) && judge(bill, command);
       if (decision && decision.ok) bill = applyEvents(bill, decision.events);
     }
     return { ...bill, ...splitBill(bill) };
@@ -83,7 +74,7 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
 
   function publish(): void {
     // The socket often brings a write's effect before its answer, which may never come.
-    const landed = writes.find((write) => write.awaited && isDone(write.command));
+    const landed = writes.find((write) => write.awaited && delivery.isDone(write.command));
     if (landed) return landed.settle(DONE);
 
     const known = sync.read();
@@ -92,87 +83,113 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
       shown = { base, writes, bill: base && withWrites(base) };
     }
     const slow = writes.filter((write) => write.slow);
+    const overdue = writes.filter((write) => write.overdue);
     const next: LiveState = {
       ...known,
       bill: shown.bill,
-      slowItemIds: keepIfEqual(
-        state.slowItemIds,
-        slow.map((write) => write.itemId),
-      ),
-      slowPersonIds: keepIfEqual(
-        state.slowPersonIds,
-        slow.map((write) => write.personId),
-      ),
+      slowItemIds: idsOf(slow, 'itemId', state.slowItemIds),
+      slowPersonIds: idsOf(slow, 'personId', state.slowPersonIds),
+      unsavedItemIds: idsOf(overdue, 'itemId', state.unsavedItemIds),
+      refusedTaps,
     };
     if ((Object.keys(next) as (keyof LiveState)[]).every((key) => next[key] === state[key])) return;
     state = next;
     listeners.forEach((listener) => listener());
   }
 
-  /** Makes a call. With no answer it looks at the bill, and repeats the call once if need be. */
-  async function attempt(call: () => Promise<void>, landed: () => boolean): Promise<Outcome> {
-    for (let repeated = false; ; repeated = true) {
-      if (state.offline) return { ok: false, error: unreachable() };
-      try {
-        await call();
-        return DONE;
-      } catch (thrown) {
-        const error = toApiError(thrown);
-        if (error.status) {
-          // A refusal that the bill at hand did not predict suggests that it is out of date.
-          if (error.status !== 400 && error.status !== 429) void sync.refetch();
-          return { ok: false, error };
-        }
-        if (!landed()) await sync.refetch();
-        if (landed()) return DONE;
-        if (repeated) return { ok: false, error };
-      }
-    }
+  function forgetRefusals(isOver: (refused: RefusedTap) => boolean): void {
+    if (refusedTaps.some(isOver)) refusedTaps = refusedTaps.filter((refused) => !isOver(refused));
   }
 
-  async function deliver(write: Write, after: Write[]): Promise<void> {
-    const { command } = write;
-    if (options.yieldToScreen) await options.yieldToScreen();
-    if (after.length) await Promise.all(after.map(({ outcome }) => outcome));
-    write.awaited = !isDone(command);
-    const outcome = await attempt(
-      async () => sync.confirm(await api.send(shareCode, command)),
-      () => !writes.includes(write) || isDone(command),
-    );
-    write.settle(outcome);
+  const forgetRefusalOn = (itemId: string | undefined): void =>
+    forgetRefusals(({ command }) => itemOf(command) === itemId);
+
+  function noteRefusal(command: BillCommand, error: ApiError): void {
+    forgetRefusalOn(itemOf(command));
+    if (isTap(command)) refusedTaps = [...refusedTaps, { command, error }];
   }
 
-  function enqueue(command: BillCommand): Promise<Outcome> {
-    const spinner = createAlarm(timers);
-    const itemId = 'itemId' in command ? command.itemId : undefined;
+  const writesBefore = (command: BillCommand): Write[] =>
+    writes.filter((earlier) => mustFollow(earlier.command, command));
+
+  /** Queues a write, which is sent no sooner than `ready`. */
+  function enqueue(command: BillCommand, tap: KeptTap | undefined, ready?: Promise<void>): Write {
+    const clock = createAlarm(options.timers);
+    const itemId = itemOf(command);
     let resolve: (outcome: Outcome) => void;
     const write: Write = {
       command,
+      tap,
       itemId,
       personId: !itemId && 'participantId' in command ? command.participantId : undefined,
       slow: false,
+      overdue: false,
       awaited: false,
+      settled: false,
       outcome: new Promise((done) => (resolve = done)),
+      markOverdue() {
+        write.overdue = true;
+        publish();
+      },
       settle(outcome) {
-        if (!writes.includes(write)) return;
-        spinner.clear();
+        if (write.settled) return;
+        write.settled = true;
+        clock.clear();
         writes = writes.filter((other) => other !== write);
+        if (tap) store.remove(tap);
+        if (!outcome.ok) noteRefusal(command, outcome.error);
+        else forgetRefusals((refused) => subjectOf(refused.command) === subjectOf(command));
         resolve(outcome);
         publish();
       },
     };
-    const after = writes.filter((earlier) => mustFollow(earlier, write));
-    const twin = after[after.length - 1];
-    if (twin && JSON.stringify(twin.command) === JSON.stringify(command)) return twin.outcome;
-
+    const after = writesBefore(command);
     writes = [...writes, write];
-    spinner.set(() => {
+    clock.set(() => {
       write.slow = true;
+      if (tap) clock.set(write.markOverdue, OVERDUE_AFTER_MS - SLOW_AFTER_MS);
       publish();
     }, SLOW_AFTER_MS);
+    const deliver = (): Promise<void> => delivery.deliver(write, after);
+    void (ready ? ready.then(deliver) : deliver());
+    return write;
+  }
+
+  /** Takes up the taps that an earlier visit, or another tab, left unanswered. */
+  async function restore(): Promise<void> {
+    const isNews = ({ command }: KeptTap): boolean =>
+      !writes.some((write) => subjectOf(write.command) === subjectOf(command));
+    const taps = (await store.read()).filter(isNews);
+    if (!taps.length) return;
+    const fresh = sync.whenFresh();
+    for (const tap of taps) enqueue(tap.command, tap, fresh).overdue = true;
     publish();
-    void deliver(write, after);
-    return write.outcome;
+    void sync.refetch();
+  }
+
+  async function run(command: BillCommand): Promise<Outcome> {
+    const { bill, offline } = state;
+    if (offline) return failed(unreachable());
+    const last = writesBefore(command).pop();
+    if (JSON.stringify(last?.command) === JSON.stringify(command)) return last!.outcome;
+
+    forgetRefusalOn(itemOf(command));
+    const refusal = bill && showsAtOnce(command) && delivery.predict(bill, command);
+    if (refusal) {
+      noteRefusal(command, refusal);
+      publish();
+      if (!sync.isLive()) void sync.refetch();
+      return failed(refusal);
+    }
+    const tap = bill && isTap(command) ? keepTap(bill, command) : undefined;
+    if (tap)
+      store.add(
+        tap,
+        writes.map((write) => write.tap?.id),
+      );
+    const { outcome } = enqueue(command, tap, options.yieldToScreen?.());
+    publish();
+    return outcome;
   }
 
   publish();
@@ -183,21 +200,24 @@ export function followBill(options: LiveBillOptions, judge: Judge): LiveBill {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    start: sync.start,
+    start() {
+      sync.start();
+      if (!restored) void restore();
+      restored = true;
+    },
     stop: sync.stop,
     wake: sync.wake,
     setOnline: sync.setOnline,
-    async run(command) {
-      if (state.offline) return { ok: false, error: unreachable() };
-      const decision =
-        state.bill && SHOWN_AT_ONCE.includes(command.type) && judge(state.bill, command);
-      if (!decision || decision.ok) return enqueue(command);
-      if (!sync.isLive()) void sync.refetch();
-      return { ok: false, error: new ApiError(decision.refusal.status, decision.refusal) };
+    run,
+    perform: delivery.persist,
+    refresh: sync.refetch,
+    dismiss(itemId) {
+      forgetRefusalOn(itemId);
+      publish();
     },
-    join: (displayName) =>
-      attempt(
-        async () => sync.joined(await api.join(shareCode, displayName)),
+    join: (joiner) =>
+      delivery.attempt(
+        async () => sync.joined(await options.api.join(options.shareCode, joiner)),
         () => !!state.bill?.viewerId,
       ),
   };

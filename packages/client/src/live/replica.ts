@@ -2,6 +2,8 @@ import {
   applyEvents,
   type BillEvent,
   type BillMessage,
+  type BillView,
+  type Split,
   type UnsplitView,
 } from '@receipt-splitting/core';
 
@@ -13,6 +15,10 @@ export interface Replica {
   /** The server has spoken of a version that the messages at hand cannot reach. */
   isBehind(): boolean;
   wasRemoved(): boolean;
+  /** The server follows rules that this client does not know, so only whole bills are taken. */
+  isOutdated(): boolean;
+  /** The server's own amounts for the bill at hand, once it is not for this client to work them out. */
+  servedAmounts(): Split | null;
   /** Takes messages in any order, any number of times. */
   receive(message: BillMessage): void;
   /** Takes a whole bill, unless a newer one is at hand. */
@@ -20,6 +26,21 @@ export interface Replica {
   /** Takes a whole bill and forgets all later versions, which the server has lost. */
   rewind(snapshot: UnsplitView): void;
 }
+
+const KNOWN_EVENTS: Record<BillEvent['type'], true> = {
+  'claim.added': true,
+  'claim.removed': true,
+  'item.changed': true,
+  'bill.locked': true,
+  'bill.unlocked': true,
+  'paid.changed': true,
+  'participant.joined': true,
+  'participant.removed': true,
+  'bill.deleted': true,
+  'bill.changed': true,
+};
+
+const isUnknown = (event: BillEvent): boolean => !KNOWN_EVENTS[event.type];
 
 const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
 
@@ -29,10 +50,16 @@ export function createReplica(initial: UnsplitView | null): Replica {
   let newest = 0;
   let viewerKnownAt = -1;
   let removed = false;
+  let outdated = false;
+  let served: Split | null = null;
 
   function advance(from: UnsplitView, claimedViewerId: string | null): void {
+    // Only the server knows who the viewer is once their entry goes: merged, they carry on.
+    const unseatsViewer = (event: BillEvent): boolean =>
+      event.type === 'participant.removed' && event.participantId === claimedViewerId;
     let next = from;
-    for (let events; (events = waiting.get(next.version + 1));) {
+    for (let events; !outdated && (events = waiting.get(next.version + 1));) {
+      if (events.some(unseatsViewer)) break;
       next = { ...applyEvents(next, events), version: next.version + 1 };
     }
     newest = Math.max(newest, next.version);
@@ -44,15 +71,23 @@ export function createReplica(initial: UnsplitView | null): Replica {
     bill = next.viewerId === viewerId ? next : { ...next, viewerId };
   }
 
-  if (initial) advance(initial, initial.viewerId);
+  function take(snapshot: UnsplitView | BillView): void {
+    served = outdated && 'shares' in snapshot ? snapshot : null;
+    advance(snapshot, snapshot.viewerId);
+  }
+
+  if (initial) take(initial);
 
   return {
     bill: () => bill,
     newest: () => newest,
     isBehind: () => !!bill && bill.version < newest,
     wasRemoved: () => removed,
+    isOutdated: () => outdated,
+    servedAmounts: () => served,
     receive({ version, events }) {
       newest = Math.max(newest, version);
+      outdated ||= events.some(isUnknown);
       if (events.length && !events.some(needsRefetch)) waiting.set(version, events);
       if (bill) advance(bill, bill.viewerId);
     },
@@ -60,12 +95,13 @@ export function createReplica(initial: UnsplitView | null): Replica {
       // Events never say who the viewer is, so the newest snapshot does, even one behind the bill.
       if (snapshot.version < viewerKnownAt) return;
       viewerKnownAt = snapshot.version;
-      advance(bill && bill.version > snapshot.version ? bill : snapshot, snapshot.viewerId);
+      if (bill && bill.version > snapshot.version) advance(bill, snapshot.viewerId);
+      else take(snapshot);
     },
     rewind(snapshot) {
       waiting.clear();
       newest = viewerKnownAt = snapshot.version;
-      advance(snapshot, snapshot.viewerId);
+      take(snapshot);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { BillMessage, UnsplitView } from '@receipt-splitting/core';
 import { toApiError, type ApiError } from '../api/error';
 import { createAlarm } from '../timers';
 import { createChannel } from './channel';
-import { createReplica } from './replica';
+import { createReplica, type Replica } from './replica';
 import type { LiveBill, LiveBillOptions, LiveState } from './types';
 
 const POLL_MS = 10_000;
@@ -10,12 +10,17 @@ const POLL_MS = 10_000;
 const RECOVERY_MS = 2000;
 
 export interface Sync extends Pick<LiveBill, 'start' | 'stop' | 'wake' | 'setOnline'> {
-  read(): Omit<LiveState, 'bill' | 'slowItemIds' | 'slowPersonIds'> & { bill: UnsplitView | null };
+  read(): Pick<LiveState, 'phase' | 'error' | 'offline' | 'removed' | 'outdated'> & {
+    bill: UnsplitView | null;
+  };
+  servedAmounts: Replica['servedAmounts'];
   /** Takes a write's answer, and resolves once the bill includes it or a refetch has failed. */
   confirm(message: BillMessage): Promise<void>;
   joined(bill: UnsplitView): void;
   /** Resolves after a fetch that began no earlier than this call. Never rejects. */
   refetch(): Promise<void>;
+  /** Resolves once a fetch that begins after this call has found the bill, or found it gone. */
+  whenFresh(): Promise<void>;
   isLive(): boolean;
 }
 
@@ -43,11 +48,16 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
   let fetches = 0;
   let fetching = false;
   let heardSinceFetch = false;
+  /** The number of fetches that began before the viewer joined, and so may not know them. */
+  let joinedAt = 0;
+  let awaitingFresh: { after: number; resolve(): void }[] = [];
 
   function changed(): void {
     const status = replica.bill()?.status;
-    if (gone) stop();
-    else if (running && status && status !== 'draft') channel.open();
+    if (gone) {
+      stop();
+      announceFresh(Infinity);
+    } else if (running && status && status !== 'draft') channel.open();
     onChange();
   }
 
@@ -57,19 +67,27 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
     changed();
   }
 
+  const isUrgent = (): boolean =>
+    offline || error?.status === 503 || replica.isBehind() || awaitingFresh.length > 0;
+
+  function announceFresh(turn: number): void {
+    const served = awaitingFresh.filter(({ after }) => after < turn);
+    awaitingFresh = awaitingFresh.filter((waiter) => !served.includes(waiter));
+    served.forEach(({ resolve }) => resolve());
+  }
+
   function planPoll(): void {
     if (!running) return;
-    const urgent = offline || error?.status === 503 || replica.isBehind();
     poll.set(
       () => {
-        if (error || offline || replica.isBehind() || !channel.isLive()) void refetch();
+        if (error || isUrgent() || !channel.isLive()) void refetch();
       },
-      urgent ? RECOVERY_MS : POLL_MS,
+      isUrgent() ? RECOVERY_MS : POLL_MS,
     );
   }
 
   async function refetch(): Promise<void> {
-    if (gone) return;
+    if (gone) return changed();
     const turn = ++fetches;
     const heardOf = replica.newest();
     let failure: ApiError | null = null;
@@ -80,7 +98,8 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
       const bill = await api.getBill(shareCode);
       // Only a database that was restored answers with less than it had said before it was asked.
       if (bill.version < heardOf && turn === fetches) replica.rewind(bill);
-      else replica.adopt(bill);
+      else if (turn > joinedAt || bill.version > replica.newest()) replica.adopt(bill);
+      announceFresh(turn);
     } catch (thrown) {
       failure = toApiError(thrown);
       gone ||= failure.code === 'bill_not_found';
@@ -121,17 +140,25 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
         error: phase === 'failed' ? error : null,
         offline: offline && !gone,
         removed: replica.wasRemoved(),
+        outdated: replica.isOutdated(),
       };
     },
+    servedAmounts: replica.servedAmounts,
     async confirm(message) {
       receive(message);
       if ((replica.bill()?.version ?? -1) < message.version) await refetch();
     },
     joined(bill) {
+      joinedAt = fetches;
       replica.adopt(bill);
       changed();
     },
     refetch,
+    whenFresh: () =>
+      new Promise((resolve) => {
+        if (gone) return resolve();
+        if (awaitingFresh.push({ after: fetches, resolve }) === 1 && !fetching) planPoll();
+      }),
     isLive: channel.isLive,
     start() {
       if (running) return;

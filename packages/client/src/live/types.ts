@@ -1,5 +1,5 @@
 import type { BillView, UnsplitView } from '@receipt-splitting/core';
-import type { BillApi } from '../api/api';
+import type { BillApi, Joiner } from '../api/api';
 import type { ApiError } from '../api/error';
 import type { BillCommand } from '../api/routes';
 import type { Timers } from '../timers';
@@ -11,6 +11,35 @@ export interface LiveSocket {
   close(): void;
 }
 
+/** A command that a row gives, and that is kept until it is stored or refused. */
+export type TapCommand = Extract<
+  BillCommand,
+  { type: 'claim' | 'unclaim' | 'setShared' | 'setClaimers' }
+>;
+
+export interface KeptTap {
+  id: string;
+  command: TapCommand;
+  /** The entry of whoever tapped. */
+  by: string;
+  /** When, in milliseconds since 1970. */
+  at: number;
+  /** What the tap was meant to change, as it stood then. */
+  over: string;
+}
+
+/** Where one bill's unanswered taps outlast the screen. Several tabs may share it. */
+export interface Outbox {
+  /** What was saved last. It may throw, or give anything: the live bill checks it. */
+  load(): KeptTap[] | Promise<KeptTap[]>;
+  save(taps: KeptTap[]): void;
+}
+
+export interface RefusedTap {
+  command: BillCommand;
+  error: ApiError;
+}
+
 export interface LiveBillOptions {
   api: BillApi;
   shareCode: string;
@@ -19,6 +48,7 @@ export interface LiveBillOptions {
   /** `(url) => new WebSocket(url)`. It may throw. */
   openSocket: (url: string) => LiveSocket;
   timers: Timers;
+  outbox?: Outbox;
   /** Awaited before a write is sent, so that the screen can show it first. */
   yieldToScreen?: () => Promise<void>;
   /** The source of reconnect jitter. */
@@ -37,6 +67,12 @@ export interface LiveState {
   removed: boolean;
   /** Items whose call is slow: the row shows a spinner and is disabled. */
   slowItemIds: ReadonlySet<string>;
+  /** Items with a tap that is overdue. It stays shown, and is being repeated. */
+  unsavedItemIds: ReadonlySet<string>;
+  /** The latest refusal for each item, until the next command on it or `dismiss`. */
+  refusedTaps: readonly RefusedTap[];
+  /** The server follows newer rules. The bill is then the server's own, with no tap shown early. */
+  outdated: boolean;
   /** People with a slow call that concerns no single item, such as the paid toggle. */
   slowPersonIds: ReadonlySet<string>;
 }
@@ -48,14 +84,23 @@ export interface LiveBill {
   getState(): LiveState;
   subscribe(listener: () => void): () => void;
   start(): void;
-  /** Closes the socket and ends polling; calls under way finish. `start` resumes. */
+  /** Ends the socket, polling and repeats; calls under way finish. `start` resumes. */
   stop(): void;
   /** Refetches and replaces the socket: for a return to the foreground, or "Try again". */
   wake(): void;
   /** Passes on the platform's word about the network, which is quicker than a timeout. */
   setOnline(online: boolean): void;
-  /** Never rejects. Claims, sharing and paid marks show at once and roll back if refused. */
+  /**
+   * Never rejects. Taps and paid marks show at once and roll back if refused. A tap resolves only
+   * when it is stored or refused; any other command fails when it goes unanswered.
+   */
   run(command: BillCommand): Promise<Outcome>;
-  /** Never rejects. A signed-in user may leave the name out. */
-  join(displayName?: string): Promise<Outcome>;
+  /** Never rejects. Repeats a call that is safe to repeat and is no command, until it is answered. */
+  perform(call: () => Promise<void>): Promise<Outcome>;
+  /** Never rejects. Resolves when a new fetch of the bill has ended, well or not. */
+  refresh(): Promise<void>;
+  /** Forgets an item's refusal. */
+  dismiss(itemId: string): void;
+  /** Never rejects. */
+  join(joiner?: Joiner): Promise<Outcome>;
 }
