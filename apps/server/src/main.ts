@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import manifest from '../../../package.json';
 import { buildServer, listeningPort } from './app';
 import { backUp } from './db/backup';
-import { HELP, startFailure, startNotice, usageFailure } from './messages';
+import { HELP, startFailure, startNotice, usageFailure } from './terminalText';
 import { readSettings } from './settings';
 
 async function serve(): Promise<void> {

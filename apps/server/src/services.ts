@@ -1,17 +1,12 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { BillService } from './bills/service';
-import type { Db } from './db/tables';
-import type { RateLimits } from './http/rateLimits';
+import type { Foundation } from './http/foundation';
 import type { Rooms } from './live/rooms';
-import type { Settings } from './settings';
 
 /** What routes are built from. */
-export interface Services {
-  settings: Settings;
-  db: Db;
+export interface Services extends Foundation {
   bills: BillService;
   rooms: Rooms;
-  limits: RateLimits;
   shareUrl(shareCode: string): string;
 }
 

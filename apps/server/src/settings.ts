@@ -3,13 +3,14 @@ import { basename, dirname, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import { z } from 'zod';
-import {
-  providerSettings,
-  providerVariables,
-  type ProviderSettings,
-} from './accounts/providerSettings';
+import { providerSettings, providerVariables, type ProviderSettings } from './providerSettings';
 import { isLoopbackHostname } from './addresses';
-import type { SocketLimits } from './live/seats';
+
+export interface SocketLimits {
+  bill: number;
+  address: number;
+  process: number;
+}
 
 export interface Settings {
   port: number;

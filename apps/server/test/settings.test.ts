@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { networkAddress } from '../src/addresses';
-import { startNotice } from '../src/messages';
+import { startNotice } from '../src/terminalText';
 import { readSettings } from '../src/settings';
 
 test('the defaults are safe, and an empty variable is unset', () => {

@@ -1,7 +1,7 @@
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { startNotice } from '../src/messages';
+import { startNotice } from '../src/terminalText';
 import { readSettings } from '../src/settings';
 import { assertion, newPasskey, registration } from './authenticator';
 import { startServer } from './support';

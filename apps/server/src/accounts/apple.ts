@@ -1,6 +1,6 @@
 // Apple requires an app to revoke its access when an account is deleted.
 import { importPKCS8, SignJWT } from 'jose';
-import type { AppleSettings } from './providerSettings';
+import type { AppleSettings } from '../providerSettings';
 import { providerUnreachable, signInFailed } from './refusals';
 
 export interface AppleGrant {

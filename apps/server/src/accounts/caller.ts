@@ -1,8 +1,8 @@
 import type { User } from '@receipt-splitting/core';
 import type { FastifyRequest } from 'fastify';
 import { badInput, Refused, signInRequired } from '../http/errors';
+import type { Foundation } from '../http/foundation';
 import { hashToken } from '../secrets';
-import type { Services } from '../services';
 import { LOCAL_PROVIDER, localSignInBar } from './localSignIn';
 import { userOfSession } from './store';
 
@@ -25,7 +25,7 @@ const GUEST_TOKEN = /^[A-Za-z0-9_-]{32,256}$/;
  * `isDiner` lets a session through from a network on which someone is guessing them.
  */
 export async function identify(
-  services: Services,
+  services: Foundation,
   request: FastifyRequest,
   isDiner?: (caller: Caller) => Promise<boolean>,
 ): Promise<Caller | null> {
@@ -56,7 +56,7 @@ export function memberOf({ caller }: FastifyRequest): Required<Caller> {
 }
 
 /** An `onRequest` hook for routes that need an account. */
-export function membersOnly(services: Services): (request: FastifyRequest) => Promise<void> {
+export function membersOnly(services: Foundation): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     request.caller = await identify(services, request);
     await services.limits.count(request.caller?.user ? 'caller' : 'stranger', request);

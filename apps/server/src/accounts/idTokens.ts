@@ -3,7 +3,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyG
 import type { Db } from '../db/tables';
 import { exchangeAppleCode } from './apple';
 import { spendChallenge, spendIdToken } from './challenges';
-import type { Issuer, ProviderSettings } from './providerSettings';
+import type { Issuer, ProviderSettings } from '../providerSettings';
 import { notConfigured, providerUnreachable, signInFailed } from './refusals';
 import type { Identity } from './store';
 

@@ -1,10 +1,5 @@
 import { Refused } from '../http/errors';
-
-export interface SocketLimits {
-  bill: number;
-  address: number;
-  process: number;
-}
+import type { SocketLimits } from '../settings';
 
 type Scope = keyof SocketLimits;
 

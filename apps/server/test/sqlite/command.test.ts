@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import manifest from '../../../../package.json';
-import { startNotice } from '../../src/messages';
+import { startNotice } from '../../src/terminalText';
 import { readSettings } from '../../src/settings';
 import { runCommand } from '../command';
 import { tempDir } from '../support';
