@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 export interface Issuer {
@@ -28,6 +29,15 @@ export interface ProviderSettings {
 const list = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 const FINGERPRINT = /^(?:[0-9A-F]{2}:){31}[0-9A-F]{2}$/;
 
+function isAppleKey(text: string): boolean {
+  try {
+    const curve = createPrivateKey(text).asymmetricKeyDetails?.namedCurve;
+    return curve === 'prime256v1' && text.startsWith('-----BEGIN PRIVATE KEY');
+  } catch {
+    return false;
+  }
+}
+
 export const providerVariables = z.object({
   APP_ID: z.string().optional(),
   ANDROID_CERTIFICATES: list
@@ -43,7 +53,9 @@ export const providerVariables = z.object({
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: z
     .string()
-    .includes('BEGIN PRIVATE KEY', 'must be the text of the .p8 file')
+    // An environment file often holds the key on one line.
+    .transform((text) => text.replaceAll('\\n', '\n').trim())
+    .refine(isAppleKey, 'must be the text of the .p8 file')
     .optional(),
 });
 

@@ -23,6 +23,8 @@ export interface Settings {
   trustProxy: boolean | string[];
   rateLimits: boolean;
   localSignIn: 'off' | 'loopback' | 'network';
+  /** Whether new accounts can be made. */
+  signUp: boolean;
   providers: ProviderSettings;
   logLevel: string;
   /** Holds the web builds, `guest` and `app`. */
@@ -79,6 +81,7 @@ const environmentSchema = providerVariables.extend({
     .default(false),
   RATE_LIMITS: oneOf('on', 'off').default('on'),
   LOCAL_SIGN_IN: oneOf('off', 'loopback', 'network').default('off'),
+  SIGN_UP: oneOf('open', 'closed').default('open'),
   LOG_LEVEL: oneOf('silent', 'error', 'warn', 'info').default('warn'),
 });
 
@@ -115,6 +118,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     trustProxy: given.TRUST_PROXY,
     rateLimits,
     localSignIn: given.LOCAL_SIGN_IN,
+    signUp: given.SIGN_UP === 'open',
     providers: providerSettings(given),
     logLevel: given.LOG_LEVEL,
     webDir: defaultWebDir(),

@@ -17,6 +17,7 @@ Settings are environment variables:
   DATABASE_URL    A postgres:// address, to use PostgreSQL instead
   PUBLIC_URL      Address in share links (this machine's network address)
   LOCAL_SIGN_IN   Sign-in by name, with no password: off, loopback or network (off)
+  SIGN_UP         open, or closed to new accounts (open)
   TRUST_PROXY     true, or the addresses of your proxies (false)
   RATE_LIMITS     on or off (on)
   LOG_LEVEL       silent, error, warn or info (warn)
