@@ -6,11 +6,14 @@ import {
   type Page,
 } from '@playwright/test';
 import { PHONE } from './chromium';
+import { startLossyProxy, type LossyProxy } from './lossyProxy';
 import { seedBill, type SeededBill, type SeedOptions } from './seed';
 import { startServer, type RunningServer } from './server';
 
 interface Fixtures {
   server: RunningServer;
+  /** In front of the server. Open `proxy.via(url)` to go through it. */
+  proxy: LossyProxy;
   seedBill(options: SeedOptions): Promise<SeededBill>;
   /** A page in a browser context of its own. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
@@ -30,6 +33,11 @@ export const test = base.extend<Fixtures>({
     const server = await startServer();
     await provide(server);
     await server.dispose();
+  },
+  proxy: async ({ server }, provide) => {
+    const proxy = await startLossyProxy(server.url);
+    await provide(proxy);
+    await proxy.close();
   },
   seedBill: ({ server }, provide) => provide((options) => seedBill(server.url, options)),
   newPhone: async ({ browser }, provide) => {
