@@ -1,4 +1,4 @@
-import { applyEvents, decide, newBill, splitBill } from '@receipt-splitting/core';
+import { applyEvents, decide, newBill, reckon } from '@receipt-splitting/core';
 import { answerRequests } from './render';
 
 export const SHARE_CODE = 'abcdefghij';
@@ -27,7 +27,7 @@ export function serveBill(fields = {}) {
   };
   const view = () => ({
     ...server.bill,
-    ...splitBill(server.bill),
+    ...reckon(server.bill),
     viewerId: 'host',
     shareUrl: '',
   });

@@ -1,5 +1,5 @@
 import { ApiError } from '@receipt-splitting/client';
-import { applyEvents, decide, newBill, splitBill } from '@receipt-splitting/core';
+import { applyEvents, decide, newBill, reckon } from '@receipt-splitting/core';
 import { act } from '@testing-library/react-native';
 import { api } from '@/api/client';
 
@@ -33,8 +33,9 @@ export function serveTable({ items = ITEMS, viewerId = 'alex' as string | null }
   }
   const view = () => ({
     ...bill,
-    ...splitBill(bill),
+    ...reckon(bill),
     viewerId,
+    notice: null,
     shareUrl: `https://split.test/b/${shareCode}`,
   });
 

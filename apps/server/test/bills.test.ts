@@ -128,7 +128,7 @@ test('the dashboard pages through hosted and joined bills, newest first', async 
   expect([...(await list(host, 'joined')), ...(await list(member, 'hosted'))]).toEqual([]);
 });
 
-test('a count and its share of the rest are both stored', async () => {
+test('a count and the switch that splits the rest are both stored', async () => {
   const first = await startServer();
   const items = [line('a', 2000), { ...line('b', 4800), quantity: 4 }];
   const bill = await seedBill(first, { contents: { ...CONTENTS, items } });
@@ -139,7 +139,8 @@ test('a count and its share of the rest are both stored', async () => {
 
   const second = await startServer({ DATA_DIR: first.dataDir });
   const { body } = await second.call(bill.host, 'GET', bill.path);
-  expect(body.claims[1]).toMatchObject({ participantId: sam.id, portions: 3, leftover: true });
+  expect(body.claims[1]).toEqual({ itemId: 'b', participantId: sam.id, portions: 3 });
+  expect(body.splitUnclaimed).toBe(true);
   expect(body.shares.map((share) => share.itemsCents)).toEqual([2000 + 600, 3600 + 600]);
 });
 
@@ -152,13 +153,15 @@ test('the largest bill is stored whole, and a change too large to describe says 
   const full = await bill.call(newGuest(), 'PUT', '/membership', { displayName: 'Late' });
   expect(full).toMatchObject({ status: 409, body: { code: 'bill_full' } });
 
-  await bill.call(bill.host, 'PUT', '/items/i0/claimers', { participantIds });
-  const lock = { status: 'locked', splitUnclaimed: true };
-  const { body } = await bill.call(bill.host, 'PUT', '/status', lock);
+  for (const { id } of items) {
+    await bill.call(bill.host, 'PUT', `/items/${id}/claimers`, { participantIds });
+  }
+  const merge = `/participants/${participantIds[2]}?moveClaimsTo=${participantIds[1]}`;
+  const { body } = await bill.call(bill.host, 'DELETE', merge);
   expect(body.events).toEqual([{ type: 'bill.changed' }]);
 
   const view = await bill.read();
-  expect(view.claims).toHaveLength(10_000);
+  expect(view.claims).toHaveLength(200 * 49);
   const second = await startServer({ DATA_DIR: first.dataDir });
   expect((await second.call(bill.host, 'GET', bill.path)).body).toEqual(view);
 });

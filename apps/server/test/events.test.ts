@@ -1,4 +1,4 @@
-import { applyEvents, paidTally, splitBill, totalOf } from '@receipt-splitting/core';
+import { applyEvents, paidTally, reckon, totalOf } from '@receipt-splitting/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CONTENTS, line, newGuest, seedBill, startServer } from './support';
@@ -89,7 +89,7 @@ test('a call’s events turn the old bill into the one that the server returns a
             : answer.body.events;
           const version = view.version + Math.min(events.length, 1);
           const next = applyEvents(view, events);
-          view = { ...next, ...splitBill(next), version };
+          view = { ...next, ...reckon(next), version };
           expect(answer.body.version).toBe(version);
         }
         expect(await bill.read()).toEqual(view);
@@ -97,7 +97,7 @@ test('a call’s events turn the old bill into the one that the server returns a
       }
       const { bills } = (await server.call(bill.host, 'GET', '/bills?limit=1')).body;
       expect(bills).toMatchObject([
-        { totalCents: totalOf(view), ...paidTally(view.participants, view.shares) },
+        { totalCents: totalOf(view), ...paidTally(view.participants, view) },
       ]);
       finished.push({ bill, view });
     }),

@@ -139,6 +139,14 @@ const TABLE = [
     { params: { participantId: 'pat' }, query: { moveClaimsTo: 'lou' }, ...BY_HOST },
   ],
   [`PUT ${PERSON}/treated`, { body: {}, ...BY_HOST }],
+  [
+    `PATCH ${PERSON}`,
+    { params: { participantId: 'pat' }, body: { displayName: 'Kimiko' }, ...BY_HOST },
+  ],
+  [
+    `PUT ${PERSON}/payer`,
+    { params: { participantId: 'pat' }, body: { payerId: 'lou' }, open: host(200) },
+  ],
   [`PUT ${PERSON}/paid`, { body: { paid: true }, open: host(200) }],
   [`PUT ${BILL}/status`, { body: { status: 'locked', splitUnclaimed: true }, open: host(200) }],
   [`PUT ${BILL}/status`, { body: { status: 'open' }, open: host(200) }],

@@ -144,7 +144,7 @@ function hostCommand(bill, dice) {
       itemId: dice.pick(bill.items).id,
       participantIds: everyone.filter(() => dice.chance(0.5)),
     },
-    { type: 'treat', participantId },
+    { type: 'setTreated', participantId, treated: true },
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { applyEvents, decide, newBill, splitBill } from '@receipt-splitting/core';
+import { applyEvents, decide, newBill, reckon } from '@receipt-splitting/core';
 
 export const NOW = '2027-01-01T20:00:00.000Z';
 export const HOST = { participantId: 'host', signedIn: true };
@@ -12,8 +12,9 @@ export const claim = (itemId, participantId, rest = {}) => ({
 
 export const viewOf = (bill, viewerId) => ({
   ...bill,
-  ...splitBill(bill),
+  ...reckon(bill),
   viewerId,
+  notice: null,
   shareUrl: 'http://localhost/b/code',
 });
 
@@ -21,7 +22,7 @@ export const viewOf = (bill, viewerId) => ({
 export function after(bill, ...commands) {
   for (const command of commands) {
     const decision = decide(bill, HOST, command, NOW);
-    if (!decision.ok) throw new Error(decision.refusal.message);
+    if (!decision.ok) throw new Error(decision.refusal.reason);
     bill = applyEvents(bill, decision.events);
   }
   return viewOf(bill, bill.viewerId ?? null);

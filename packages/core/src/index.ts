@@ -1,10 +1,14 @@
 export { applyEvents } from './bill/apply';
 export { newBill } from './bill/create';
 export { canRead, decide, decideAsDiner, isDinerCommand } from './bill/decide';
-export { isolateName, uniqueNames } from './bill/names';
+export { isolateName, nameKey, uniqueNames } from './bill/names';
 export type * from './bill/protocol';
-export { claimsByItem, splitBill, splitItem } from './bill/split';
-export { paidTally, subtotalOf, tipFromPercent, totalOf } from './bill/totals';
+export { extrasByItem, type Extras } from './bill/adjustments';
+export { paidTally, reckon } from './bill/balances';
+export { claimsByItem, splitItem, unitsTaken } from './bill/itemSplit';
+export { linesOf, type Line } from './bill/lines';
+export { RULES_VERSION, splitBill } from './bill/split';
+export { subtotalOf, tipFromPercent, totalOf } from './bill/totals';
 export type * from './bill/types';
 export { LIMITS } from './limits';
 export { sum } from './money/allocate';

@@ -3,6 +3,7 @@ export const LIMITS = {
   participants: 50,
   items: 200,
   photos: 10,
+  adjustments: 200,
   quantity: 99,
   portions: 99,
   amountCents: 100_000_000_000,

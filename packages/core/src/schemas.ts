@@ -1,13 +1,19 @@
 // Kept out of the package's index, so that zod stays out of the guest page.
+import { createWords } from '@receipt-splitting/words';
+import english from '@receipt-splitting/words/en';
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { CURRENCY_CODES } from './money/currencies';
 import { checkText } from './text';
 
+const words = createWords(english, 'en');
+
 function readText(typed: string, maxLength: number, context: z.RefinementCtx): string {
   const reading = checkText(typed, maxLength);
   if (reading.ok) return reading.text;
-  context.addIssue({ code: 'custom', message: reading.reason });
+  const { cause: reason, values } = reading;
+  const message = words.say(`refusal.${reason}`, values);
+  context.addIssue({ code: 'custom', message, params: { reason, values } });
   return z.NEVER;
 }
 
@@ -67,11 +73,35 @@ const itemSchema = z.object({
   priceCents: centsSchema,
 });
 
+const hasOwnIds = (entries: { id: string }[]): boolean =>
+  new Set(entries.map((entry) => entry.id)).size === entries.length;
+
+const TOO_MANY_ITEMS = `A bill holds at most ${LIMITS.items} items`;
+
+const adjustmentSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['discount', 'tax', 'service']),
+  cents: centsSchema,
+  itemIds: listSchema(idSchema, LIMITS.items, TOO_MANY_ITEMS).refine(
+    (ids) => ids.length > 0,
+    'Choose at least one item',
+  ),
+  label: itemNameSchema.optional(),
+});
+
 export const contentsSchema = z.object({
-  items: listSchema(itemSchema, LIMITS.items, `A bill holds at most ${LIMITS.items} items`).refine(
-    (items) => new Set(items.map((item) => item.id)).size === items.length,
+  items: listSchema(itemSchema, LIMITS.items, TOO_MANY_ITEMS).refine(
+    hasOwnIds,
     'Give each item its own id',
   ),
+  adjustments: listSchema(
+    adjustmentSchema,
+    LIMITS.adjustments,
+    `A bill holds at most ${LIMITS.adjustments} adjustments`,
+  )
+    .refine(hasOwnIds, 'Give each adjustment its own id')
+    .optional()
+    .describe('Discounts, taxes and charges on some items only. Left out, they are kept'),
   taxCents: centsSchema,
   tipCents: centsSchema,
   tipMode: z.enum(['even', 'proportional']),

@@ -1,227 +1,216 @@
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { applyEvents, decide, newBill, splitBill, totalOf, uniqueNames } from '../src';
-
-const NOW = '2027-01-01T20:00:00.000Z';
-const as = (id) => ({ participantId: id, signedIn: id === 'host' });
-const claim = (itemId, participantId, more = {}) => ({
-  type: 'claim',
-  itemId,
-  participantId,
-  ...more,
-});
-const contents = (items, more = {}) => ({
-  type: 'setContents',
-  contents: { items, taxCents: 0, tipCents: 0, tipMode: 'proportional', ...more },
-});
-const MENU = [
-  { id: 'steak', name: 'Steak', quantity: 1, priceCents: 3000 },
-  { id: 'nachos', name: 'Nachos', quantity: 1, priceCents: 1000 },
-  { id: 'drinks', name: 'Margarita', quantity: 4, priceCents: 4800 },
-];
-
-function after(bill, ...commands) {
-  return commands.reduce((current, command) => {
-    const decision = decide(current, as('host'), command, NOW);
-    if (!decision.ok) throw new Error(decision.refusal.message);
-    return applyEvents(current, decision.events);
-  }, bill);
-}
-
-const draft = newBill({
-  id: 'b',
-  shareCode: 'c',
-  title: 'Dinner',
-  currency: 'USD',
-  payHandle: null,
-  host: { id: 'host', displayName: 'Maya' },
-  now: NOW,
-});
-const table = after(
+import { describe, expect, test } from 'vitest';
+import { decide, splitBill, uniqueNames } from '../src';
+import {
+  after,
+  as,
+  claim,
+  contents,
   draft,
-  contents(MENU),
-  { type: 'setStatus', status: 'open' },
-  { type: 'addPerson', id: 'sam', displayName: 'Sam' },
-  { type: 'addPerson', id: 'sam2', displayName: 'sam' },
-);
-const owed = (bill) => splitBill(bill).shares.map((share) => share.totalCents);
-const refusal = (bill, who, command) => decide(bill, as(who), command, NOW).refusal;
+  LOCK,
+  MENU,
+  NOW,
+  owed,
+  pay,
+  refusal,
+  remove,
+  table,
+  treat,
+  UNLOCK,
+} from './table';
 
-test('a second claim names the first claimer, and one step shares the item', () => {
-  const bill = after(table, claim('nachos', 'sam2'));
-  expect(uniqueNames(bill.participants).get('sam2')).toBe('sam (2)');
-  expect(refusal(bill, 'sam', claim('nachos', 'sam'))).toMatchObject({
-    status: 409,
-    message: 'Already claimed by sam (2) — mark as shared to split',
+const unshare = (itemId) => ({ type: 'setShared', itemId, shared: false });
+const JOIN = { type: 'join', id: 'x', displayName: 'X' };
+
+describe('claims', () => {
+  test('a second claim names the first claimer, and one step shares the item', () => {
+    const bill = after(table, claim('nachos', 'sam2'));
+    expect(refusal(bill, 'sam', claim('nachos', 'sam'))).toMatchObject({
+      status: 409,
+      reason: 'alreadyClaimed',
+      values: { name: 'sam (2)' },
+    });
+    const shared = after(bill, claim('nachos', 'sam', { share: true }));
+    expect(owed(shared)).toEqual([0, 500, 500]);
+    expect(refusal(shared, 'sam', unshare('nachos')).status).toBe(409);
   });
-  const shared = after(bill, claim('nachos', 'sam', { share: true }));
-  expect(owed(shared)).toEqual([0, 500, 500]);
-  expect(
-    refusal(shared, 'sam', { type: 'setShared', itemId: 'nachos', shared: false }).status,
-  ).toBe(409);
-});
 
-test('a count below the quantity shares the item; unsharing clears it', () => {
-  const bill = after(table, claim('drinks', 'sam', { portions: 1 }), claim('drinks', 'sam'));
-  expect(bill.items[2].shared).toBe(true);
-  expect(owed(bill)).toEqual([0, 1200, 0]);
-  expect(owed(after(bill, { type: 'setShared', itemId: 'drinks', shared: false }))).toEqual([
-    0, 4800, 0,
-  ]);
-});
-
-test('guests act only for themselves, and only on an open bill', () => {
-  expect(refusal(table, 'sam', claim('steak', 'sam2')).status).toBe(403);
-  expect(refusal(table, 'sam', { type: 'setPaid', participantId: 'sam', paid: true }).status).toBe(
-    403,
-  );
-  expect(refusal(draft, null, { type: 'join', id: 'x', displayName: 'X' }).status).toBe(404);
-  const locked = after(table, { type: 'setStatus', status: 'locked' });
-  expect(refusal(locked, 'sam', claim('steak', 'sam')).status).toBe(423);
-  expect(refusal(locked, null, { type: 'join', id: 'x', displayName: 'X' }).status).toBe(423);
-});
-
-test('treating someone shares their dishes and frees their counted units', () => {
-  const bill = after(table, claim('steak', 'sam'), claim('drinks', 'sam', { portions: 1 }));
-  expect(refusal(bill, 'host', { type: 'treat', participantId: 'sam' }).status).toBe(409);
-  const treated = after(
-    bill,
-    { type: 'setClaimers', itemId: 'nachos', participantIds: ['host', 'sam2'] },
-    { type: 'treat', participantId: 'sam' },
-  );
-  expect(owed(treated)).toEqual([2000, 0, 2000]);
-  expect(splitBill(treated).unassigned.itemsCents).toBe(4800);
-});
-
-test('locking can split what is left, leftover units included, among everyone with a claim', () => {
-  const bill = after(table, claim('steak', 'host'), claim('drinks', 'sam', { portions: 1 }), {
-    type: 'setStatus',
-    status: 'locked',
-    splitUnclaimed: true,
+  test('a count below the quantity shares the item, and nobody can undo that', () => {
+    const bill = after(table, claim('drinks', 'sam', { portions: 1 }), claim('drinks', 'sam'));
+    expect(bill.items[2].shared).toBe(true);
+    expect(owed(bill)).toEqual([0, 1200, 0]);
+    expect(refusal(bill, 'sam2', unshare('drinks'))).toMatchObject({ code: 'conflict' });
   });
-  expect(owed(bill)).toEqual([3000 + 500 + 1800, 1200 + 500 + 1800, 0]);
-});
 
-test('unlocking takes back what the lock split, so a latecomer pays the right price', () => {
-  const before = after(table, claim('steak', 'host'), claim('drinks', 'sam', { portions: 3 }));
-  const locked = after(before, { type: 'setStatus', status: 'locked', splitUnclaimed: true });
-  expect(owed(locked)).toEqual([3000 + 500 + 600, 3600 + 500 + 600, 0]);
-  const reopened = after(locked, { type: 'setStatus', status: 'open' });
-  expect(reopened).toEqual(before);
-  const ownedUp = after(reopened, claim('drinks', 'sam2', { portions: 1 }));
-  expect(owed(ownedUp)).toEqual([3000, 3600, 1200]);
-});
-
-test('a paid mark keeps its amount until the host states another', () => {
-  const mark = { type: 'setPaid', participantId: 'sam', paid: true };
-  const bill = after(table, claim('steak', 'sam'), mark, claim('nachos', 'sam'), mark);
-  expect(bill.participants[1].paidCents).toBe(3000);
-  const settle = { ...mark, paidCents: 4000 };
-  const settled = after(bill, settle);
-  expect(settled.participants[1]).toMatchObject({ paid: true, paidCents: 4000 });
-  expect(decide(settled, as('host'), settle, NOW).events).toEqual([]);
-});
-
-test('units that a treat frees do not fall to a plain claim', () => {
-  const bill = after(table, claim('drinks', 'sam', { portions: 3 }), claim('drinks', 'host'));
-  const treated = after(bill, { type: 'treat', participantId: 'sam' });
-  expect(owed(treated)).toEqual([1200, 0, 0]);
-  expect(treated.claims).toEqual([{ itemId: 'drinks', participantId: 'host', portions: 1 }]);
-});
-
-test('in a merge, a plain claim counts as the units that it paid for', () => {
-  const bill = after(table, claim('drinks', 'sam2', { portions: 1 }), claim('drinks', 'sam'));
-  const merged = after(bill, { type: 'removePerson', participantId: 'sam2', moveClaimsTo: 'sam' });
-  expect(merged.claims).toEqual([{ itemId: 'drinks', participantId: 'sam', portions: 3 }]);
-});
-
-test('merging keeps the earlier place and the larger count, and adds payments', () => {
-  const bill = after(
-    table,
-    claim('drinks', 'sam2', { portions: 1 }),
-    claim('drinks', 'host', { portions: 1 }),
-    claim('drinks', 'sam', { portions: 2 }),
-    { type: 'setPaid', participantId: 'sam', paid: true },
-    { type: 'setPaid', participantId: 'sam2', paid: true },
-    { type: 'removePerson', participantId: 'sam2', moveClaimsTo: 'sam' },
-  );
-  expect(bill.claims.map((c) => [c.participantId, c.portions])).toEqual([
-    ['sam', 2],
-    ['host', 1],
-  ]);
-  expect(bill.participants[1].paidCents).toBe(3600);
-});
-
-test('saving keeps the claims of remaining items, and refuses a stale editor', () => {
-  const edit = contents(MENU.slice(1), { tipPercent: 10, contentsVersion: 1 });
-  const bill = after(
-    table,
-    claim('steak', 'sam'),
-    claim('nachos', 'sam', { share: true }),
-    edit,
-    edit,
-  );
-  expect(bill).toMatchObject({ tipCents: 580, contentsVersion: 2, claims: [{ itemId: 'nachos' }] });
-  expect(bill.items[0].shared).toBe(true);
-  expect(refusal(bill, 'host', contents(MENU, { contentsVersion: 1 })).code).toBe('stale_contents');
-});
-
-test('whatever happens, cents are conserved, no part is negative and a repeat changes nothing', () => {
-  const person = fc.constantFrom('host', 'sam', 'sam2');
-  const itemId = fc.constantFrom('steak', 'nachos', 'drinks');
-  const cents = fc.oneof(fc.nat(5000), fc.integer({ min: 0, max: 1e11 }), fc.constant(0));
-  const of = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
-  const line = fc.record({
-    id: itemId,
-    name: fc.constant('Dish'),
-    quantity: fc.integer({ min: 1, max: 6 }),
-    priceCents: cents,
+  test('the mark that a count gave goes with the last claim', () => {
+    const bill = after(table, claim('drinks', 'sam', { portions: 1 }));
+    expect(after(bill, { type: 'unclaim', itemId: 'drinks', participantId: 'sam' })).toEqual(table);
+    expect(after(bill, remove('sam')).items).toEqual(table.items);
   });
-  const command = fc.oneof(
-    {
-      weight: 6,
-      arbitrary: of('claim', {
-        itemId,
-        participantId: person,
-        portions: fc.option(fc.integer({ min: 1, max: 5 }), { freq: 2 }),
-        share: fc.boolean(),
-      }),
-    },
-    of('unclaim', { itemId, participantId: person }),
-    of('setShared', { itemId, shared: fc.boolean() }),
-    of('setClaimers', { itemId, participantIds: fc.uniqueArray(person) }),
-    of('treat', { participantId: person }),
-    of('removePerson', { participantId: person, moveClaimsTo: person }),
-    of('addPerson', { id: person, displayName: fc.constant('Sam') }),
-    of('setStatus', {
-      status: fc.constantFrom('open', 'open', 'locked'),
-      splitUnclaimed: fc.boolean(),
-    }),
-    of('setContents', {
-      contents: fc.record({
-        items: fc.uniqueArray(line, { selector: (l) => l.id }),
-        taxCents: cents,
-        tipCents: cents,
-        serviceCents: cents,
-        discountCents: cents,
-        tipMode: fc.constantFrom('even', 'proportional'),
-      }),
-    }),
-  );
-  fc.assert(
-    fc.property(fc.array(command, { minLength: 10, maxLength: 40 }), (commands) => {
-      let bill = table;
-      for (const next of commands) {
-        const decision = decide(bill, as('host'), next, NOW);
-        if (!decision.ok) continue;
-        bill = applyEvents(bill, decision.events);
-        expect(decide(bill, as('host'), next, NOW)).toEqual({ ok: true, events: [] });
-        const { shares, unassigned } = splitBill(bill);
-        const parts = [...shares, unassigned];
-        expect(parts.reduce((total, part) => total + part.totalCents, 0)).toBe(totalOf(bill));
-        expect(parts.flatMap(Object.values).filter((value) => value < 0)).toEqual([]);
-      }
-    }),
-    { seed: 1, numRuns: 200 },
-  );
+
+  test('of two who reach for the last unit, the later is refused', () => {
+    const last = (id) => claim('drinks', id, { portions: 1, ifLeft: true });
+    const bill = after(table, claim('drinks', 'host', { portions: 3 }), last('sam'), last('sam'));
+    expect(refusal(bill, 'sam2', last('sam2'))).toMatchObject({ status: 409, reason: 'noneLeft' });
+  });
+
+  test('guests act only for themselves, and only on an open bill', () => {
+    expect(refusal(table, 'sam', claim('steak', 'sam2')).status).toBe(403);
+    expect(refusal(table, 'sam', pay('sam')).status).toBe(403);
+    expect(refusal(table, 'sam', treat('sam')).status).toBe(403);
+    expect(refusal(draft, null, JOIN).status).toBe(404);
+    const locked = after(table, LOCK);
+    expect(refusal(locked, 'sam', claim('steak', 'sam')).status).toBe(423);
+    expect(refusal(locked, null, JOIN).status).toBe(423);
+  });
+});
+
+describe('switches', () => {
+  test('a treat keeps the claims, and whoever joins the table later carries a part', () => {
+    const bill = after(table, claim('steak', 'sam'), claim('drinks', 'sam', { portions: 1 }));
+    const treated = after(bill, treat('sam'));
+    expect(treated.claims).toEqual(bill.claims);
+    expect(owed(treated)).toEqual([0, 0, 0]);
+    const joined = after(
+      treated,
+      claim('nachos', 'host'),
+      claim('drinks', 'sam2', { portions: 1 }),
+    );
+    expect(owed(joined)).toEqual([1000 + 2100, 0, 1200 + 2100]);
+    expect(after(treated, treat('sam', false))).toEqual(bill);
+  });
+
+  test('what is unclaimed stays split through an unlock, until its owner claims it', () => {
+    const bill = after(table, claim('steak', 'host'), claim('drinks', 'sam', { portions: 3 }));
+    const locked = after(bill, { ...LOCK, splitUnclaimed: true });
+    expect(owed(locked)).toEqual([3000 + 500 + 600, 3600 + 500 + 600, 0]);
+    expect(after(locked, LOCK)).toEqual(locked);
+    const reopened = after(locked, { ...UNLOCK, splitUnclaimed: true });
+    expect(owed(reopened)).toEqual(owed(locked));
+    expect(owed(after(reopened, claim('nachos', 'host')))).toEqual([4600, 4200, 0]);
+    expect(after(locked, UNLOCK)).toEqual(bill);
+  });
+
+  test('the lock is for the version that the host saw', () => {
+    const bill = { ...table, version: 8 };
+    expect(refusal(bill, 'host', { ...LOCK, version: 7 })).toMatchObject({ reason: 'billMoved' });
+    const locked = after(bill, { ...LOCK, version: 8, payHandle: '@maya' });
+    expect(locked).toMatchObject({ status: 'locked', payHandle: '@maya' });
+    expect(after(locked, { ...LOCK, version: 7, splitUnclaimed: true })).toEqual(locked);
+  });
+});
+
+describe('people', () => {
+  test('names that differ only in case or invisible characters are one name', () => {
+    const names = ['Hana', 'Hana\u200b', 'HANA', 'Ha\u00adna'].map((displayName, id) => ({
+      id,
+      displayName,
+    }));
+    expect([...uniqueNames(names).values()].map((name) => name.slice(-3))).toEqual([
+      'ana',
+      '(2)',
+      '(3)',
+      '(4)',
+    ]);
+  });
+
+  test('a merge keeps the earlier place and the larger count, and adds payments', () => {
+    const bill = after(
+      table,
+      claim('drinks', 'sam2', { portions: 1 }),
+      claim('drinks', 'host', { portions: 1 }),
+      claim('drinks', 'sam', { portions: 2 }),
+      pay('sam'),
+      pay('sam2'),
+      remove('sam2', 'sam'),
+    );
+    expect(bill.claims.map((c) => [c.participantId, c.portions])).toEqual([
+      ['sam', 2],
+      ['host', 1],
+    ]);
+    expect(bill.participants[1].paidCents).toBe(3600);
+  });
+
+  test('a merge invents no count', () => {
+    const bill = after(table, claim('drinks', 'sam2', { portions: 1 }), claim('drinks', 'sam'));
+    expect(after(bill, remove('sam2', 'sam')).claims).toEqual([
+      { itemId: 'drinks', participantId: 'sam', portions: 1 },
+    ]);
+  });
+
+  test('anyone but the host may leave, unless it would move a locked amount or lose a payment', () => {
+    const bill = after(table, claim('steak', 'sam'));
+    expect(refusal(bill, 'sam', remove('sam'))).toBeUndefined();
+    expect(refusal(bill, 'sam', remove('sam2')).status).toBe(403);
+    expect(refusal(bill, 'sam', remove('sam', 'sam2')).status).toBe(403);
+    expect(refusal(bill, 'host', remove('host')).status).toBe(409);
+    expect(refusal(after(bill, LOCK), 'sam', remove('sam')).status).toBe(423);
+    expect(refusal(after(bill, LOCK), 'sam2', remove('sam2'))).toBeUndefined();
+    expect(refusal(after(bill, pay('sam')), 'host', remove('sam')).reason).toBe('hasPaid');
+    expect(decide(after(bill, remove('sam')), as(null), remove('sam'), NOW).events).toEqual([]);
+  });
+
+  test('closed joining refuses newcomers only', () => {
+    const bill = after(table, { type: 'setDetails', joiningClosed: true });
+    expect(refusal(bill, null, JOIN).status).toBe(403);
+    expect(refusal(bill, null, { type: 'takeOver', participantId: 'sam' }).status).toBe(403);
+    expect(refusal(bill, 'sam', JOIN)).toBeUndefined();
+  });
+});
+
+describe('contents', () => {
+  const resized = (id, quantity, priceCents) =>
+    contents(MENU.map((item) => (item.id === id ? { ...item, quantity, priceCents } : item)));
+  const comp = (cents, ...itemIds) => ({ id: 'comp', kind: 'discount', cents, itemIds });
+
+  test('saving keeps the claims of remaining items, and refuses a stale editor', () => {
+    const edit = contents(MENU.slice(1), { tipPercent: 10, contentsVersion: 1 });
+    const bill = after(
+      table,
+      claim('steak', 'sam'),
+      claim('nachos', 'sam', { share: true }),
+      edit,
+      edit,
+    );
+    expect(bill).toMatchObject({
+      tipCents: 580,
+      contentsVersion: 2,
+      claims: [{ itemId: 'nachos' }],
+    });
+    expect(bill.items[0].shared).toBe(true);
+    expect(refusal(bill, 'host', contents(MENU, { contentsVersion: 1 })).code).toBe(
+      'stale_contents',
+    );
+  });
+
+  test.each([
+    ['a count of all', claim('drinks', 'sam', { portions: 4 }), resized('drinks', 6, 7200), 4800],
+    ['a lone claim on several', claim('drinks', 'sam'), resized('drinks', 6, 7200), 4800],
+    ['a lone claim on one', claim('steak', 'sam'), resized('steak', 2, 6000), 3000],
+    [
+      'lone portions of one',
+      claim('steak', 'sam', { portions: 2 }),
+      resized('steak', 2, 6000),
+      3000,
+    ],
+  ])('another round leaves %s at what was said', (_, said, round, cents) => {
+    const bill = after(table, said, round);
+    expect(owed(bill)).toEqual([0, cents, 0]);
+    expect(refusal(bill, 'sam2', claim(said.itemId, 'sam2', { portions: 1 }))).toBeUndefined();
+  });
+
+  test('adjustments are kept if left out, and follow their items out', () => {
+    const bill = after(table, contents(MENU, { adjustments: [comp(400, 'steak', 'nachos')] }));
+    expect(after(bill, contents(MENU)).adjustments).toEqual(bill.adjustments);
+    expect(after(bill, contents(MENU.slice(1))).adjustments).toEqual([comp(400, 'nachos')]);
+    expect(after(bill, contents(MENU.slice(2))).adjustments).toEqual([]);
+    expect(splitBill(bill).unassigned.totalCents).toBe(8400);
+  });
+
+  test.each([
+    ['adjustments.0.cents', { adjustments: [comp(1001, 'nachos')] }],
+    ['adjustments.0.itemIds', { adjustments: [comp(1, 'soup')] }],
+    ['discountCents', { adjustments: [comp(1000, 'nachos')], discountCents: 7801 }],
+  ])('a discount that cannot be is refused, naming %s', (field, more) => {
+    expect(refusal(table, 'host', contents(MENU, more))).toMatchObject({ status: 400, field });
+  });
 });

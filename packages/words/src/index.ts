@@ -1,2 +1,2 @@
 export type { Catalogue, Key, Reason, Values } from './keys';
-export { createWords, type Words } from './words';
+export { createWords, errorText, type Failure, type Words } from './words';

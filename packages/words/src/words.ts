@@ -1,4 +1,4 @@
-import type { Catalogue, Key, Values } from './keys';
+import type { Catalogue, Key, Reason, Values } from './keys';
 
 /** One reader's language, for code that runs where i18next would weigh too much. */
 export interface Words {
@@ -39,4 +39,16 @@ export function createWords(
       ),
     list: (parts, type) => new Intl.ListFormat(language, { type }).format(parts),
   };
+}
+
+/** Why something failed. A reading of typed input names its reason `cause`. */
+export type Failure =
+  | { cause: Reason; values?: Values; ok: false }
+  | { reason?: Reason; values?: Values; message: string };
+
+/** A failure in the reader's language, or in the server's English if its reason is unknown. */
+export function errorText(words: Words, failure: Failure): string {
+  const key: Key = `refusal.${('ok' in failure ? failure.cause : failure.reason) ?? 'unexpected'}`;
+  const text = words.say(key, failure.values);
+  return 'ok' in failure || (failure.reason && text !== key) ? text : failure.message;
 }

@@ -1,5 +1,7 @@
 import type { LiveBill, LiveState } from '@receipt-splitting/client';
 import { checkText, LIMITS, type BillView } from '@receipt-splitting/core';
+import { createWords, errorText } from '@receipt-splitting/words';
+import english from '@receipt-splitting/words/en';
 import type { VNode } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { hostLine } from '../components/bill/hostLine';
@@ -26,7 +28,7 @@ export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
     event.preventDefault();
     const name = checkText(field.current?.value ?? '', LIMITS.displayName);
     if (!name.ok) {
-      setError(name.reason);
+      setError(errorText(createWords(english, locale), name));
       return field.current?.focus();
     }
     setJoining(true);

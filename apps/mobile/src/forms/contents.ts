@@ -41,7 +41,9 @@ export interface ContentsValues {
   discount: string;
 }
 
-export type TypedContents = Required<Omit<Contents, 'receiptTotalCents' | 'contentsVersion'>>;
+export type TypedContents = Required<
+  Omit<Contents, 'receiptTotalCents' | 'contentsVersion' | 'adjustments'>
+>;
 
 export interface Totals extends TypedContents {
   subtotalCents: number;

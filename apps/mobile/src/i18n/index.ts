@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import { createWords, errorText as wordError, type Failure } from '@receipt-splitting/words';
 import en from '@receipt-splitting/words/en';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -23,3 +24,8 @@ void i18next.use(initReactI18next).init({
 // The language is set once, above, so they have no change to follow.
 export const billText = i18next.getFixedT(null, 'bill');
 export const editorText = i18next.getFixedT(null, 'editor');
+
+/** A refused call or reading, in the app's language. */
+export function errorText(failure: Failure): string {
+  return wordError(createWords(en, 'en'), failure);
+}

@@ -1,9 +1,9 @@
-import { splitBill, type BillView } from '@receipt-splitting/core';
+import { reckon, type BillView } from '@receipt-splitting/core';
 import type { FastifyRequest } from 'fastify';
 import { identify, type Caller } from '../accounts/caller';
 import { billNotFound } from '../http/errors';
 import type { Services } from '../services';
-import { actorOn, type StoredBill } from './stored';
+import { actorOn, noticeFor, type StoredBill } from './stored';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -57,8 +57,9 @@ export function billOf(request: FastifyRequest): StoredBill {
 export function viewOf(services: Services, stored: StoredBill, caller: Caller | null): BillView {
   return {
     ...stored.bill,
-    ...splitBill(stored.bill),
+    ...reckon(stored.bill),
     viewerId: actorOn(stored, caller).participantId,
+    notice: noticeFor(stored, caller),
     shareUrl: services.shareUrl(stored.bill.shareCode),
   };
 }

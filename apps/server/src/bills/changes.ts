@@ -32,7 +32,7 @@ export function claimChanges(before: Claim[], after: Claim[]): Changes<Claim> {
   for (const old of before) {
     const next = after[kept];
     if (next?.itemId === old.itemId && next.participantId === old.participantId) {
-      if (next.portions !== old.portions || next.leftover !== old.leftover) changed.push(next);
+      if (next.portions !== old.portions) changed.push(next);
       kept += 1;
     } else {
       removed.push(old);

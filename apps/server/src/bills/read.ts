@@ -1,5 +1,6 @@
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
+import { readHolders } from './holders';
 import { billFromRow, claimFromRow, itemFromRow, participantFromRow } from './rows';
 import type { StoredBill } from './stored';
 
@@ -37,7 +38,7 @@ export function readSnapshot(db: Db, shareCode: string): Promise<StoredBill | un
     .execute((trx) => readBill(trx, shareCode));
 }
 
-/** Reads a whole bill. The caller holds its lock or a snapshot, so the four queries agree. */
+/** Reads a whole bill. The caller holds its lock or a snapshot, so the queries agree. */
 export async function readBill(trx: Db, shareCode: string): Promise<StoredBill | undefined> {
   const row = await trx
     .selectFrom('bills')
@@ -60,17 +61,12 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
     .execute();
   const claims = await trx
     .selectFrom('claims')
-    .select(['item_id', 'participant_id', 'portions', 'leftover'])
+    .select(['item_id', 'participant_id', 'portions'])
     .where('bill_id', '=', row.id)
     .orderBy('added_in_version')
     .orderBy('ordinal')
     .execute();
 
-  const owners = new Map<string, string>();
-  for (const person of people) {
-    const owner = person.user_id ?? person.guest_token_hash;
-    if (owner) owners.set(owner, person.id);
-  }
   return {
     bill: {
       ...billFromRow(row),
@@ -78,6 +74,6 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
       participants: people.map(participantFromRow),
       claims: claims.map(claimFromRow),
     },
-    owners,
+    ...(await readHolders(trx, row.id, people)),
   };
 }

@@ -1,7 +1,5 @@
 import {
-  paidTally,
-  splitBill,
-  totalOf,
+  RULES_VERSION,
   type Bill,
   type Claim,
   type Item,
@@ -9,6 +7,7 @@ import {
 } from '@receipt-splitting/core';
 import type { Insertable, Selectable } from 'kysely';
 import type { Tables } from '../db/tables';
+import { summarise } from './summary';
 
 type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;
@@ -19,7 +18,6 @@ const optionalAmount = (value: number | string | null) => (value === null ? null
 export function billColumns(
   bill: Bill,
 ): Omit<NewRow<'bills'>, 'id' | 'share_code' | 'host_user_id' | 'created_at'> {
-  const { paidCount, payerCount } = paidTally(bill.participants, splitBill(bill).shares);
   return {
     title: bill.title,
     currency: bill.currency,
@@ -35,9 +33,10 @@ export function billColumns(
     locked_at: bill.lockedAt,
     version: bill.version,
     contents_version: bill.contentsVersion,
-    total_cents: totalOf(bill),
-    paid_count: paidCount,
-    payer_count: payerCount,
+    split_unclaimed: Number(bill.splitUnclaimed),
+    joining_closed: Number(bill.joiningClosed),
+    adjustments: JSON.stringify(bill.adjustments),
+    summary: summarise(bill),
   };
 }
 
@@ -56,10 +55,14 @@ export function billFromRow(row: Row<'bills'>): Omit<Bill, 'items' | 'participan
     discountCents: Number(row.discount_cents),
     receiptTotalCents: optionalAmount(row.receipt_total_cents),
     payHandle: row.pay_handle,
+    splitUnclaimed: row.split_unclaimed === 1,
+    joiningClosed: row.joining_closed === 1,
+    rulesVersion: RULES_VERSION,
     createdAt: row.created_at,
     lockedAt: row.locked_at,
     version: row.version,
     contentsVersion: row.contents_version,
+    adjustments: JSON.parse(row.adjustments),
   };
 }
 
@@ -93,6 +96,9 @@ export function participantColumns(
     paid: Number(person.paid),
     paid_at: person.paidAt,
     paid_cents: person.paidCents,
+    payer_id: person.payerId,
+    treated: Number(person.treated),
+    vacant: Number(person.vacant),
     withdrawn: Number(person.withdrawn),
     joined_at: person.joinedAt,
   };
@@ -106,18 +112,16 @@ export function participantFromRow(row: Row<'participants'>): Participant {
     paid: row.paid === 1,
     paidAt: row.paid_at,
     paidCents: optionalAmount(row.paid_cents),
+    payerId: row.payer_id,
+    treated: row.treated === 1,
+    vacant: row.vacant === 1,
     withdrawn: row.withdrawn === 1,
     joinedAt: row.joined_at,
   };
 }
 
-export function claimColumns(claim: Claim): Pick<NewRow<'claims'>, 'portions' | 'leftover'> {
-  return { portions: claim.portions, leftover: claim.leftover ? 1 : 0 };
-}
-
 export function claimFromRow(
   row: Omit<Row<'claims'>, 'bill_id' | 'added_in_version' | 'ordinal'>,
 ): Claim {
-  const claim = { itemId: row.item_id, participantId: row.participant_id, portions: row.portions };
-  return row.leftover === 1 ? { ...claim, leftover: true } : claim;
+  return { itemId: row.item_id, participantId: row.participant_id, portions: row.portions };
 }

@@ -17,9 +17,11 @@ import { billNotFound, Refused } from '../http/errors';
 import type { Rooms } from '../live/rooms';
 import { newShareCode, SHARE_CODE } from '../secrets';
 import { BillCache } from './cache';
+import { writeOwner } from './holders';
 import { lockBill, readBill, readSnapshot, readVersions } from './read';
 import { actorOn, ownerKey, type StoredBill } from './stored';
-import { eraseBill, insertBill, writeBill, writeOwner } from './write';
+import { entryTaken, storeChange } from './storeChange';
+import { eraseBill, insertBill, writeBill } from './write';
 
 /** Past this length, a refetch, which is compressed, costs a phone less than the events. */
 const MAX_EVENTS_LENGTH = 64 * 1024;
@@ -33,12 +35,6 @@ export interface Outcome {
 function messageOf(version: number, events: BillEvent[]): BillMessage {
   const fits = JSON.stringify(events).length <= MAX_EVENTS_LENGTH;
   return { version, events: fits ? events : [{ type: 'bill.changed' }] };
-}
-
-function remainingOwners({ owners, bill }: StoredBill, after: Bill): StoredBill['owners'] {
-  if (after.participants === bill.participants) return owners;
-  const present = new Set(after.participants.map((person) => person.id));
-  return new Map([...owners].filter(([, participantId]) => present.has(participantId)));
 }
 
 /**
@@ -88,7 +84,7 @@ export class BillService {
       await holdUser(trx, user.id);
       if (await insertBill(trx, bill, user.id)) {
         await writeOwner(trx, bill.id, hostId, host);
-        return { bill, owners: new Map([[ownerKey(host), hostId]]) };
+        return { bill, owners: new Map([[ownerKey(host), hostId]]), notices: new Map() };
       }
       const own = await trx
         .selectFrom('bills')
@@ -98,12 +94,7 @@ export class BillService {
         .executeTakeFirst();
       const existing = own && (await this.#lock(trx, own.share_code));
       if (existing) return existing;
-      throw new Refused({
-        status: 409,
-        code: 'conflict',
-        field: 'id',
-        message: 'That id is taken',
-      });
+      throw new Refused({ status: 409, code: 'conflict', field: 'id', reason: 'idTaken' });
     });
   }
 
@@ -112,7 +103,7 @@ export class BillService {
     const outcome = await this.#rooms.transact(
       shareCode,
       async (trx, publish): Promise<Outcome> => {
-        if (command.type === 'join' && caller?.user) await holdUser(trx, caller.user.id);
+        if (entryTaken(command) && caller?.user) await holdUser(trx, caller.user.id);
         const before = await this.#lock(trx, shareCode);
         if (!before) throw billNotFound();
         const actor = actorOn(before, caller);
@@ -131,13 +122,7 @@ export class BillService {
           return { stored: before, message };
         }
         const bill = { ...applyEvents(before.bill, events), version };
-        await writeBill(trx, before.bill, bill);
-        let owners = remainingOwners(before, bill);
-        if (command.type === 'join' && caller && actor.participantId === null) {
-          await writeOwner(trx, bill.id, command.id, caller);
-          owners = new Map(owners).set(ownerKey(caller), command.id);
-        }
-        return { stored: { bill, owners }, message };
+        return { stored: await storeChange(trx, before, bill, command, caller), message };
       },
     );
 

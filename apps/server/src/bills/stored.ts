@@ -1,11 +1,16 @@
-import type { Actor, Bill } from '@receipt-splitting/core';
+import type { Actor, Bill, Notice } from '@receipt-splitting/core';
 import type { Caller } from '../accounts/caller';
 
-/** A bill with what must never leave the server. Treated as immutable. */
-export interface StoredBill {
-  bill: Bill;
-  /** Participant ids by user id, or by the hash of a guest's token. */
+/** Who holds which entry. Both maps are by user id, or by the hash of a guest's token. */
+export interface Holders {
+  /** Participant ids. After a merge, several callers may hold one. */
   owners: ReadonlyMap<string, string>;
+  notices: ReadonlyMap<string, Notice>;
+}
+
+/** A bill with what must never leave the server. Treated as immutable. */
+export interface StoredBill extends Holders {
+  bill: Bill;
 }
 
 export function ownerKey(caller: Caller): string {
@@ -17,4 +22,8 @@ export function actorOn({ owners }: StoredBill, caller: Caller | null): Actor {
     participantId: (caller && owners.get(ownerKey(caller))) ?? null,
     signedIn: caller?.user !== undefined,
   };
+}
+
+export function noticeFor({ notices }: StoredBill, caller: Caller | null): Notice | null {
+  return (caller && notices.get(ownerKey(caller))) ?? null;
 }

@@ -1,9 +1,8 @@
 import type { Bill, Claim } from '@receipt-splitting/core';
-import type { Caller } from '../accounts/caller';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
 import { changesById, claimChanges } from './changes';
-import { billColumns, claimColumns, itemColumns, participantColumns } from './rows';
+import { billColumns, itemColumns, participantColumns } from './rows';
 
 type Parts = Pick<Bill, 'items' | 'participants' | 'claims'>;
 
@@ -75,7 +74,7 @@ async function writeClaims(trx: Db, before: Parts, bill: Bill): Promise<void> {
   for (const claim of changed) {
     await trx
       .updateTable('claims')
-      .set(claimColumns(claim))
+      .set({ portions: claim.portions })
       .where('bill_id', '=', bill.id)
       .where('item_id', '=', claim.itemId)
       .where('participant_id', '=', claim.participantId)
@@ -85,7 +84,7 @@ async function writeClaims(trx: Db, before: Parts, bill: Bill): Promise<void> {
     bill_id: bill.id,
     item_id: claim.itemId,
     participant_id: claim.participantId,
-    ...claimColumns(claim),
+    portions: claim.portions,
     added_in_version: bill.version,
     ordinal,
   }));
@@ -120,21 +119,6 @@ export async function insertBill(trx: Db, bill: Bill, hostUserId: string): Promi
     .executeTakeFirst();
   if (inserted) await writeParts(trx, { items: [], participants: [], claims: [] }, bill);
   return inserted !== undefined;
-}
-
-/** Records whose entry this is. */
-export async function writeOwner(
-  trx: Db,
-  billId: string,
-  participantId: string,
-  { user, tokenHash }: Caller,
-): Promise<void> {
-  await trx
-    .updateTable('participants')
-    .set(user ? { user_id: user.id } : { guest_token_hash: tokenHash })
-    .where('bill_id', '=', billId)
-    .where('id', '=', participantId)
-    .execute();
 }
 
 /** Items, participants and claims go with it. */

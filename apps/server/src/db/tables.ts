@@ -1,4 +1,4 @@
-import type { BillStatus, TipMode, User } from '@receipt-splitting/core';
+import type { BillStatus, Notice, TipMode, User } from '@receipt-splitting/core';
 import type { ColumnType, Kysely } from 'kysely';
 
 /** A `bigint` column, which PostgreSQL drivers read as a string. */
@@ -53,9 +53,12 @@ export interface Tables {
     locked_at: string | null;
     version: number;
     contents_version: number;
-    total_cents: Money;
-    paid_count: number;
-    payer_count: number;
+    split_unclaimed: Flag;
+    joining_closed: Flag;
+    /** JSON. */
+    adjustments: string;
+    /** JSON, derived for lists. A migration may empty it, and the next listing fills it in. */
+    summary: string | null;
   };
   items: {
     bill_id: string;
@@ -76,6 +79,9 @@ export interface Tables {
     paid: Flag;
     paid_at: string | null;
     paid_cents: Money<null>;
+    payer_id: string | null;
+    treated: Flag;
+    vacant: Flag;
     withdrawn: Flag;
     joined_at: string;
   };
@@ -84,7 +90,17 @@ export interface Tables {
     item_id: string;
     participant_id: string;
     portions: number | null;
-    leftover: number;
+  };
+  departures: {
+    bill_id: string;
+    /** A user's id, or the hash of a guest's token. */
+    owner: string;
+    user_id: string | null;
+    kind: Notice['kind'];
+    heir_id: string | null;
+    /** The owner now acts as the heir. */
+    carries_on: Flag;
+    version: number;
   };
 }
 

@@ -1,12 +1,15 @@
 // What the API answers. `toZod` refuses to compile a schema that differs from its type.
 import type {
+  Adjustment,
   Amounts,
+  Balance,
   Bill,
   BillMessage,
   BillSummary,
   BillView,
   Claim,
   Item,
+  Notice,
   Participant,
   Share,
   SignInOptions,
@@ -39,7 +42,7 @@ const item = z
 const paidMark = {
   paid: z.boolean(),
   paidAt: time.nullable(),
-  paidCents: cents.nullable().describe('What the person owed when the host marked them paid'),
+  paidCents: cents.nullable().describe('All that the person has put in'),
 };
 
 const participant = z
@@ -49,6 +52,9 @@ const participant = z
       displayName: z.string(),
       isHost: z.boolean(),
       ...paidMark,
+      payerId: id.nullable().describe('Who pays for this person'),
+      treated: z.boolean().describe('The table carries what their claims cost'),
+      vacant: z.boolean().describe('The host added it, and no device holds it'),
       withdrawn: z.boolean().describe('The account was deleted, and its share is unassigned'),
       joinedAt: time,
     }),
@@ -61,13 +67,37 @@ const claim = z
       itemId: id,
       participantId: id,
       portions: count.nullable().describe('A stated count, or null for a plain claim'),
-      leftover: z
-        .literal(true)
-        .optional()
-        .describe('The lock gave it a part of what was unclaimed'),
     }),
   )
   .meta({ id: 'Claim' });
+
+const adjustment = z
+  .toZod<Adjustment>()(
+    z.object({
+      id,
+      kind: z.enum(['discount', 'tax', 'service']),
+      cents,
+      itemIds: z.array(id),
+      label: z.string().optional(),
+    }),
+  )
+  .meta({ id: 'Adjustment' });
+
+const dueCents = z.int().describe('Owed minus paid. Below 0, the host owes them');
+const balance = z
+  .toZod<Balance>()(z.object({ participantId: id, owedCents: cents, paidCents: cents, dueCents }))
+  .meta({ id: 'Balance', description: 'Those whom a person pays for count in their balance' });
+const settlement = {
+  toCollectCents: cents,
+  settled: z.boolean().describe('Locked, with nothing to collect and nothing to pay back'),
+};
+
+const notice = z.toZod<Notice>()(
+  z.union([
+    z.object({ kind: z.enum(['removed', 'left']) }),
+    z.object({ kind: z.literal('merged'), intoId: id }),
+  ]),
+);
 
 const charges = { taxCents: cents, tipCents: cents, serviceCents: cents, discountCents: cents };
 const amounts = z
@@ -94,10 +124,14 @@ const bill = z.toZod<Bill>()(
     tipPercent: z.number().nullable(),
     receiptTotalCents: cents.nullable(),
     payHandle: z.string().nullable(),
+    splitUnclaimed: z.boolean().describe('Whatever is unclaimed divides among the table'),
+    joiningClosed: z.boolean(),
+    rulesVersion: count.describe('A client that knows only a lower one must not compute amounts'),
     lockedAt: time.nullable(),
     version: count.describe('Raised by every write that changes something'),
     contentsVersion: count.describe('Raised only by saving the contents'),
     items: z.array(item),
+    adjustments: z.array(adjustment),
     participants: z.array(participant).describe('In joining order'),
     claims: z.array(claim).describe('In claim order'),
   }),
@@ -108,6 +142,9 @@ export const billAnswer = z
     bill.extend({
       shares: z.array(share),
       unassigned: amounts,
+      balances: z.array(balance),
+      ...settlement,
+      notice: notice.nullable().describe('What became of the entry that the caller had'),
       viewerId: id.nullable().describe('The caller’s participant id'),
       shareUrl: z.string(),
     }),
@@ -132,7 +169,7 @@ const billEvent = z
     event('bill.unlocked', {}),
     event('paid.changed', { participantId: id, ...paidMark }),
     event('participant.joined', { participant }),
-    event('participant.removed', { participantId: id }),
+    event('participant.removed', { participantId: id, mergedInto: id.optional() }),
     event('bill.deleted', {}),
     event('bill.changed', {
       fields: billFields.optional().describe('They replace the bill’s. Without them, refetch'),
@@ -146,7 +183,16 @@ export const messageAnswer = z
 
 const summary = z
   .toZod<BillSummary>()(
-    z.object({ ...heading, totalCents: cents, paidCount: count, payerCount: count }),
+    z.object({
+      ...heading,
+      totalCents: cents,
+      paidCount: count,
+      payerCount: count,
+      ...settlement,
+      shareCents: cents.describe('The caller’s own share'),
+      owedCents: cents,
+      dueCents,
+    }),
   )
   .meta({ id: 'BillSummary' });
 

@@ -86,6 +86,6 @@ export const guestPage: Routes = async (app, { services }) => {
     if (!stored) return sendPage(request, reply.code(404), { bill: null });
     const viewerId = rememberedViewer(request, stored.bill);
     const shareUrl = services.shareUrl(stored.bill.shareCode);
-    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, shareUrl } });
+    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, notice: null, shareUrl } });
   });
 };

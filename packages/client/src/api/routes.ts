@@ -2,7 +2,7 @@ import type { Command } from '@receipt-splitting/core';
 import type { Method } from './request';
 
 /** Joining answers with the whole bill, so it has a call of its own. */
-export type BillCommand = Exclude<Command, { type: 'join' }>;
+export type BillCommand = Exclude<Command, { type: 'join' | 'takeOver' }>;
 
 /** The call that carries a command, with its path relative to the bill's. */
 export function routeOf(command: BillCommand): [method: Method, path: string, body?: object] {
@@ -12,7 +12,11 @@ export function routeOf(command: BillCommand): [method: Method, path: string, bo
   const person = `/participants/${personId}`;
   switch (command.type) {
     case 'claim':
-      return ['PUT', claim, { portions: command.portions, share: command.share || undefined }];
+      return [
+        'PUT',
+        claim,
+        { portions: command.portions, share: command.share, ifLeft: command.ifLeft },
+      ];
     case 'unclaim':
       return ['DELETE', claim];
     case 'setShared':
@@ -28,10 +32,14 @@ export function routeOf(command: BillCommand): [method: Method, path: string, bo
       ];
     case 'setPaid':
       return ['PUT', `${person}/paid`, { paid: command.paid, paidCents: command.paidCents }];
-    case 'treat':
-      return ['PUT', `${person}/treated`, {}];
+    case 'rename':
+      return ['PATCH', person, { displayName: command.displayName }];
+    case 'setPayer':
+      return ['PUT', `${person}/payer`, { payerId: command.payerId }];
+    case 'setTreated':
+      return ['PUT', `${person}/treated`, { treated: command.treated }];
     case 'setStatus':
-      return ['PUT', '/status', { status: command.status, splitUnclaimed: command.splitUnclaimed }];
+      return ['PUT', '/status', { ...command, type: undefined }];
     case 'setContents':
       return ['PUT', '/contents', command.contents];
     case 'setDetails':

@@ -1,4 +1,4 @@
-import { applyEvents, splitBill, type BillView, type UnsplitView } from '@receipt-splitting/core';
+import { applyEvents, reckon, type BillView, type UnsplitView } from '@receipt-splitting/core';
 import { unreachable, type ApiError } from '../api/error';
 import type { BillCommand } from '../api/routes';
 import { createAlarm } from '../timers';
@@ -69,7 +69,7 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
       const decision = showsAtOnce(command) && judge(bill, command);
       if (decision && decision.ok) bill = applyEvents(bill, decision.events);
     }
-    return { ...bill, ...splitBill(bill) };
+    return { ...bill, ...reckon(bill) };
   }
 
   function publish(): void {

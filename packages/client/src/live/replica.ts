@@ -3,7 +3,7 @@ import {
   type BillEvent,
   type BillMessage,
   type BillView,
-  type Split,
+  type Reckoning,
   type UnsplitView,
 } from '@receipt-splitting/core';
 
@@ -18,7 +18,7 @@ export interface Replica {
   /** The server follows rules that this client does not know, so only whole bills are taken. */
   isOutdated(): boolean;
   /** The server's own amounts for the bill at hand, once it is not for this client to work them out. */
-  servedAmounts(): Split | null;
+  servedAmounts(): Reckoning | null;
   /** Takes messages in any order, any number of times. */
   receive(message: BillMessage): void;
   /** Takes a whole bill, unless a newer one is at hand. */
@@ -51,7 +51,7 @@ export function createReplica(initial: UnsplitView | null): Replica {
   let viewerKnownAt = -1;
   let removed = false;
   let outdated = false;
-  let served: Split | null = null;
+  let served: Reckoning | null = null;
 
   function advance(from: UnsplitView, claimedViewerId: string | null): void {
     // Only the server knows who the viewer is once their entry goes: merged, they carry on.

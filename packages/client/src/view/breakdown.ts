@@ -5,9 +5,8 @@ import {
   isolateName,
   splitItem,
   subtotalOf,
-  sum,
 } from '@receipt-splitting/core';
-import type { BillView, Claim, Item, Share } from '@receipt-splitting/core';
+import type { BillView, Item, Share } from '@receipt-splitting/core';
 import { headCount, personRow, type PersonRow } from './people';
 import { totalCaveat } from './progress';
 
@@ -48,14 +47,6 @@ function itemLabel({ name, quantity }: Item, [part, whole]: [number, number]): s
   const divisor = gcd(part, whole);
   const [top, bottom] = [part / divisor, whole / divisor];
   return `${FRACTION_GLYPHS[bottom]?.[top - 1] ?? `${top}/${bottom}`} of ${title}`;
-}
-
-/** "2 of 6 Tacos + 1 of 4 unclaimed Tacos": one's own count, and a part of what the lock split. */
-function leftoverLabel(item: Item, claims: Claim[], { portions }: Claim): string {
-  const quantity = item.quantity - sum(claims.map((claim) => claim.portions ?? 0));
-  const name = quantity < item.quantity ? `unclaimed ${item.name}` : item.name;
-  const part = itemLabel({ ...item, name, quantity }, [1, claims.length]);
-  return portions ? `${itemLabel(item, [portions, item.quantity])} + ${part}` : part;
 }
 
 function chargeLines(bill: BillView, share: Share, locale: string): BreakdownLine[] {
@@ -113,14 +104,11 @@ export function breakdownOf(
     const place = claims.findIndex((claim) => claim.participantId === participantId);
     if (place < 0) return [];
     const split = splitItem(item, claims);
-    const fraction = split.fractions[place]!;
-    const own = claims[place]!;
-    const why = own.leftover ? '; the host split what nobody claimed' : '';
-    const hadItAll = fraction[0] === fraction[1] && !why;
+    const fraction: [number, number] = [split.weights[place]!, split.whole];
     return {
       key: item.id,
-      label: own.leftover ? leftoverLabel(item, claims, own) : itemLabel(item, fraction),
-      detail: hadItAll ? null : `${money(item.priceCents)} in all${why}`,
+      label: itemLabel(item, fraction),
+      detail: fraction[0] === fraction[1] ? null : `${money(item.priceCents)} in all`,
       amount: money(split.cents[place]!),
     };
   });

@@ -90,15 +90,22 @@ function countChoice(item: Item, own: Claim, paidFor: number): CountChoice | nul
   };
 }
 
-function chipLabel(name: string, { portions, leftover }: Claim, units: number | null): string {
-  if (leftover) return portions ? `${name} ×${portions}+` : name;
+function chipLabel(name: string, { portions }: Claim, units: number | null): string {
   const count = units ?? (portions === 1 ? null : portions);
   return Number.isInteger(count) ? `${name} ×${count}` : name;
 }
 
 function buildRow(item: Item, claims: Claim[], context: Context): ItemRow {
   const { people, subjectId, money } = context;
-  const split = splitItem(item, claims);
+  const { cents, weights, whole } = splitItem(item, claims);
+  const allCounted = sum(claims.map((claim) => claim.portions ?? 0)) >= item.quantity;
+  const split = {
+    cents,
+    units: weights
+      .slice(0, -1)
+      .map((weight) => (allCounted ? weight : (weight * item.quantity) / whole)),
+    unclaimedUnits: weights[claims.length]!,
+  };
   const counted = item.quantity > 1 && claims.some((claim) => claim.portions);
   const unitsTaken = Math.round(sum(split.units));
   const place = claims.findIndex((claim) => claim.participantId === subjectId);
@@ -156,9 +163,7 @@ const sameClaims = (a: Claim[], b: Claim[]): boolean =>
   a.length === b.length &&
   a.every(
     (claim, at) =>
-      claim.participantId === b[at]!.participantId &&
-      claim.portions === b[at]!.portions &&
-      claim.leftover === b[at]!.leftover,
+      claim.participantId === b[at]!.participantId && claim.portions === b[at]!.portions,
   );
 
 /**

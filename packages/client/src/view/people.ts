@@ -129,6 +129,6 @@ export function headCount(count: number): string {
 
 /** "1/2 paid". */
 export function paidText(bill: BillView): string {
-  const { paidCount, payerCount } = paidTally(bill.participants, bill.shares);
+  const { paidCount, payerCount } = paidTally(bill.participants, bill);
   return `${paidCount}/${payerCount} paid`;
 }

@@ -18,8 +18,8 @@ function withClaimEvents<B extends Bill>(bill: B, events: readonly ClaimEvent[])
     const key = keyOf(event);
     const place = places.get(key) ?? claims.length;
     if (event.type === 'claim.added') {
-      const { itemId, participantId, portions, leftover } = event;
-      claims[place] = { itemId, participantId, portions, ...(leftover && { leftover }) };
+      const { itemId, participantId, portions } = event;
+      claims[place] = { itemId, participantId, portions };
       places.set(key, place);
     } else {
       claims[place] = null;

@@ -1,3 +1,4 @@
+import { RULES_VERSION } from './split';
 import type { Bill, Participant } from './types';
 
 type Person = Pick<Participant, 'id' | 'displayName'>;
@@ -10,6 +11,9 @@ export function newParticipant({ id, displayName }: Person, now: string): Partic
     paid: false,
     paidAt: null,
     paidCents: null,
+    payerId: null,
+    treated: false,
+    vacant: false,
     withdrawn: false,
     joinedAt: now,
   };
@@ -33,11 +37,15 @@ export function newBill({
     serviceCents: 0,
     discountCents: 0,
     receiptTotalCents: null,
+    splitUnclaimed: false,
+    joiningClosed: false,
+    rulesVersion: RULES_VERSION,
     createdAt: now,
     lockedAt: null,
     version: 0,
     contentsVersion: 0,
     items: [],
+    adjustments: [],
     participants: [{ ...newParticipant(host, now), isHost: true }],
     claims: [],
   };

@@ -1,5 +1,16 @@
 import type { Participant } from './types';
 
+/** Names that differ only in case, spacing or invisible characters are the same name. */
+export function nameKey(name: string): string {
+  return name
+    .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '')
+    .normalize('NFKC')
+    .replace(/[\s\u2800]+/g, ' ')
+    .trim()
+    .toUpperCase()
+    .toLowerCase();
+}
+
 /** Each participant's name as every screen shows it: a later Sam is "Sam (2)". */
 export function uniqueNames(
   participants: readonly Pick<Participant, 'id' | 'displayName'>[],
@@ -8,8 +19,8 @@ export function uniqueNames(
   return new Map(
     participants.map(({ id, displayName }) => {
       let name = displayName;
-      for (let n = 2; taken.has(name.toLowerCase()); n += 1) name = `${displayName} (${n})`;
-      taken.add(name.toLowerCase());
+      for (let n = 2; taken.has(nameKey(name)); n += 1) name = `${displayName} (${n})`;
+      taken.add(nameKey(name));
       return [id, name];
     }),
   );

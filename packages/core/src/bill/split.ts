@@ -1,116 +1,73 @@
 import { allocate, scale, sum } from '../money/allocate';
-import { subtotalOf, withCharges } from './totals';
-import type { Amounts, Charges, Claim, Item, Participant, Split } from './types';
+import { linesOf, type Claimed } from './lines';
+import { withCharges } from './totals';
+import type { Amounts, Charges, Split } from './types';
 
-type Line = Pick<Item, 'quantity' | 'priceCents'>;
+/** Raise it whenever a client that knows only the old arithmetic would show another amount. */
+export const RULES_VERSION = 1;
 
-export interface Splittable extends Charges {
-  items: readonly (Line & { id: string })[];
-  participants: readonly Pick<Participant, 'id' | 'withdrawn'>[];
-  claims: readonly Claim[];
-}
+export interface Splittable extends Claimed, Charges {}
 
-export interface ItemSplit {
-  /** By claim. */
-  cents: number[];
-  /** Each claim's part of the line, unreduced. */
-  fractions: [numerator: number, denominator: number][];
-  /** Each claim's count, or the units that fall to it without one. These may be fractions. */
-  units: number[];
-  unclaimedCents: number;
-  unclaimedUnits: number;
-}
+const NOTHING: Amounts = {
+  itemsCents: 0,
+  taxCents: 0,
+  tipCents: 0,
+  serviceCents: 0,
+  discountCents: 0,
+  totalCents: 0,
+};
 
-export function claimsByItem(claims: readonly Claim[]): Map<string, Claim[]> {
-  const groups = new Map<string, Claim[]>();
-  for (const claim of claims) {
-    const group = groups.get(claim.itemId);
-    if (group) group.push(claim);
-    else groups.set(claim.itemId, [claim]);
+/**
+ * What falls to each entry, in joining order, and last what falls to nobody. A withdrawn entry
+ * takes part like any other, so that a deleted account moves nobody else's amount.
+ */
+export function amountsBySeat(bill: Splittable): Amounts[] {
+  const { lines, table } = linesOf(bill);
+  const nobody = bill.participants.length;
+  const seats = new Map<string | null, number>(bill.participants.map(({ id }, seat) => [id, seat]));
+  const amounts = Array.from({ length: nobody + 1 }, () => ({ ...NOTHING }));
+  for (const line of lines) {
+    const own = amounts[seats.get(line.participantId) ?? nobody]!;
+    own.itemsCents += line.cents;
+    own.discountCents += line.discountCents;
+    own.taxCents += line.taxCents;
+    own.serviceCents += line.serviceCents;
   }
-  return groups;
+
+  const atTable = bill.participants.map(({ id }) => Number(table.includes(id)));
+  const prices = amounts.map((own) => own.itemsCents);
+  const costs = amounts.map((own) => own.itemsCents - own.discountCents);
+  function divide(charge: Exclude<keyof Charges, 'tipMode'>, by: number[] | null): void {
+    const all = sum(by ?? []);
+    const weights = by && all > 0 ? by.slice(0, nobody) : atTable;
+    const claimed = all > 0 ? scale(bill[charge], sum(weights), all) : bill[charge];
+    const parts = allocate(claimed, weights);
+    parts.push(bill[charge] - sum(parts));
+    amounts.forEach((own, seat) => (own[charge] += parts[seat]!));
+  }
+  divide('taxCents', costs);
+  divide('serviceCents', costs);
+  divide('discountCents', costs);
+  divide('tipCents', bill.tipMode === 'even' ? null : prices);
+
+  for (const own of amounts) own.totalCents = withCharges(own.itemsCents, own);
+  return amounts;
 }
 
-const sharesRest = (claim: Claim): boolean => claim.portions === null || !!claim.leftover;
-
-/** A weight for each claim, then one for the units that nobody has taken. */
-function weigh(line: Line, claims: readonly Claim[]): number[] {
-  let unitsLeft = line.quantity;
-  let sharers = 0;
-  for (const claim of claims) {
-    if (sharesRest(claim)) sharers += 1;
-    unitsLeft -= claim.portions ?? 0;
-  }
-  const sharingTheRest = unitsLeft > 0 && sharers > 0;
-  const weights = claims.map((claim) => {
-    if (!sharingTheRest) return claim.portions ?? 1;
-    return (claim.portions ?? 0) * sharers + (sharesRest(claim) ? unitsLeft : 0);
+/** Gives the seats their names. What fell to a withdrawn entry is unassigned. */
+export function sharesOf(participants: Claimed['participants'], amounts: Amounts[]): Split {
+  const unassigned = { ...amounts[participants.length]! };
+  const shares = participants.map(({ id, withdrawn }, seat) => {
+    if (!withdrawn) return { participantId: id, ...amounts[seat]! };
+    for (const part of Object.keys(NOTHING) as (keyof Amounts)[]) {
+      unassigned[part] += amounts[seat]![part];
+    }
+    return { participantId: id, ...NOTHING };
   });
-  weights.push(sharingTheRest ? 0 : Math.max(unitsLeft, 0));
-  return weights;
-}
-
-/** Divides one line among its claims, given in claim order. */
-export function splitItem(line: Line, claims: readonly Claim[]): ItemSplit {
-  const weights = weigh(line, claims);
-  const whole = sum(weights);
-  const cents = allocate(line.priceCents, weights);
-  const unclaimedCents = cents.pop()!;
-  const unclaimedUnits = weights.pop()!;
-  const allCounted = sum(claims.map((claim) => claim.portions ?? 0)) >= line.quantity;
-  return {
-    cents,
-    fractions: weights.map((weight) => [weight, whole]),
-    units: allCounted ? weights : weights.map((weight) => (weight * line.quantity) / whole),
-    unclaimedCents,
-    unclaimedUnits,
-  };
+  return { shares, unassigned };
 }
 
 /** What each participant owes, and what is nobody's yet. Together they are the bill's total. */
 export function splitBill(bill: Splittable): Split {
-  const seats = new Map(bill.participants.map((person, seat) => [person.id, seat]));
-  const spent = bill.participants.map(() => 0);
-  const hasClaim = bill.participants.map(() => 0);
-  const groups = claimsByItem(bill.claims);
-  for (const item of bill.items) {
-    const claims = groups.get(item.id) ?? [];
-    const cents = allocate(item.priceCents, weigh(item, claims));
-    claims.forEach((claim, index) => {
-      const seat = seats.get(claim.participantId)!;
-      spent[seat]! += cents[index]!;
-      hasClaim[seat] = 1;
-    });
-  }
-
-  const subtotal = subtotalOf(bill.items);
-  const evenly = (cents: number): number[] => allocate(cents, hasClaim);
-  const bySpending = (cents: number): number[] =>
-    subtotal === 0 ? evenly(cents) : allocate(scale(cents, sum(spent), subtotal), spent);
-  const tax = bySpending(bill.taxCents);
-  const tip = (bill.tipMode === 'even' ? evenly : bySpending)(bill.tipCents);
-  const service = bySpending(bill.serviceCents);
-  const discount = bySpending(bill.discountCents);
-
-  const amounts = (pick: (parts: number[], whole: number) => number): Amounts => {
-    const itemsCents = pick(spent, subtotal);
-    const charges = {
-      taxCents: pick(tax, bill.taxCents),
-      tipCents: pick(tip, bill.tipCents),
-      serviceCents: pick(service, bill.serviceCents),
-      discountCents: pick(discount, bill.discountCents),
-    };
-    return { itemsCents, ...charges, totalCents: withCharges(itemsCents, charges) };
-  };
-  // A withdrawn entry takes part in the division, so that nobody else's amount moves.
-  const owed = (parts: number[], seat: number): number =>
-    bill.participants[seat]!.withdrawn ? 0 : parts[seat]!;
-
-  return {
-    shares: bill.participants.map((person, seat) => ({
-      participantId: person.id,
-      ...amounts((parts) => owed(parts, seat)),
-    })),
-    unassigned: amounts((parts, whole) => whole - sum(parts.map((_, seat) => owed(parts, seat)))),
-  };
+  return sharesOf(bill.participants, amountsBySeat(bill));
 }

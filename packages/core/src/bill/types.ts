@@ -20,8 +20,14 @@ export interface Participant {
   isHost: boolean;
   paid: boolean;
   paidAt: string | null;
-  /** What the person owed when the host marked them paid. */
+  /** All that the person has put in, to the host or straight to the restaurant. */
   paidCents: number | null;
+  /** Who pays for this person, if not they themself. */
+  payerId: string | null;
+  /** The table carries what this person's claims cost. */
+  treated: boolean;
+  /** The host added the entry by name, and no device has taken it over. */
+  vacant: boolean;
   /** The account was deleted: the entry takes no claims and its share is unassigned. */
   withdrawn: boolean;
   joinedAt: string;
@@ -32,8 +38,17 @@ export interface Claim {
   participantId: string;
   /** A stated count, or null for a plain claim. */
   portions: number | null;
-  /** The lock gave it a part of what was unclaimed, beside any count. Unlocking takes that back. */
-  leftover?: true;
+}
+
+export type AdjustmentKind = 'discount' | 'tax' | 'service';
+
+/** A discount, tax or service charge on some items only. */
+export interface Adjustment {
+  id: string;
+  kind: AdjustmentKind;
+  cents: number;
+  itemIds: string[];
+  label?: string;
 }
 
 export interface Charges {
@@ -53,12 +68,18 @@ export interface Bill extends Charges {
   tipPercent: number | null;
   receiptTotalCents: number | null;
   payHandle: string | null;
+  /** Whatever nobody has claimed divides equally among the table. */
+  splitUnclaimed: boolean;
+  joiningClosed: boolean;
+  /** Which arithmetic the bill needs. A client that knows only a lower one must not compute. */
+  rulesVersion: number;
   createdAt: string;
   lockedAt: string | null;
   version: number;
   contentsVersion: number;
   /** By position. */
   items: Item[];
+  adjustments: Adjustment[];
   /** In joining order. */
   participants: Participant[];
   /** In claim order. */
@@ -83,17 +104,42 @@ export interface Split {
   unassigned: Amounts;
 }
 
-/** All that a client needs, since it computes the shares itself. */
+/** What passes between one person and the host. Those whom they pay for count in it. */
+export interface Balance {
+  participantId: string;
+  owedCents: number;
+  paidCents: number;
+  /** Below 0, the host owes them. */
+  dueCents: number;
+}
+
+export interface Settlement {
+  balances: Balance[];
+  toCollectCents: number;
+  /** Locked, with nothing to collect and nothing to pay back. */
+  settled: boolean;
+}
+
+/** Every amount that is derived from a bill. */
+export interface Reckoning extends Split, Settlement {}
+
+/** What became of the entry that the viewer had. */
+export type Notice = { kind: 'removed' | 'left' } | { kind: 'merged'; intoId: string };
+
+/** All that a client needs, since it computes the amounts itself. */
 export interface UnsplitView extends Bill {
   viewerId: string | null;
+  notice: Notice | null;
   shareUrl: string;
 }
 
 /** A bill as the API returns it. */
-export interface BillView extends UnsplitView, Split {}
+export interface BillView extends UnsplitView, Reckoning {}
 
 export interface Contents {
   items: ItemInput[];
+  /** Left out, the bill keeps those that it has. */
+  adjustments?: Adjustment[];
   taxCents: number;
   tipCents: number;
   tipMode: TipMode;
@@ -113,6 +159,13 @@ export interface BillSummary {
   totalCents: number;
   paidCount: number;
   payerCount: number;
+  toCollectCents: number;
+  settled: boolean;
+  /** The caller's own share. */
+  shareCents: number;
+  /** From the caller's balance. */
+  owedCents: number;
+  dueCents: number;
 }
 
 export interface User {

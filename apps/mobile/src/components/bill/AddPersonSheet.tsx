@@ -2,6 +2,7 @@ import type { LiveBill } from '@receipt-splitting/client';
 import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { errorText } from '@/i18n';
 import { UserPlusIcon } from 'react-native-heroicons/outline';
 import { createId } from '@/api/client';
 import { PillButton, Sheet, TextField } from '@/components/common';
@@ -26,7 +27,7 @@ export function AddPersonSheet({ live, onAdded, onClose }: AddPersonSheetProps):
 
   function submit(): void {
     const checked = checkText(name, LIMITS.displayName);
-    setFault(checked.ok ? undefined : checked.reason);
+    setFault(checked.ok ? undefined : errorText(checked));
     if (checked.ok && !pending) void send({ type: 'addPerson', id, displayName: checked.text });
   }
 

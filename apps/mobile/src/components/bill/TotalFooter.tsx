@@ -101,12 +101,12 @@ function LockButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   }));
   const [busy, wait] = useWaiting();
 
-  async function unlock(): Promise<Outcome> {
-    const wasSplit = view.getState().bill.claims.some((claim) => claim.leftover);
-    const outcome = await live.run({ type: 'setStatus', status: 'open' });
-    if (outcome.ok && wasSplit) showToast(t('live.splitUndone'));
-    return outcome;
-  }
+  const unlock = (): Promise<Outcome> =>
+    live.run({
+      type: 'setStatus',
+      status: 'open',
+      splitUnclaimed: view.getState().bill.splitUnclaimed,
+    });
 
   function toggle(): void {
     if (locked) wait(unlock());

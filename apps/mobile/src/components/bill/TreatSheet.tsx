@@ -19,7 +19,7 @@ interface TreatSheetProps {
 export function TreatSheet({ bill, person, live, onClose }: TreatSheetProps): ReactElement {
   const { t } = useTranslation('bill');
   const { send, pending, error } = useCommand(live, onClose);
-  const command = { type: 'treat', participantId: person.id } as const;
+  const command = { type: 'setTreated', treated: true, participantId: person.id } as const;
   const effects = effectsOf(bill, command, useLocale());
   return (
     <Sheet

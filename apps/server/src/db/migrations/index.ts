@@ -6,6 +6,7 @@ import { createSignIns } from './003-sign-ins';
 import { createPhotos } from './004-photos';
 import { indexJoinedBills } from './005-joined-bills';
 import { markLeftovers } from './006-leftovers';
+import { storeDecisions } from './007-decisions';
 import { allowSeveralPhotos } from './008-several-photos';
 
 /** They run in name order. A released migration never changes: add another. */
@@ -16,6 +17,7 @@ const migrations: Record<string, Migration> = {
   '004-photos': { up: createPhotos },
   '005-joined-bills': { up: indexJoinedBills },
   '006-leftovers': { up: markLeftovers },
+  '007-decisions': { up: storeDecisions },
   '008-several-photos': { up: allowSeveralPhotos },
 };
 

@@ -1,12 +1,14 @@
+import { claimsByItem, unitsTaken } from '../itemSplit';
 import { isolateName, uniqueNames } from '../names';
-import type { Decision } from '../protocol';
-import type { Bill } from '../types';
+import type { BillEvent, Decision } from '../protocol';
+import type { Bill, Claim, Item } from '../types';
 import {
   accept,
-  canClaim,
   claimAdded,
   claimRemoved,
+  findEntry,
   findLine,
+  findPerson,
   noSuchItem,
   noSuchPerson,
   refuse,
@@ -14,44 +16,94 @@ import {
   type CommandOf,
 } from './outcome';
 
+export function leavesUnits(item: Pick<Item, 'quantity'>, { portions }: Claim): boolean {
+  return portions !== null && portions < item.quantity;
+}
+
 export function claim(bill: Bill, command: CommandOf<'claim'>): Decision {
   const { item, claims } = findLine(bill, command.itemId);
   if (!item) return noSuchItem();
-  if (!canClaim(bill, command.participantId)) return noSuchPerson();
+  if (!findPerson(bill, command.participantId)) return noSuchPerson();
 
   const own = claims.find((other) => other.participantId === command.participantId);
-  const rival = claims.find((other) => other !== own);
+  const others = claims.filter((other) => other !== own);
   const openToAll = item.shared || command.share === true;
-  if (rival && !openToAll) {
-    const claimedBy = uniqueNames(bill.participants).get(rival.participantId)!;
-    const message = `Already claimed by ${isolateName(claimedBy)} — mark as shared to split`;
-    return refuse('already_claimed', message, { claimedBy });
+  if (others[0] && !openToAll) {
+    const claimedBy = uniqueNames(bill.participants).get(others[0].participantId)!;
+    const values = { name: isolateName(claimedBy) };
+    return refuse('already_claimed', 'alreadyClaimed', { claimedBy, values });
   }
 
-  const stated = command.portions === undefined ? (own?.portions ?? null) : command.portions;
-  // Taking every unit of an unshared item is a plain claim; any other count shares the item.
-  const portions = !openToAll && stated === item.quantity ? null : stated;
-  const events = sharing(item, openToAll || portions !== null);
+  const portions = command.portions === undefined ? (own?.portions ?? null) : command.portions;
+  const allowed = Math.max(item.quantity, unitsTaken(item.quantity, claims));
+  if (command.ifLeft && unitsTaken(item.quantity, [...others, { portions }]) > allowed) {
+    return refuse('conflict', 'noneLeft');
+  }
+  const events = sharing(item, openToAll || (portions ?? item.quantity) !== item.quantity);
   if (own?.portions !== portions) events.push(claimAdded(item.id, command.participantId, portions));
   return accept(events);
 }
 
-export function unclaim(bill: Bill, command: CommandOf<'unclaim'>): Decision {
-  const { item, claims } = findLine(bill, command.itemId);
+/**
+ * Removes some of an item's claims. The mark that counting units gave it goes with the last of
+ * them: on a line left marked shared, the next tap would take every unit.
+ */
+function release(item: Item, claims: Claim[], going: Claim[]): BillEvent[] {
+  const counted = item.quantity > 1 && going.some(({ portions }) => portions !== null);
+  const unmark = counted && going.length === claims.length;
+  return [...going.map(claimRemoved), ...(unmark ? sharing(item, false) : [])];
+}
+
+/** Removes every claim of one person. */
+export function releaseAll(bill: Bill, participantId: string): BillEvent[] {
+  const groups = claimsByItem(bill.claims);
+  return bill.items.flatMap((item) => {
+    const claims = groups.get(item.id) ?? [];
+    const own = claims.filter((one) => one.participantId === participantId);
+    return release(item, claims, own);
+  });
+}
+
+export function unclaim(bill: Bill, { itemId, participantId }: CommandOf<'unclaim'>): Decision {
+  const { item, claims } = findLine(bill, itemId);
   if (!item) return noSuchItem();
-  return accept(claims.filter((c) => c.participantId === command.participantId).map(claimRemoved));
+  if (findEntry(bill, participantId)?.withdrawn) return noSuchPerson();
+  const own = claims.filter((one) => one.participantId === participantId);
+  return accept(release(item, claims, own));
 }
 
 export function setShared(bill: Bill, { itemId, shared }: CommandOf<'setShared'>): Decision {
   const { item, claims } = findLine(bill, itemId);
   if (!item) return noSuchItem();
-  if (shared) return accept(sharing(item, true));
-  if (claims.length > 1) {
-    return refuse('conflict', `${claims.length} people have claimed this, so it stays shared`);
+  if (!shared && claims.length > 1) {
+    return refuse('conflict', 'sharedByMany', { values: { count: claims.length } });
   }
-  const counted = claims.filter((lone) => lone.portions !== null);
+  if (!shared && claims.some((one) => leavesUnits(item, one))) {
+    return refuse('conflict', 'sharedByCount');
+  }
+  return accept(sharing(item, shared));
+}
+
+export function setClaimers(bill: Bill, command: CommandOf<'setClaimers'>): Decision {
+  const { item, claims } = findLine(bill, command.itemId);
+  if (!item) return noSuchItem();
+  const chosen = new Set(command.participantIds);
+  if (!command.participantIds.every((id) => findPerson(bill, id))) return noSuchPerson();
+
+  const going = claims.filter(
+    ({ participantId }) => !chosen.has(participantId) && findPerson(bill, participantId),
+  );
+  if (chosen.size === 0) return accept(release(item, claims, going));
+
+  // Each item starts with another person, so that leftover cents do not pile on one.
+  const people = bill.participants.map((person) => person.id).filter((id) => chosen.has(id));
+  const start = item.position % people.length;
+  const newcomers = [...people.slice(start), ...people.slice(0, start)].filter(
+    (id) => !claims.some((one) => one.participantId === id),
+  );
   return accept([
-    ...sharing(item, false),
-    ...counted.map((lone) => claimAdded(itemId, lone.participantId, null)),
+    ...going.map(claimRemoved),
+    ...sharing(item, item.shared || claims.length - going.length + newcomers.length > 1),
+    ...newcomers.map((id) => claimAdded(item.id, id, null)),
   ]);
 }

@@ -1,5 +1,6 @@
+import type { Reason } from '@receipt-splitting/words';
 import type { BillEvent, Command, Decision, Refusal } from '../protocol';
-import type { Bill, Claim, Item } from '../types';
+import type { Bill, Claim, Item, Participant } from '../types';
 
 export type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
@@ -23,19 +24,23 @@ export function accept(events: BillEvent[] = []): Decision {
 
 export function refuse(
   code: Refusal['code'],
-  message: string,
-  details?: Pick<Refusal, 'field' | 'claimedBy'>,
+  reason: Reason,
+  details?: Pick<Refusal, 'values' | 'field' | 'claimedBy'>,
 ): Decision {
-  return { ok: false, refusal: { status: STATUSES[code], code, message, ...details } };
+  return { ok: false, refusal: { status: STATUSES[code], code, reason, ...details } };
 }
 
-export const noSuchItem = (): Decision =>
-  refuse('item_not_found', 'That item is no longer on the bill');
-export const noSuchPerson = (): Decision =>
-  refuse('person_not_found', 'That person is no longer on the bill');
+export const noSuchItem = (): Decision => refuse('item_not_found', 'itemGone');
+export const noSuchPerson = (): Decision => refuse('person_not_found', 'personGone');
 
-export function canClaim(bill: Bill, participantId: string): boolean {
-  return bill.participants.some((person) => person.id === participantId && !person.withdrawn);
+export function findEntry(bill: Bill, participantId: string | null): Participant | undefined {
+  return bill.participants.find((person) => person.id === participantId);
+}
+
+/** Like `findEntry`, but never a deleted account's. */
+export function findPerson(bill: Bill, participantId: string | null): Participant | undefined {
+  const entry = findEntry(bill, participantId);
+  return entry?.withdrawn ? undefined : entry;
 }
 
 export function findLine(bill: Bill, itemId: string): { item: Item | undefined; claims: Claim[] } {
@@ -59,4 +64,18 @@ export function claimAdded(
 
 export function claimRemoved({ itemId, participantId }: Claim): BillEvent {
   return { type: 'claim.removed', itemId, participantId };
+}
+
+/** Gives each person the fields that `change` returns. No event if that changes nobody. */
+export function peopleChanged(
+  bill: Bill,
+  change: (person: Participant) => Partial<Participant> | false,
+): BillEvent[] {
+  const participants = bill.participants.map((person) => {
+    const fields = Object.entries(change(person));
+    const same = fields.every(([name, value]) => person[name as keyof Participant] === value);
+    return same ? person : { ...person, ...Object.fromEntries(fields) };
+  });
+  const changed = participants.some((person, seat) => person !== bill.participants[seat]);
+  return changed ? [{ type: 'bill.changed', fields: { participants } }] : [];
 }

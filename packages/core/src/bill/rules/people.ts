@@ -1,91 +1,64 @@
 import { LIMITS } from '../../limits';
 import { newParticipant } from '../create';
-import type { BillEvent, Decision } from '../protocol';
-import { claimsByItem, splitBill, splitItem } from '../split';
-import type { Bill, Claim, Item, Participant } from '../types';
-import { accept, canClaim, noSuchPerson, refuse, type CommandOf } from './outcome';
-
-const findPerson = (bill: Bill, id: string): Participant | undefined =>
-  bill.participants.find((person) => person.id === id);
+import type { Decision } from '../protocol';
+import type { Bill } from '../types';
+import { releaseAll } from './claims';
+import { merge } from './merge';
+import {
+  accept,
+  findEntry,
+  findPerson,
+  noSuchPerson,
+  peopleChanged,
+  refuse,
+  type CommandOf,
+} from './outcome';
 
 export function addPerson(
   bill: Bill,
-  person: CommandOf<'join' | 'addPerson'>,
+  command: CommandOf<'join' | 'addPerson'>,
   now: string,
 ): Decision {
-  if (findPerson(bill, person.id)) return accept();
+  if (findEntry(bill, command.id)) return accept();
   if (bill.participants.length >= LIMITS.participants) {
-    return refuse('bill_full', `This bill is full: it holds ${LIMITS.participants} people`);
+    return refuse('bill_full', 'billFull', { values: { limit: LIMITS.participants } });
   }
-  return accept([{ type: 'participant.joined', participant: newParticipant(person, now) }]);
+  const participant = { ...newParticipant(command, now), vacant: command.type === 'addPerson' };
+  return accept([{ type: 'participant.joined', participant }]);
 }
 
-/** Beside a count, a plain claim stands for the whole units that it pays for. */
-function largerCount(item: Item, claims: Claim[], entries: string[]): number | null {
-  const { units } = splitItem(item, claims);
-  const both = claims.filter((claim) => entries.includes(claim.participantId));
-  if (both.every((claim) => claim.portions === null)) return null;
-  return Math.floor(Math.max(...both.map((claim) => units[claims.indexOf(claim)]!)));
+/** `ownId` is the entry that the actor has already, if any. */
+export function takeOver(bill: Bill, participantId: string, ownId: string | null): Decision {
+  if (ownId === participantId) return accept();
+  if (ownId) return refuse('conflict', 'alreadyJoined');
+  if (!findPerson(bill, participantId)?.vacant) return refuse('conflict', 'entryTaken');
+  return accept(peopleChanged(bill, ({ id }) => id === participantId && { vacant: false }));
 }
 
-/** Where both entries claim an item, the earlier place and the larger count stay. */
-function moveClaims(bill: Bill, fromId: string, toId: string): Claim[] {
-  const entries = [fromId, toId];
-  const groups = claimsByItem(bill.claims);
-  const moved = new Map<string, Claim>();
-  return bill.claims.flatMap((claim) => {
-    if (!entries.includes(claim.participantId)) return [claim];
-    const earlier = moved.get(claim.itemId);
-    if (earlier) {
-      const item = bill.items.find(({ id }) => id === claim.itemId)!;
-      earlier.portions = largerCount(item, groups.get(item.id)!, entries);
-      return [];
-    }
-    const kept = { ...claim, participantId: toId };
-    moved.set(claim.itemId, kept);
-    return [kept];
-  });
+export function rename(bill: Bill, { participantId, displayName }: CommandOf<'rename'>): Decision {
+  if (!findPerson(bill, participantId)) return noSuchPerson();
+  return accept(peopleChanged(bill, ({ id }) => id === participantId && { displayName }));
+}
+
+export function setTreated(
+  bill: Bill,
+  { participantId, treated }: CommandOf<'setTreated'>,
+): Decision {
+  if (!(treated ? findPerson : findEntry)(bill, participantId)) return noSuchPerson();
+  return accept(peopleChanged(bill, ({ id }) => id === participantId && { treated }));
 }
 
 export function removePerson(bill: Bill, command: CommandOf<'removePerson'>): Decision {
-  const leaver = findPerson(bill, command.participantId);
+  const { participantId, moveClaimsTo } = command;
+  const leaver = findEntry(bill, participantId);
   if (!leaver) return accept();
-  if (leaver.isHost) return refuse('conflict', 'The host can’t be removed');
-
-  const events: BillEvent[] = [];
-  if (command.moveClaimsTo !== undefined) {
-    if (!canClaim(bill, command.moveClaimsTo)) return noSuchPerson();
-    const heir = findPerson(bill, command.moveClaimsTo)!;
-    if (heir === leaver) {
-      return refuse('invalid', 'Choose someone else to take the claims', { field: 'moveClaimsTo' });
-    }
-    const claims = moveClaims(bill, leaver.id, heir.id);
-    events.push({ type: 'bill.changed', fields: { claims } });
-    if (leaver.paid) {
-      events.push({
-        type: 'paid.changed',
-        participantId: heir.id,
-        paid: true,
-        paidAt: heir.paidAt ?? leaver.paidAt,
-        paidCents: (heir.paidCents ?? 0) + (leaver.paidCents ?? 0),
-      });
-    }
-  }
-  return accept([...events, { type: 'participant.removed', participantId: leaver.id }]);
-}
-
-export function setPaid(
-  bill: Bill,
-  { participantId, paid, paidCents }: CommandOf<'setPaid'>,
-  now: string,
-): Decision {
-  const person = findPerson(bill, participantId);
-  if (!person) return noSuchPerson();
-  const restated = paid && paidCents !== undefined && paidCents !== person.paidCents;
-  if (person.paid === paid && !restated) return accept();
-  const share = splitBill(bill).shares[bill.participants.indexOf(person)]!;
-  const mark = paid
-    ? { paidAt: now, paidCents: paidCents ?? share.totalCents }
-    : { paidAt: null, paidCents: null };
-  return accept([{ type: 'paid.changed', participantId, paid, ...mark }]);
+  if (leaver.isHost) return refuse('conflict', 'hostStays');
+  if (moveClaimsTo !== undefined) return merge(bill, leaver, moveClaimsTo);
+  if (leaver.paidCents) return refuse('conflict', 'hasPaid');
+  return accept([
+    ...peopleChanged(bill, ({ payerId }) => payerId === participantId && { payerId: null }),
+    // The removal takes the claims with it.
+    ...releaseAll(bill, participantId).filter(({ type }) => type !== 'claim.removed'),
+    { type: 'participant.removed', participantId },
+  ]);
 }

@@ -59,11 +59,12 @@ export const getBill = {
 export const setDetails = {
   ...byHost,
   operationId: 'setDetails',
-  summary: 'Change the title, the payment handle or, in a draft, the currency',
+  summary: 'Change the title, the payment handle, who may join or, in a draft, the currency',
   body: z.object({
     title: titleSchema.optional(),
     payHandle: payHandleSchema.optional(),
     currency: currencySchema.optional(),
+    joiningClosed: z.boolean().optional().describe('A newcomer then gets 403'),
   }),
 };
 
@@ -84,13 +85,15 @@ export const setContents = {
 export const setStatus = {
   ...byHost,
   operationId: 'setStatus',
-  summary: 'Open, lock or unlock the bill',
+  summary: 'Open, lock or unlock the bill, and say whether what is unclaimed is split',
   body: z.object({
     status: z.enum(['open', 'locked']),
     splitUnclaimed: z
       .boolean()
       .optional()
-      .describe('Divide what is left among everyone who has a claim, then lock'),
+      .describe('Whatever is unclaimed divides among the table. Off if absent'),
+    version: z.int().min(0).optional().describe('409 if the bill is at another'),
+    payHandle: payHandleSchema.optional(),
   }),
   refusals: [403, 409] as const,
 };
@@ -98,10 +101,13 @@ export const setStatus = {
 export const join = {
   ...byParticipant,
   operationId: 'join',
-  summary: 'Join as the caller. A guest must give a name',
-  body: optionalBody({ displayName: displayNameSchema.optional() }),
+  summary: 'Join as the caller. A guest must give a name, or take over an entry',
+  body: optionalBody({
+    displayName: displayNameSchema.optional(),
+    participantId: idSchema.optional().describe('An added entry that no device holds'),
+  }),
   response: { 200: billAnswer },
-  refusals: [409, 423] as const,
+  refusals: [403, 409, 423] as const,
 };
 
 export const addPerson = {
@@ -112,9 +118,9 @@ export const addPerson = {
 };
 
 export const removePerson = {
-  ...byHost,
+  ...byParticipant,
   operationId: 'removePerson',
-  summary: 'Remove a person, and release their claims or move them to another',
+  summary: 'Leave or, as the host, remove a person or merge them into another',
   params: personParams,
   querystring: z.object({ moveClaimsTo: idSchema.optional() }),
 };
@@ -133,11 +139,31 @@ export const setPaid = {
   refusals: [403] as const,
 };
 
-export const treat = {
+export const rename = {
+  ...byParticipant,
+  operationId: 'rename',
+  summary: 'Rename oneself or, as the host, anyone',
+  params: personParams,
+  body: z.object({ displayName: displayNameSchema }),
+  refusals: [403, 423] as const,
+};
+
+export const setPayer = {
+  ...byParticipant,
+  operationId: 'setPayer',
+  summary: 'Say who pays for a person, or with null that they pay for themself',
+  params: personParams,
+  body: z.object({ payerId: idSchema.nullable() }),
+  refusals: [403, 409] as const,
+};
+
+export const setTreated = {
   ...byHost,
   operationId: 'treat',
-  summary: 'Have the others take over a person’s items',
+  summary: 'Have the table carry what a person had, or no longer',
   params: personParams,
+  body: optionalBody({ treated: z.boolean().optional().describe('True if absent') }),
+  refusals: [403, 423] as const,
 };
 
 export const setShared = {
@@ -173,6 +199,7 @@ export const claim = {
       .optional()
       .describe('Absent keeps a count already stated, and null clears it'),
     share: z.boolean().optional().describe('Mark the item shared in the same step'),
+    ifLeft: z.boolean().optional().describe('409 if too few units are left for the count'),
   }),
 };
 

@@ -1,0 +1,133 @@
+import { allocate } from '../money/allocate';
+import { EXTRAS, extrasByItem, type Extras } from './adjustments';
+import { claimsByItem, splitItem } from './itemSplit';
+import type { Adjustment, Claim, Item, Participant } from './types';
+
+/** What people said and what the host decided. */
+export interface Claimed {
+  items: readonly Pick<Item, 'id' | 'quantity' | 'priceCents'>[];
+  participants: readonly (Pick<Participant, 'id' | 'withdrawn'> & { treated?: boolean })[];
+  claims: readonly Claim[];
+  adjustments?: readonly Adjustment[];
+  splitUnclaimed?: boolean;
+}
+
+/** Who pays which cents of an item, with the adjustments that follow those cents, and why. */
+export interface Line extends Extras {
+  itemId: string;
+  /** Null where it falls to nobody. */
+  participantId: string | null;
+  cents: number;
+  /** Of the whole item, unreduced. */
+  fraction: [numerator: number, denominator: number];
+  reason: 'own' | 'treat' | 'unclaimed';
+}
+
+export interface Lines {
+  /** Together they are every cent of every item. */
+  lines: Line[];
+  /** What treated people had. The `treat` lines carry it. */
+  gifts: Line[];
+  /** Everyone who has a claim and is not being treated, in joining order. */
+  table: string[];
+}
+
+/** Divides amounts equally. Odd cents go round, starting where the last amount's left off. */
+function createDealer(seats: number): (cents: number) => number[] {
+  const equal = new Array<number>(seats).fill(1);
+  let next = 0;
+  return (cents) => {
+    const parts = allocate(cents, equal);
+    const dealt = [...parts.slice(seats - next), ...parts.slice(0, seats - next)];
+    next = (next + cents) % seats;
+    return dealt;
+  };
+}
+
+/** Makes the function that gives everyone at the table an equal part of a line. */
+function createSpreader(table: string[]): (line: Line) => Line[] {
+  if (table.length === 0) return (line) => [line];
+  const deal = { net: createDealer(table.length), discount: createDealer(table.length) };
+  const dealCharge = { tax: createDealer(table.length), service: createDealer(table.length) };
+  return ({ itemId, reason, cents, fraction, ...extras }) => {
+    // The price goes round in two parts, so that nobody's discount exceeds their part of it.
+    const net = deal.net(cents - extras.discountCents);
+    const discount = deal.discount(extras.discountCents);
+    const tax = dealCharge.tax(extras.taxCents);
+    const service = dealCharge.service(extras.serviceCents);
+    const each: Line['fraction'] = [fraction[0], fraction[1] * table.length];
+    return table.map((participantId, seat) => ({
+      itemId,
+      participantId,
+      cents: net[seat]! + discount[seat]!,
+      fraction: each,
+      reason,
+      discountCents: discount[seat]!,
+      taxCents: tax[seat]!,
+      serviceCents: service[seat]!,
+    }));
+  };
+}
+
+/** A line for each claim, then one for what is unclaimed. */
+function claimedLines(
+  item: Claimed['items'][number],
+  claims: Claim[],
+  extras: Extras | undefined,
+): Line[] {
+  const { cents, weights, whole } = splitItem(item, claims);
+  const lines = weights.map((weight, place): Line => ({
+    itemId: item.id,
+    participantId: claims[place]?.participantId ?? null,
+    cents: cents[place]!,
+    fraction: [weight, whole],
+    reason: place < claims.length ? 'own' : 'unclaimed',
+    discountCents: 0,
+    taxCents: 0,
+    serviceCents: 0,
+  }));
+  for (const kind of extras ? EXTRAS : []) {
+    const parts = allocate(extras![kind], item.priceCents > 0 ? cents : weights);
+    lines.forEach((line, place) => (line[kind] = parts[place]!));
+  }
+  return lines;
+}
+
+function addToTreat(treat: Line | undefined, gift: Line): Line {
+  if (!treat) return { ...gift, participantId: null, reason: 'treat' };
+  treat.cents += gift.cents;
+  treat.fraction = [treat.fraction[0] + gift.fraction[0], gift.fraction[1]];
+  for (const kind of EXTRAS) treat[kind] += gift[kind];
+  return treat;
+}
+
+/** The one pass that says who pays for each item. Every amount on every screen comes from it. */
+export function linesOf(bill: Claimed): Lines {
+  const claiming = new Set<string>();
+  for (const claim of bill.claims) claiming.add(claim.participantId);
+  const treated = new Set(bill.participants.filter((p) => p.treated).map((p) => p.id));
+  const table = bill.participants
+    .map((person) => person.id)
+    .filter((id) => claiming.has(id) && !treated.has(id));
+  const spread = createSpreader(table);
+  const groups = claimsByItem(bill.claims);
+  const extras = extrasByItem(bill.items, bill.adjustments ?? []);
+
+  const lines: Line[] = [];
+  const gifts: Line[] = [];
+  for (const item of bill.items) {
+    const claimed = claimedLines(item, groups.get(item.id) ?? [], extras.get(item.id));
+    const unclaimed = claimed.pop()!;
+    let treat: Line | undefined;
+    for (const line of claimed) {
+      const isGift = treated.has(line.participantId!);
+      (isGift ? gifts : lines).push(line);
+      if (isGift) treat = addToTreat(treat, line);
+    }
+    if (treat) lines.push(...spread(treat));
+    if (unclaimed.fraction[0] > 0) {
+      lines.push(...(bill.splitUnclaimed ? spread(unclaimed) : [unclaimed]));
+    }
+  }
+  return { lines, gifts, table };
+}
