@@ -31,11 +31,12 @@ export function serveTable({ items = ITEMS, viewerId = 'alex' as string | null }
       bill = { ...applyEvents(bill, decision.events), version: bill.version + 1 };
     return { version: bill.version, events: decision.events };
   }
+  const isSeated = () => bill.participants.some(({ id }) => id === viewerId);
   const view = () => ({
     ...bill,
     ...reckon(bill),
-    viewerId,
-    notice: null,
+    viewerId: isSeated() ? viewerId : null,
+    notice: viewerId && !isSeated() ? { kind: 'removed' } : null,
     shareUrl: `https://split.test/b/${shareCode}`,
   });
 

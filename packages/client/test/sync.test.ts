@@ -59,7 +59,7 @@ test('a late fetch undoes neither newer events nor a join', async () => {
   void live.join('Lee');
   await pass(2000);
   expect(claimers('steak')).toEqual(['kim']);
-  expect(state()).toMatchObject({ removed: false, bill: { viewerId: 'new' } });
+  expect(state()).toMatchObject({ bill: { viewerId: 'new' } });
 });
 
 test.each([
@@ -160,10 +160,10 @@ test('a removed viewer is told, and can join again', async () => {
   const { live, write, state } = await startTable();
   write({ type: 'removePerson', participantId: 'sam' });
   await pass(50);
-  expect(state()).toMatchObject({ removed: true, bill: { viewerId: null } });
+  expect(state()).toMatchObject({ bill: { viewerId: null, notice: { kind: 'removed' } } });
   void live.join('Sam');
   await pass(50);
-  expect(state()).toMatchObject({ removed: false, bill: { viewerId: 'new' } });
+  expect(state()).toMatchObject({ bill: { viewerId: 'new', notice: null } });
 });
 
 test('a merged viewer carries on as the other entry, and is never nobody', async () => {
@@ -186,9 +186,33 @@ test('after an unknown event it shows the server’s amounts and predicts nothin
   expect(state()).toMatchObject({ outdated: true, bill: { version: 1, shares, claims: [] } });
 });
 
+test('a bill that needs newer rules keeps the server’s amounts', async () => {
+  const { live, api, state } = await startTable();
+  const { rulesVersion } = state().bill;
+  api.getBill.mockResolvedValue({
+    ...state().bill,
+    rulesVersion: rulesVersion + 1,
+    toCollectCents: 7,
+  });
+  live.wake();
+  await pass(50);
+  expect(state()).toMatchObject({ outdated: true, bill: { toCollectCents: 7 } });
+});
+
+test('a fetch from before a join does not undo it, even at the same version', async () => {
+  const { live, api, net, state } = await startTable({ viewerId: null });
+  net.replyMs = 1000;
+  live.wake();
+  await pass(20);
+  api.join = async () => ({ ...state().bill, viewerId: 'sam' });
+  await live.join({ participantId: 'sam' });
+  await pass(2000);
+  expect(state().bill.viewerId).toBe('sam');
+});
+
 test('a remembered id that the server does not confirm is dropped', async () => {
   const { state } = await startTable({ viewerId: null, initial: dinner() });
-  expect(state()).toMatchObject({ removed: true, bill: { viewerId: null } });
+  expect(state()).toMatchObject({ bill: { viewerId: null } });
 });
 
 test.each(['work', 'silent'])('a deleted bill is gone for good (sockets: %s)', async (sockets) => {

@@ -28,11 +28,11 @@ export function createTable({ viewerId = 'sam', ...options } = {}) {
     return { version, events };
   }
 
-  const view = () =>
-    viewOf(
-      server.bill,
-      server.bill.participants.find(({ id }) => id === server.viewerId)?.id ?? null,
-    );
+  function view() {
+    const entry = server.bill.participants.find(({ id }) => id === server.viewerId);
+    const notice = server.viewerId && !entry ? { kind: 'removed' } : null;
+    return { ...viewOf(server.bill, entry?.id ?? null), notice };
+  }
 
   async function call(handle) {
     const { replyMs } = net;

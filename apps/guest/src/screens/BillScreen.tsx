@@ -75,7 +75,7 @@ export function BillScreen({ bill, state, live, locale, storageBlocked }: Props)
       action={<HeadCountButton count={bill.participants.length} />}
       footer={footer}
     >
-      <BillNotes bill={bill} removed={state.removed} storageBlocked={storageBlocked} />
+      <BillNotes bill={bill} removed={!!bill.notice} storageBlocked={storageBlocked} />
       {/* Someone with no entry of their own has come to look a name up. */}
       {!viewer && peopleList}
       <ItemList

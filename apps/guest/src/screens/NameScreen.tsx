@@ -40,7 +40,7 @@ export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
   return (
     <Frame title={bill.title} subtitle={hostLine(bill, locale)}>
       <OfflineBanner offline={state.offline} />
-      {state.removed ? (
+      {bill.notice ? (
         <div role="alert">
           <Note tone="warning">
             The host removed you from this bill. Join again, unless you had joined twice.

@@ -22,14 +22,14 @@ function connect(live: LiveBill): () => void {
   let askedToJoin = false;
 
   const stopFollowing = live.subscribe(() => {
-    const { bill, offline, removed } = live.getState();
+    const { bill, offline } = live.getState();
     if (offline !== wasOffline) {
       wasOffline = offline;
       askedToJoin = false;
       useConnection.getState().setOffline(offline);
     }
     // Someone whom the host removed comes back only by asking to.
-    if (bill && !bill.viewerId && !removed && !offline && !askedToJoin) {
+    if (bill && !bill.viewerId && !bill.notice && !offline && !askedToJoin) {
       askedToJoin = true;
       void live.join();
     }

@@ -22,6 +22,8 @@ export interface Write {
   personId: string | undefined;
   slow: boolean;
   overdue: boolean;
+  /** Taken from the outbox, so it may have been sent before. */
+  restored: boolean;
   /** Sent, and the server's bill did not yet say what it asks for. */
   awaited: boolean;
   settled: boolean;
@@ -116,21 +118,23 @@ export function createDelivery(
     const { bill } = sync.read();
     if (!bill) return;
     if (isDone(tap.command)) return write.settle(DONE);
+    if (tap.by !== bill.viewerId) return write.settle(failed(staleTap('tapOvertaken')));
     const error =
       predict(bill, tap.command) ?? (taken ? staleTap('tapOvertaken') : whyStale(bill, tap));
     if (error) write.settle(failed(error));
   }
 
   async function deliverTap(write: Write, tap: KeptTap): Promise<Outcome> {
+    const hasWaited = (): boolean => write.overdue || write.restored;
     const outcome = await persist(async () => {
-      if (write.overdue) await reconsider(write, tap);
+      if (hasWaited()) await reconsider(write, tap);
       if (write.settled) return;
       write.awaited = !isDone(tap.command);
       await send(tap.command);
     }, write.markOverdue);
     const caughtUp = outcome.ok || catchUpAfter(outcome.error);
     // An earlier copy may have got through, and the fresh bill then settles the tap as stored.
-    if (write.overdue) await caughtUp;
+    if (hasWaited()) await caughtUp;
     return outcome;
   }
 

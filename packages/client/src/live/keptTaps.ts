@@ -46,9 +46,7 @@ export function keepTap(bill: UnsplitView, command: TapCommand): KeptTap {
 
 /** Why a tap that has waited no longer says what its maker wants, if it does not. */
 export function whyStale(bill: UnsplitView, tap: KeptTap): ApiError | null {
-  if (tap.by !== bill.viewerId || tap.over !== standingOf(bill, tap.command)) {
-    return staleTap('tapOvertaken');
-  }
+  if (tap.over !== standingOf(bill, tap.command)) return staleTap('tapOvertaken');
   return Math.abs(Date.now() - tap.at) > KEPT_FOR_MS ? staleTap('tapExpired') : null;
 }
 

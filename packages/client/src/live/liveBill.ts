@@ -39,7 +39,6 @@ export function restingState(bill: BillView | null): LiveState {
     bill,
     error: null,
     offline: false,
-    removed: false,
     outdated: false,
     slowItemIds: new Set(),
     slowPersonIds: new Set(),
@@ -124,6 +123,7 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
       personId: !itemId && 'participantId' in command ? command.participantId : undefined,
       slow: false,
       overdue: false,
+      restored: false,
       awaited: false,
       settled: false,
       outcome: new Promise((done) => (resolve = done)),
@@ -162,7 +162,11 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
     const taps = (await store.read()).filter(isNews);
     if (!taps.length) return;
     const fresh = sync.whenFresh();
-    for (const tap of taps) enqueue(tap.command, tap, fresh).overdue = true;
+    for (const tap of taps) {
+      const write = enqueue(tap.command, tap, fresh);
+      write.restored = true;
+      write.overdue = Date.now() - tap.at >= OVERDUE_AFTER_MS;
+    }
     publish();
     void sync.refetch();
   }

@@ -1,5 +1,6 @@
 import {
   applyEvents,
+  RULES_VERSION,
   type BillEvent,
   type BillMessage,
   type BillView,
@@ -14,7 +15,6 @@ export interface Replica {
   newest(): number;
   /** The server has spoken of a version that the messages at hand cannot reach. */
   isBehind(): boolean;
-  wasRemoved(): boolean;
   /** The server follows rules that this client does not know, so only whole bills are taken. */
   isOutdated(): boolean;
   /** The server's own amounts for the bill at hand, once it is not for this client to work them out. */
@@ -40,7 +40,11 @@ const KNOWN_EVENTS: Record<BillEvent['type'], true> = {
   'bill.changed': true,
 };
 
-const isUnknown = (event: BillEvent): boolean => !KNOWN_EVENTS[event.type];
+const needsNewerRules = ({ rulesVersion = 0 }: { rulesVersion?: number } = {}): boolean =>
+  rulesVersion > RULES_VERSION;
+
+const isUnknown = (event: BillEvent): boolean =>
+  !KNOWN_EVENTS[event.type] || (event.type === 'bill.changed' && needsNewerRules(event.fields));
 
 const needsRefetch = (event: BillEvent): boolean => event.type === 'bill.changed' && !event.fields;
 
@@ -49,14 +53,13 @@ export function createReplica(initial: UnsplitView | null): Replica {
   let bill = initial;
   let newest = 0;
   let viewerKnownAt = -1;
-  let removed = false;
   let outdated = false;
   let served: Reckoning | null = null;
 
-  function advance(from: UnsplitView, claimedViewerId: string | null): void {
+  function advance(from: UnsplitView): void {
     // Only the server knows who the viewer is once their entry goes: merged, they carry on.
     const unseatsViewer = (event: BillEvent): boolean =>
-      event.type === 'participant.removed' && event.participantId === claimedViewerId;
+      event.type === 'participant.removed' && event.participantId === from.viewerId;
     let next = from;
     for (let events; !outdated && (events = waiting.get(next.version + 1));) {
       if (events.some(unseatsViewer)) break;
@@ -64,16 +67,13 @@ export function createReplica(initial: UnsplitView | null): Replica {
     }
     newest = Math.max(newest, next.version);
     for (const version of waiting.keys()) if (version <= next.version) waiting.delete(version);
-
-    const present = next.participants.some(({ id }) => id === claimedViewerId);
-    const viewerId = present ? claimedViewerId : null;
-    removed = !present && (removed || !!bill?.viewerId);
-    bill = next.viewerId === viewerId ? next : { ...next, viewerId };
+    bill = next;
   }
 
   function take(snapshot: UnsplitView | BillView): void {
+    outdated ||= needsNewerRules(snapshot);
     served = outdated && 'shares' in snapshot ? snapshot : null;
-    advance(snapshot, snapshot.viewerId);
+    advance(snapshot);
   }
 
   if (initial) take(initial);
@@ -82,21 +82,23 @@ export function createReplica(initial: UnsplitView | null): Replica {
     bill: () => bill,
     newest: () => newest,
     isBehind: () => !!bill && bill.version < newest,
-    wasRemoved: () => removed,
     isOutdated: () => outdated,
     servedAmounts: () => served,
     receive({ version, events }) {
       newest = Math.max(newest, version);
       outdated ||= events.some(isUnknown);
       if (events.length && !events.some(needsRefetch)) waiting.set(version, events);
-      if (bill) advance(bill, bill.viewerId);
+      if (bill) advance(bill);
     },
     adopt(snapshot) {
       // Events never say who the viewer is, so the newest snapshot does, even one behind the bill.
       if (snapshot.version < viewerKnownAt) return;
       viewerKnownAt = snapshot.version;
-      if (bill && bill.version > snapshot.version) advance(bill, snapshot.viewerId);
-      else take(snapshot);
+      const { viewerId, notice } = snapshot;
+      const newer = bill && bill.version > snapshot.version && !needsNewerRules(snapshot) && bill;
+      if (newer && (!viewerId || newer.participants.some(({ id }) => id === viewerId))) {
+        advance({ ...newer, viewerId, notice });
+      } else take(snapshot);
     },
     rewind(snapshot) {
       waiting.clear();

@@ -10,7 +10,7 @@ const POLL_MS = 10_000;
 const RECOVERY_MS = 2000;
 
 export interface Sync extends Pick<LiveBill, 'start' | 'stop' | 'wake' | 'setOnline'> {
-  read(): Pick<LiveState, 'phase' | 'error' | 'offline' | 'removed' | 'outdated'> & {
+  read(): Pick<LiveState, 'phase' | 'error' | 'offline' | 'outdated'> & {
     bill: UnsplitView | null;
   };
   servedAmounts: Replica['servedAmounts'];
@@ -139,7 +139,6 @@ export function createSync(options: LiveBillOptions, onChange: () => void): Sync
         bill,
         error: phase === 'failed' ? error : null,
         offline: offline && !gone,
-        removed: replica.wasRemoved(),
         outdated: replica.isOutdated(),
       };
     },

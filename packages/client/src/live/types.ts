@@ -63,8 +63,6 @@ export interface LiveState {
   /** Why the phase is `failed`. */
   error: ApiError | null;
   offline: boolean;
-  /** The viewer was on the bill and no longer is. Joining again clears it. */
-  removed: boolean;
   /** Items whose call is slow: the row shows a spinner and is disabled. */
   slowItemIds: ReadonlySet<string>;
   /** Items with a tap that is overdue. It stays shown, and is being repeated. */

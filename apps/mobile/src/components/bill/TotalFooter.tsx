@@ -25,7 +25,10 @@ function useWaiting(): [boolean, (call: Promise<Outcome>) => void] {
 function JoinOffer(): ReactElement {
   const { t } = useTranslation('bill');
   const { live } = useTable();
-  const { removed, offline } = useTableView(({ removed, offline }) => ({ removed, offline }));
+  const { removed, offline } = useTableView(({ bill, offline }) => ({
+    removed: !!bill.notice,
+    offline,
+  }));
   const [busy, wait] = useWaiting();
   return (
     <>
