@@ -12,8 +12,8 @@ import { startServer, type RunningServer } from './server';
 
 interface Fixtures {
   server: RunningServer;
-  /** In front of the server. Open `proxy.via(url)` to go through it. */
-  proxy: LossyProxy;
+  /** In front of the server. Open `lossyProxy.via(url)` to go through it. */
+  lossyProxy: LossyProxy;
   seedBill(options: SeedOptions): Promise<SeededBill>;
   /** A page in a browser context of its own. */
   newPhone(options?: BrowserContextOptions): Promise<Page>;
@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
     await provide(server);
     await server.dispose();
   },
-  proxy: async ({ server }, provide) => {
+  lossyProxy: async ({ server }, provide) => {
     const proxy = await startLossyProxy(server.url);
     await provide(proxy);
     await proxy.close();
