@@ -29,6 +29,7 @@ const PARTS = {
       // Expo exports only into its own project.
       run('npx expo export --platform web --output-dir dist/web', 'apps/mobile');
       renameSync(join(root, 'apps/mobile/dist/web'), join(root, out));
+      run(`node apps/mobile/worker/build.mjs ${out}`);
       run(`node apps/mobile/scanner/build.mjs ${out}/scanner`);
       run(`node scripts/precompress.mjs ${out} dist/app`);
     },

@@ -1,4 +1,5 @@
 import './global.css';
+import '@/config/intl';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/Root';
 

@@ -15,4 +15,9 @@ export const launchOptions = {
   args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
 };
 
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  // Playwright cannot route what a service worker fetches. The tests of the worker allow it.
+  serviceWorkers: 'block' as const,
+};

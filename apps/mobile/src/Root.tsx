@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,19 +10,20 @@ import { watchReachability } from '@/api/reachability';
 import { TapShield } from '@/components/common/TapShield';
 import { CrashBoundary } from '@/components/global/CrashBoundary';
 import { ToastLayer } from '@/components/global/ToastLayer';
-import { fonts } from '@/config/fonts';
-import { LocaleContext } from '@/hooks/useLocale';
+import { useFontsReady } from '@/config/fonts';
+import { LocaleContext, usableLocale } from '@/hooks/useLocale';
 import '@/i18n';
 import { Navigation } from '@/navigation/Navigation';
 import { restoreSession } from '@/store/session';
+import { Upkeep } from '@/web/Upkeep';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function Root(): ReactElement | null {
-  const [fontsLoaded, fontError] = useFonts(fonts);
-  const [{ languageTag }] = useLocales();
+  const fontsReady = useFontsReady();
+  const locale = usableLocale(useLocales());
   const [restored, setRestored] = useState(false);
-  const ready = restored && (fontsLoaded || fontError !== null);
+  const ready = restored && fontsReady;
 
   useEffect(() => {
     void restoreSession()
@@ -44,11 +44,12 @@ export function Root(): ReactElement | null {
           <View className="flex-1 bg-page">
             <View className="w-full max-w-[560px] flex-1 self-center">
               <CrashBoundary>
-                <LocaleContext value={languageTag}>
+                <LocaleContext value={locale}>
                   <Navigation />
                 </LocaleContext>
               </CrashBoundary>
               <ToastLayer />
+              <Upkeep />
             </View>
           </View>
         </QueryClientProvider>

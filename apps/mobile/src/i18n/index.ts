@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import { createWords, errorText as wordError, type Failure } from '@receipt-splitting/words';
 import en from '@receipt-splitting/words/en';
 import i18next from 'i18next';

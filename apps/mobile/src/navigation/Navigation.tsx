@@ -5,17 +5,19 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardTaps } from '@/components/common';
 import { SignInScreen } from '@/screens/account/SignInScreen';
-import { BillLiveScreen } from '@/screens/bill/BillLiveScreen';
-import { BreakdownScreen } from '@/screens/bill/BreakdownScreen';
-import { ShareScreen } from '@/screens/bill/ShareScreen';
-import { EditItemsScreen } from '@/screens/editor/EditItemsScreen';
-import { NewBillScreen } from '@/screens/editor/NewBillScreen';
-import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { useSession } from '@/store/session';
+import { later } from './later';
 import { linkingOptions } from './linking';
 import { Tabs } from './Tabs';
 import type { SignedInRoutes, SignedOutRoutes } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
+
+const NewBillScreen = later('NewBillScreen');
+const ScanScreen = later('ScanScreen');
+const EditItemsScreen = later('EditItemsScreen');
+const ShareScreen = later('ShareScreen');
+const BillLiveScreen = later('BillLiveScreen');
+const BreakdownScreen = later('BreakdownScreen');
 
 const SignedIn = createNativeStackNavigator<SignedInRoutes>();
 const SignedOut = createNativeStackNavigator<SignedOutRoutes>();

@@ -12,10 +12,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type IconType } from '@/components/common';
 import { usePalette } from '@/hooks/usePalette';
-import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { BillsScreen } from '@/screens/dashboard/BillsScreen';
+import { later } from './later';
 import type { TabRoutes } from './types';
 
+const SettingsScreen = later('SettingsScreen');
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function tab(title: string, resting: IconType, active: IconType): BottomTabNavigationOptions {

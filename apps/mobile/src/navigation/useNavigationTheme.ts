@@ -1,10 +1,10 @@
 import type { Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import type { fonts } from '@/config/fonts';
+import type { FontFamily } from '@/config/fonts';
 import { usePalette } from '@/hooks/usePalette';
 
-const face = (fontFamily: keyof typeof fonts) => ({ fontFamily, fontWeight: 'normal' }) as const;
+const face = (fontFamily: FontFamily) => ({ fontFamily, fontWeight: 'normal' }) as const;
 
 export function useNavigationTheme(): Theme {
   const palette = usePalette();

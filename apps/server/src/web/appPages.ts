@@ -26,6 +26,7 @@ export const appPages: Routes = async (app, { services }) => {
     // A chosen or captured photo is read back from its local address.
     'connect-src': ['data:', 'blob:'],
     'font-src': ["'self'", 'data:'],
+    'manifest-src': ["'self'"],
     'img-src': ["'self'", 'data:', 'blob:'],
   };
 
@@ -48,6 +49,9 @@ export const appPages: Routes = async (app, { services }) => {
     }
   });
   app.addHook('onSend', async (request, reply) => {
+    // A worker obeys the policy of its own file, and this one fetches the app from here.
+    if (request.url === '/sw.js')
+      reply.header('content-security-policy', contentPolicy(request, {}));
     reply.header('vary', 'accept-encoding');
     if (reply.statusCode === 200 && HASHED_NAME.test(request.url)) {
       reply.header('cache-control', 'public, max-age=31536000, immutable');

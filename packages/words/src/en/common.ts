@@ -7,6 +7,10 @@ export default {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   offline: 'You’re offline. Reconnecting…',
+  screenFailed: {
+    title: 'Couldn’t open this screen',
+    message: 'Check your connection and try again.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your saved bills are safe.',

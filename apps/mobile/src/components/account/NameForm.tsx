@@ -1,12 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { displayNameSchema } from '@receipt-splitting/core/schemas';
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import { z } from 'zod';
+import { checkText, LIMITS } from '@receipt-splitting/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import { PillButton, TextField } from '@/components/common';
-
-const formSchema = z.object({ name: displayNameSchema });
+import { errorText } from '@/i18n';
 
 interface NameFormProps {
   label: string;
@@ -16,25 +12,27 @@ interface NameFormProps {
   onName: (name: string) => void;
 }
 
+/** Without the form libraries, which the web build's first load does not carry. */
 export function NameForm({ label, hint, action, busy, onName }: NameFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: '' },
-  });
-  const { field, fieldState } = useController({ control, name: 'name' });
-  const submit = handleSubmit(({ name }) => {
-    if (!busy) onName(name);
-  });
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState('');
+  const [submitted, setSubmitted] = useState(false);
+  const name = checkText(typed, LIMITS.displayName);
+  function submit(): void {
+    setSubmitted(true);
+    if (!name.ok) field.current?.focus();
+    else if (!busy) onName(name.text);
+  }
   return (
     <View className="gap-4">
       <TextField
-        ref={field.ref}
+        ref={field}
         label={label}
         hint={hint}
-        error={fieldState.error?.message}
-        value={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => void submit()}
+        error={submitted && !name.ok ? errorText(name) : undefined}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}

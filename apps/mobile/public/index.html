@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#28785A" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#2D6A4F" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: rgb(var(--page));
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: rgb(var(--brand));
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Receipt Splitting needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

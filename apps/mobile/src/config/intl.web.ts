@@ -1,0 +1,2 @@
+// Every supported browser has all of Intl that the app uses.
+export {};
