@@ -90,3 +90,16 @@ test.each(['sam', 'sam2'])('what a couple paid is not asked for again when %s is
   expect(reckon(bill).settled).toBe(true);
   expect(bill.participants.map((person) => person.paidCents)).toEqual([null, 3000, 4800]);
 });
+
+test('what one of three paid for all is not asked for again when their account is deleted', () => {
+  const three = after(locked, link('host', 'sam'), link('sam2', 'sam'), pay('sam2', 8800));
+  const bill = deleted(three, 'sam2');
+  expect(reckon(bill).settled).toBe(true);
+  expect(bill.participants.map((person) => person.paidCents)).toEqual([1000, 3000, 4800]);
+});
+
+test('a deleted account that the host paid for stays the host’s, until the host undoes that', () => {
+  const bill = deleted(after(locked, link('sam2', 'host'), pay('sam')), 'sam2');
+  expect(reckon(bill).settled).toBe(true);
+  expect(reckon(after(bill, link('sam2', null))).toCollectCents).toBe(4800);
+});

@@ -5,8 +5,9 @@ import { amountsBySeat } from './split';
 import type { Bill, Participant } from './types';
 
 /**
- * Ends the links between an entry and those who pay for it or whom it pays for. What one of them
- * has paid towards the other goes to the other's own figure, so nobody is asked for it again.
+ * Ends the links between an entry and those who pay for it or whom it pays for. Where two people
+ * no longer share a balance, what one has paid towards the other goes to the other's own figure,
+ * so nobody is asked for it again.
  */
 function unlinked(bill: Bill, participantId: string): Participant[] {
   const people = bill.participants.map((person) => ({ ...person }));
@@ -23,11 +24,14 @@ function unlinked(bill: Bill, participantId: string): Participant[] {
     to.paidCents = (to.paidCents ?? 0) + cents;
   }
 
-  for (const person of people) {
-    const payer = people.find(({ id }) => id === person.payerId);
-    if (!payer || (person.id !== participantId && payer.id !== participantId)) continue;
-    pass(payer, person);
-    pass(person, payer);
+  const balanceOf = (person: Participant): string => person.payerId ?? person.id;
+  const leaver = people.find(({ id }) => id === participantId)!;
+  const group = people.filter((person) => balanceOf(person) === balanceOf(leaver));
+  for (const person of leaver.payerId ? [leaver] : group) {
+    for (const other of group) {
+      pass(other, person);
+      pass(person, other);
+    }
     person.payerId = null;
   }
   return people;
@@ -38,9 +42,12 @@ function unlinked(bill: Bill, participantId: string): Participant[] {
  * anyone has paid, the now anonymous claims stay, so that nobody else's amount moves.
  */
 export function withdrawal(bill: Bill, participantId: string): BillEvent[] {
-  const people = unlinked(bill, participantId);
+  const amountsStand = bill.status === 'locked' || bill.participants.some(({ paid }) => paid);
+  const { payerId } = bill.participants.find(({ id }) => id === participantId)!;
+  // The host has paid the restaurant, so a share that the host took on stays off what is to collect.
+  const staysHosts = amountsStand && bill.participants.some((p) => p.isHost && p.id === payerId);
+  const people = staysHosts ? bill.participants : unlinked(bill, participantId);
   const anonymous = { displayName: 'Deleted user', withdrawn: true };
-  const amountsStand = bill.status === 'locked' || people.some((person) => person.paid);
   return [
     ...peopleChanged(bill, ({ id }) => ({
       ...people.find((person) => person.id === id),

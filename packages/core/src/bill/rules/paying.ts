@@ -54,7 +54,7 @@ export function setPayer(
   actor: Participant,
   { participantId, payerId }: CommandOf<'setPayer'>,
 ): Decision {
-  const person = findPerson(bill, participantId);
+  const person = (payerId === null ? findEntry : findPerson)(bill, participantId);
   const payer = findPerson(bill, payerId);
   if (!person || (payerId !== null && !payer)) return noSuchPerson();
   if (person.payerId === payerId) return accept();
