@@ -41,6 +41,27 @@ async function passkeySignIn({ server }) {
   return assertion(passkey, (await server.call(null, 'POST', '/challenges')).body.challenge);
 }
 
+const SECRET = 'd'.repeat(32);
+
+async function newAsker({ server }, owner) {
+  const who = owner ?? (await server.signIn('Kimiko'));
+  const { code = '' } = (await server.call(who, 'POST', '/sign-in-code')).body;
+  return { code, secret: SECRET };
+}
+
+async function approvalOf(server, asker) {
+  const { checkNumber = '000' } = (await server.call(null, 'POST', '/sign-in-requests', asker))
+    .body;
+  return { checkNumber };
+}
+
+async function codeSignIn({ server }) {
+  const owner = await server.signIn('Kimiko');
+  const asker = await newAsker({ server }, owner);
+  await server.call(owner, 'PUT', '/sign-in-code/approval', await approvalOf(server, asker));
+  return { provider: 'code', ...asker };
+}
+
 const BILL = '/api/bills/:shareCode';
 const PERSON = `${BILL}/participants/:participantId`;
 const ITEM = `${BILL}/items/:itemId`;
@@ -73,6 +94,8 @@ const TABLE = [
     },
   ],
   ['POST /api/sessions', { body: passkeySignIn, open: everyone(200) }],
+  ['POST /api/sessions', { body: codeSignIn, open: everyone(200) }],
+  ['POST /api/sign-in-requests', { body: newAsker, open: everyone(200) }],
   // No provider is set up here. `accounts.test.ts` has those that are.
   [
     'POST /api/sessions',
@@ -88,6 +111,17 @@ const TABLE = [
     { type: 'application/x-www-form-urlencoded', body: 'code=apple-code', open: everyone(303) },
   ],
   ['DELETE /api/sessions/current', { open: accounts(204) }],
+  ['GET /api/passkeys', { open: accounts(200) }],
+  ['POST /api/sign-in-code', { open: accounts(200) }],
+  ['GET /api/sign-in-code', { open: accounts(200) }],
+  ['DELETE /api/sign-in-code', { open: accounts(204) }],
+  [
+    'PUT /api/sign-in-code/approval',
+    {
+      body: async ({ server, who }) => approvalOf(server, await newAsker({ server }, who)),
+      open: accounts(204),
+    },
+  ],
   ['GET /api/me', { open: accounts(200) }],
   [
     'PATCH /api/me',

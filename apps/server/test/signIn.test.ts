@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { startNotice } from '../src/terminalText';
 import { readSettings } from '../src/settings';
 import { assertion, newPasskey, registration } from './authenticator';
-import { startServer } from './support';
+import { seedBill, startServer } from './support';
 
 const IDENTITY = { provider: 'local', subject: 'hana', displayName: 'Hana' };
 const attempt = (server, options) => server.call(null, 'POST', '/sessions', IDENTITY, options);
@@ -122,4 +122,42 @@ test('one subject is one account, and each session ends on its own', async () =>
   });
   const cleared = await server.call(laptop, 'PATCH', '/me', { defaultPayHandle: '' });
   expect(cleared.body.defaultPayHandle).toBeNull();
+});
+
+test('a renamed account opens by either name, where the caller asks for that', async () => {
+  const server = await startServer();
+  const hana = await server.signIn('Hana');
+  await server.call(hana, 'PATCH', '/me', { displayName: 'Hana B' });
+  const opened = async (subject, orRenamed) =>
+    (await server.call(null, 'POST', '/sessions', { ...IDENTITY, subject, orRenamed })).body.user
+      .id;
+  expect([await opened('Hana B', true), await opened('Hana', true)]).toEqual([
+    hana.user.id,
+    hana.user.id,
+  ]);
+  const namesake = await opened('Hana B');
+  expect(namesake).not.toBe(hana.user.id);
+  expect(await opened('Hana B', true)).toBe(namesake);
+});
+
+test('a draft takes the account’s new name and handle, and a shared bill keeps its own', async () => {
+  const server = await startServer();
+  const host = await server.signIn('Hana');
+  const older = await seedBill(server, { host, draft: true });
+  await server.call(host, 'PATCH', '/me', { defaultPayHandle: '@old' });
+  const [draft, own, shared] = [
+    await seedBill(server, { host, draft: true }),
+    await seedBill(server, { host, draft: true }),
+    await seedBill(server, { host }),
+  ];
+  await own.call(host, 'PATCH', '', { payHandle: '@work' });
+  await server.call(host, 'PATCH', '/me', { displayName: 'Hana B', defaultPayHandle: '@new' });
+
+  const seen = [];
+  for (const bill of [older, draft, own, shared]) {
+    await bill.call(host, 'PUT', '/status', { status: 'open' });
+    const { participants, payHandle } = await bill.read();
+    seen.push(`${participants[0].displayName} ${payHandle}`);
+  }
+  expect(seen).toEqual(['Hana B @new', 'Hana B @new', 'Hana B @work', 'Hana @old']);
 });

@@ -1,9 +1,10 @@
 import type { User } from '@receipt-splitting/core';
 import type { FastifyRequest } from 'fastify';
-import { badInput, Refused, signInRequired } from '../http/errors';
-import type { Foundation } from '../http/foundation';
 import { hashToken } from '../secrets';
+import type { Foundation } from '../http/foundation';
+import { endedByDeletion } from './deletion';
 import { LOCAL_PROVIDER, localSignInBar } from './localSignIn';
+import { invalid, unauthorized } from './refusals';
 import { userOfSession } from './store';
 
 /** Someone who sent a token. A guest has no `user`. */
@@ -38,20 +39,23 @@ export async function identify(
       outcome: user ? 'right' : 'wrong',
       isNoGuess: user && isDiner && (() => isDiner({ tokenHash, user })),
     });
-    if (!user) throw signInRequired('Your session has ended. Sign in again.');
+    if (!user) {
+      const deleted = await endedByDeletion(services.db, tokenHash);
+      throw unauthorized(deleted ? 'accountDeleted' : 'sessionEnded');
+    }
     const reason = user.provider === LOCAL_PROVIDER && localSignInBar(services.settings, request);
-    if (reason) throw new Refused({ status: 401, code: 'unauthorized', reason });
+    if (reason) throw unauthorized(reason);
     return { tokenHash, user };
   }
   if (guestToken === undefined) return null;
   if (typeof guestToken !== 'string' || !GUEST_TOKEN.test(guestToken)) {
-    throw badInput('X-Guest-Token', 'Use 32 to 256 random hex or base64url characters');
+    throw invalid('X-Guest-Token', 'guestTokenMalformed');
   }
   return { tokenHash: hashToken(guestToken) };
 }
 
 export function memberOf({ caller }: FastifyRequest): Required<Caller> {
-  if (!caller?.user) throw signInRequired();
+  if (!caller?.user) throw unauthorized('accountNeeded');
   return { tokenHash: caller.tokenHash, user: caller.user };
 }
 

@@ -5,9 +5,10 @@ import { holdUser } from './store';
 
 const LIFETIME_MS = 10 * 60_000;
 
-/** Whom a passkey under construction is for: an account, or a new one with this name. */
+/** Whom a passkey under construction is for: an account, or a new one with this id and name. */
 export interface Purpose {
   user_id: string | null;
+  new_user_id: string | null;
   display_name: string | null;
 }
 
@@ -15,7 +16,6 @@ export interface Purpose {
 export async function issueChallenge(db: Db, purpose?: Purpose): Promise<string> {
   const challenge = newSessionToken();
   const expires_at = new Date(Date.now() + LIFETIME_MS).toISOString();
-  await db.deleteFrom('challenges').where('expires_at', '<', new Date().toISOString()).execute();
   await db.transaction().execute(async (trx) => {
     if (purpose?.user_id) await holdUser(trx, purpose.user_id);
     await trx
@@ -32,19 +32,31 @@ export function spendChallenge(db: Db, challenge: string): Promise<Purpose> {
     .deleteFrom('challenges')
     .where('hash', '=', hashToken(challenge))
     .where('expires_at', '>', new Date().toISOString())
-    .returning(['user_id', 'display_name'])
-    .executeTakeFirstOrThrow(signInFailed);
+    .returning(['user_id', 'new_user_id', 'display_name'])
+    .executeTakeFirstOrThrow(() => signInFailed());
 }
 
-/** Remembers a provider's token until it expires, and refuses it the second time. */
-export async function spendIdToken(db: Db, idToken: string, expires: Date): Promise<void> {
+/**
+ * Remembers a provider's token until it expires, and refuses it the second time, unless the same
+ * `deviceKey` comes with it: Android gives an app the same Google token for an hour.
+ */
+export async function spendIdToken(
+  db: Db,
+  { idToken, deviceKey }: { idToken: string; deviceKey?: string },
+  expires: Date,
+): Promise<void> {
   // One signature has several spellings, so only the signed part identifies a token.
   const hash = hashToken(idToken.slice(0, idToken.lastIndexOf('.')));
-  await db.deleteFrom('spent_tokens').where('expires_at', '<', new Date().toISOString()).execute();
+  const device_hash = deviceKey ? hashToken(deviceKey) : null;
   await db
     .insertInto('spent_tokens')
-    .values({ hash, expires_at: expires.toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ hash, device_hash, expires_at: expires.toISOString() })
+    .onConflict((conflict) =>
+      conflict
+        .column('hash')
+        .doUpdateSet({ device_hash })
+        .whereRef('spent_tokens.device_hash', '=', 'excluded.device_hash'),
+    )
     .returning('hash')
-    .executeTakeFirstOrThrow(signInFailed);
+    .executeTakeFirstOrThrow(() => signInFailed());
 }

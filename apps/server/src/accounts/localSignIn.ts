@@ -1,6 +1,7 @@
 import type { Reason } from '@receipt-splitting/words';
 import type { FastifyRequest } from 'fastify';
 import { isLoopbackAddress, isLoopbackHostname } from '../addresses';
+import type { Db } from '../db/tables';
 import { Refused } from '../http/errors';
 import type { Settings } from '../settings';
 
@@ -49,4 +50,16 @@ export function localSignInBar(settings: Settings, request: FastifyRequest): Rea
 export function guardLocalSignIn(settings: Settings, request: FastifyRequest): void {
   const reason = localSignInBar(settings, request);
   if (reason) throw new Refused({ status: 403, code: 'local_sign_in_refused', reason });
+}
+
+/** The subject for a typed name: itself, or else that of the oldest account renamed to it. */
+export async function subjectOfName(db: Db, name: string): Promise<string> {
+  const accounts = await db
+    .selectFrom('users')
+    .select('auth_subject as subject')
+    .where('provider', '=', LOCAL_PROVIDER)
+    .where((eb) => eb.or({ auth_subject: name, display_name: name }))
+    .orderBy('created_at')
+    .execute();
+  return accounts.some(({ subject }) => subject === name) ? name : (accounts[0]?.subject ?? name);
 }

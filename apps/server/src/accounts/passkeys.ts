@@ -9,12 +9,13 @@ import {
   type PublicKeyCredentialCreationOptionsJSON,
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
-import { Refused } from '../http/errors';
-import type { Services } from '../services';
+import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
+import type { Db } from '../db/tables';
+import type { Foundation } from '../http/foundation';
 import type { Settings } from '../settings';
 import { issueChallenge, spendChallenge } from './challenges';
-import { notConfigured, signInFailed } from './refusals';
-import { createUser, openSession, type Session } from './store';
+import { invalid, notConfigured, ProviderFault, signInFailed } from './refusals';
+import { createUser, holdUser, openSession, type Session } from './store';
 
 /** WebAuthn's own limit. A much longer id would not fit PostgreSQL's index. */
 const MAX_CREDENTIAL_ID_BYTES = 1023;
@@ -36,45 +37,67 @@ function expectations(settings: Settings): { expectedRPID: string; expectedOrigi
   return { expectedRPID, expectedOrigin: [web, `https://${expectedRPID}`, ...android] };
 }
 
+/** A ceremony at another address, or in a build that is not listed, can only be a setting's fault. */
+function refuseForeignOrigin(credential: unknown, expectedOrigin: string[]): void {
+  let origin: unknown;
+  try {
+    ({ origin } = decodeClientDataJSON(
+      (credential as AuthenticationResponseJSON).response.clientDataJSON,
+    ));
+  } catch {
+    return;
+  }
+  if (typeof origin !== 'string' || expectedOrigin.includes(origin)) return;
+  const detail = origin.startsWith('android:')
+    ? 'A passkey came from an Android build whose certificate is not in ANDROID_CERTIFICATES'
+    : 'A passkey came from an address other than PUBLIC_URL';
+  throw new ProviderFault(notConfigured('passkey'), detail);
+}
+
+const findPasskey = (db: Db, id: string) =>
+  db.selectFrom('passkeys').selectAll().where('id', '=', id).executeTakeFirst();
+
+export function passkeyIdsOf(db: Db, userId: string): Promise<{ id: string }[]> {
+  return db.selectFrom('passkeys').select('id').where('user_id', '=', userId).execute();
+}
+
+/** The user handle is the account's id, so that a device holds one passkey for each account. */
 export async function creationOptions(
-  { db, settings }: Services,
+  { db, settings }: Foundation,
   owner: Pick<User, 'displayName'> & { id?: string },
 ): Promise<PublicKeyCredentialCreationOptionsJSON> {
   const rpID = expectations(settings).expectedRPID;
-  const held = await db
-    .selectFrom('passkeys')
-    .select('id')
-    .where('user_id', '=', owner.id ?? '')
-    .execute();
+  const userId = owner.id ?? randomUUID();
   const challenge = await issueChallenge(db, {
     user_id: owner.id ?? null,
+    new_user_id: owner.id ? null : userId,
     display_name: owner.displayName,
   });
   return generateRegistrationOptions({
     rpID,
     rpName: 'Receipt Splitting',
+    userID: new TextEncoder().encode(userId),
     userName: owner.displayName,
     userDisplayName: owner.displayName,
     challenge: new Uint8Array(Buffer.from(challenge, 'base64url')),
-    excludeCredentials: held,
+    excludeCredentials: await passkeyIdsOf(db, userId),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
 }
 
 /** Stores a passkey for the caller's account, or makes an account for it and signs that in. */
 export async function registerPasskey(
-  { db, settings }: Services,
+  { db, settings }: Foundation,
   user: User | undefined,
-  challenge: string,
-  credential: unknown,
+  { challenge, credential }: { challenge: string; credential: { id: string } },
+  admit: () => void,
 ): Promise<Session | undefined> {
-  const refused = new Refused({
-    status: 400,
-    code: 'invalid',
-    field: 'credential',
-    message: 'That passkey wasn’t accepted. Try again.',
-  });
+  const refused = invalid('credential', 'passkeyRefused');
+  const known = invalid('credential', 'passkeyAlreadyAdded');
   const expected = expectations(settings);
+  refuseForeignOrigin(credential, expected.expectedOrigin);
+  // The repeat of a call whose answer was lost learns here that the account exists.
+  if (await findPasskey(db, credential.id)) throw known;
   const purpose = await spendChallenge(db, challenge).catch(() => null);
   const checked = await verifyRegistrationResponse({
     ...expected,
@@ -87,9 +110,10 @@ export async function registerPasskey(
   const { id, publicKey, counter } = checked.registrationInfo.credential;
   if (Buffer.byteLength(id, 'base64url') > MAX_CREDENTIAL_ID_BYTES) throw refused;
   return db.transaction().execute(async (trx) => {
-    const userId =
-      user?.id ??
-      (await createUser(trx, { provider: 'passkey', subject: randomUUID(), displayName }));
+    const identity = { provider: 'passkey', subject: randomUUID(), displayName } as const;
+    const userId = user
+      ? (await holdUser(trx, user.id)).id
+      : await createUser(trx, identity, admit, purpose.new_user_id ?? undefined);
     await trx
       .insertInto('passkeys')
       .values({
@@ -100,23 +124,21 @@ export async function registerPasskey(
       })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(() => refused);
+      .executeTakeFirstOrThrow(() => known);
     return user ? undefined : openSession(trx, userId);
   });
 }
 
 export async function signInWithPasskey(
-  { db, settings }: Services,
+  { db, settings }: Foundation,
   challenge: string,
   credential: { id: string },
 ): Promise<Session> {
   const expected = expectations(settings);
   await spendChallenge(db, challenge);
-  const stored = await db
-    .selectFrom('passkeys')
-    .selectAll()
-    .where('id', '=', credential.id)
-    .executeTakeFirstOrThrow(signInFailed);
+  refuseForeignOrigin(credential, expected.expectedOrigin);
+  const stored = await findPasskey(db, credential.id);
+  if (!stored) throw signInFailed('passkeyUnknown');
   const checked = await verifyAuthenticationResponse({
     ...expected,
     expectedChallenge: challenge,

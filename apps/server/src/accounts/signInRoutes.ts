@@ -1,35 +1,54 @@
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { badInput } from '../http/errors';
 import { hashToken } from '../secrets';
 import type { Routes } from '../services';
 import { identify } from './caller';
-import * as calls from './calls';
 import { issueChallenge } from './challenges';
 import { identityOfToken } from './idTokens';
-import { guardLocalSignIn, LOCAL_PROVIDER, localSignInBar } from './localSignIn';
+import { guardLocalSignIn, LOCAL_PROVIDER, localSignInBar, subjectOfName } from './localSignIn';
 import { creationOptions, registerPasskey, relyingPartyId, signInWithPasskey } from './passkeys';
+import { invalid, ProviderFault } from './refusals';
+import * as schemas from './routeSchemas';
+import { askWithCode, signInWithCode } from './signInCodes';
+import { createSignUpGate, guardSignUpOpen } from './signUp';
 import { startSession, type Session } from './store';
 
-const APP_REDIRECT = 'receipt-splitting://sign-in';
+/** Apple's answer goes to the web app if its `state` starts with "web.", and else to Android's. */
+function returnAddress(form: URLSearchParams): string {
+  const fromWeb = form.get('state')?.startsWith('web.');
+  return fromWeb ? `/sign-in#${form}` : `receipt-splitting://sign-in?${form}`;
+}
 
 export const signInRoutes: Routes = async (app, { services }) => {
   const { db, limits, settings } = services;
   const { google, apple, microsoft } = settings.providers;
+  const signUp = createSignUpGate(settings);
   app.addHook('onRequest', (request) =>
     limits.count(request.method === 'GET' ? 'stranger' : 'signIn', request),
   );
+  app.addHook('onError', async (request, _reply, error) => {
+    if (error instanceof ProviderFault) request.log.warn(error.detail);
+  });
 
   async function signIn(
     request: FastifyRequest,
-    body: z.output<typeof calls.signIn.body>,
+    body: z.output<typeof schemas.signIn.body>,
   ): Promise<Session> {
-    if (body.provider === 'passkey')
-      return signInWithPasskey(services, body.challenge, body.credential);
-    if (body.provider !== LOCAL_PROVIDER)
-      return startSession(db, await identityOfToken(db, settings.providers, body));
-    guardLocalSignIn(settings, request);
-    return startSession(db, body);
+    switch (body.provider) {
+      case 'passkey':
+        return signInWithPasskey(services, body.challenge, body.credential);
+      case 'code':
+        return signInWithCode(db, body);
+      case LOCAL_PROVIDER: {
+        guardLocalSignIn(settings, request);
+        const subject = body.orRenamed ? await subjectOfName(db, body.subject) : body.subject;
+        return startSession(db, { ...body, subject }, () => guardSignUpOpen(settings));
+      }
+      default:
+        return startSession(db, await identityOfToken(db, settings, body), () =>
+          signUp.admit(request),
+        );
+    }
   }
 
   /** A new session must work on its own network, even while someone there is guessing others. */
@@ -44,9 +63,10 @@ export const signInRoutes: Routes = async (app, { services }) => {
     return session;
   }
 
-  app.get('/sign-in-options', { schema: calls.getSignInOptions }, async (request) => {
+  app.get('/sign-in-options', { schema: schemas.getSignInOptions }, async (request) => {
     const rpId = relyingPartyId(settings);
     return {
+      signUp: settings.signUp,
       local: !localSignInBar(settings, request),
       passkey: rpId ? { rpId } : null,
       google: google ? { clientId: google.audiences[0]! } : null,
@@ -55,41 +75,44 @@ export const signInRoutes: Routes = async (app, { services }) => {
     };
   });
 
-  app.post('/challenges', { schema: calls.createChallenge }, async () => ({
+  app.post('/challenges', { schema: schemas.createChallenge }, async () => ({
     challenge: await issueChallenge(db),
   }));
 
-  app.post('/sessions', { schema: calls.signIn }, async (request) =>
+  app.post('/sessions', { schema: schemas.signIn }, async (request) =>
     handOver(request, await signIn(request, request.body)),
   );
 
-  app.post('/passkey-options', { schema: calls.createPasskeyOptions }, async (request) => {
+  app.post('/sign-in-requests', { schema: schemas.askToSignIn }, (request) =>
+    askWithCode(db, request.body),
+  );
+
+  app.post('/passkey-options', { schema: schemas.createPasskeyOptions }, async (request) => {
+    const user = (await identify(services, request))?.user;
+    if (user) return creationOptions(services, user);
     const { displayName } = request.body;
-    const owner = (await identify(services, request))?.user ?? (displayName && { displayName });
-    if (!owner) throw badInput('displayName', 'Enter your name');
-    return creationOptions(services, owner);
+    if (!displayName) throw invalid('displayName', 'nameForPasskey');
+    signUp.check(request);
+    return creationOptions(services, { displayName });
   });
 
-  app.post('/passkeys', { schema: calls.addPasskey }, async (request, reply) => {
-    const { challenge, credential } = request.body;
-    const session = await registerPasskey(
-      services,
-      (await identify(services, request))?.user,
-      challenge,
-      credential,
+  app.post('/passkeys', { schema: schemas.addPasskey }, async (request, reply) => {
+    const user = (await identify(services, request))?.user;
+    const session = await registerPasskey(services, user, request.body, () =>
+      signUp.admit(request),
     );
     return session ? handOver(request, session) : reply.code(204).send();
   });
 
-  // On Android, Apple posts its answer to an HTTPS address, which can only be the server's.
+  // Outside its own devices, Apple posts its answer to an HTTPS address, which is the server's.
   await app.register(async (scope) => {
     scope.addContentTypeParser(
       'application/x-www-form-urlencoded',
       { parseAs: 'string' },
       (_request, body, done) => done(null, body),
     );
-    scope.post('/apple/callback', { schema: calls.returnFromApple }, (request, reply) =>
-      reply.redirect(`${APP_REDIRECT}?${new URLSearchParams(request.body as string)}`, 303),
+    scope.post('/apple/callback', { schema: schemas.returnFromApple }, (request, reply) =>
+      reply.redirect(returnAddress(new URLSearchParams(request.body as string)), 303),
     );
   });
 };

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@receipt-splitting/core';
 import { Outage } from '../db/outage';
 import type { Db } from '../db/tables';
-import { signInRequired } from '../http/errors';
 import { hashToken, newSessionToken } from '../secrets';
 import type { AppleGrant } from './apple';
+import { updateDrafts } from './drafts';
+import { unauthorized } from './refusals';
 
 const DAY_MS = 24 * 60 * 60_000;
 const SESSION_IDLE_DAYS = 90;
@@ -30,7 +31,10 @@ export interface Session {
 
 const daysAgo = (days: number): string => new Date(Date.now() - days * DAY_MS).toISOString();
 
-const accountDeleted = (): Error => signInRequired('This account has been deleted');
+const accountDeleted = (): Error => unauthorized('accountDeleted');
+
+/** A session last used before this time has lapsed. */
+export const idleSince = (): string => daysAgo(SESSION_IDLE_DAYS);
 
 /** Keeps the account from being deleted until the transaction ends. Refuses if it already is. */
 export function holdUser(trx: Db, userId: string): Promise<User> {
@@ -42,16 +46,24 @@ export function holdUser(trx: Db, userId: string): Promise<User> {
     .executeTakeFirstOrThrow(accountDeleted);
 }
 
-/** Finds or creates the account, and gives its id. A subject is unique only within its provider. */
-export async function createUser(db: Db, identity: Identity): Promise<string> {
+/**
+ * Finds or creates the account, and gives its id. A subject is unique only within its provider.
+ * `admit` is called for a new account, and refuses it by throwing, which undoes the transaction.
+ */
+export async function createUser(
+  trx: Db,
+  identity: Identity,
+  admit: () => void,
+  newId: string = randomUUID(),
+): Promise<string> {
   const grant = {
     apple_client_id: identity.appleGrant?.clientId ?? null,
     apple_refresh_token: identity.appleGrant?.refreshToken ?? null,
   };
-  const { id } = await db
+  const { id } = await trx
     .insertInto('users')
     .values({
-      id: randomUUID(),
+      id: newId,
       provider: identity.provider,
       auth_subject: identity.subject,
       display_name: identity.displayName,
@@ -61,6 +73,7 @@ export async function createUser(db: Db, identity: Identity): Promise<string> {
     .onConflict((conflict) => conflict.columns(['provider', 'auth_subject']).doUpdateSet(grant))
     .returning('id')
     .executeTakeFirstOrThrow();
+  if (id === newId) admit();
   return id;
 }
 
@@ -69,19 +82,16 @@ export async function openSession(db: Db, userId: string): Promise<Session> {
   const user = await holdUser(db, userId);
   const token = newSessionToken();
   await db
-    .deleteFrom('sessions')
-    .where('user_id', '=', userId)
-    .where('used_at', '<', daysAgo(SESSION_IDLE_DAYS))
-    .execute();
-  await db
     .insertInto('sessions')
     .values({ token_hash: hashToken(token), user_id: userId, used_at: daysAgo(0) })
     .execute();
   return { token, user };
 }
 
-export function startSession(db: Db, identity: Identity): Promise<Session> {
-  return db.transaction().execute(async (trx) => openSession(trx, await createUser(trx, identity)));
+export function startSession(db: Db, identity: Identity, admit: () => void): Promise<Session> {
+  return db
+    .transaction()
+    .execute(async (trx) => openSession(trx, await createUser(trx, identity, admit)));
 }
 
 export async function endSession(db: Db, tokenHash: string): Promise<void> {
@@ -95,7 +105,7 @@ export async function userOfSession(db: Db, tokenHash: string): Promise<User | u
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .select([...USER_COLUMNS, 'used_at as usedAt'])
     .where('token_hash', '=', tokenHash)
-    .where('used_at', '>', daysAgo(SESSION_IDLE_DAYS))
+    .where('used_at', '>', idleSince())
     .executeTakeFirst();
   if (!found) return undefined;
   const { usedAt, ...user } = found;
@@ -113,26 +123,29 @@ export async function userOfSession(db: Db, tokenHash: string): Promise<User | u
   return user;
 }
 
-export async function appleGrantOf(db: Db, userId: string): Promise<AppleGrant | undefined> {
-  return db
-    .selectFrom('users')
-    .select(['apple_client_id as clientId', 'apple_refresh_token as refreshToken'])
-    .where('id', '=', userId)
-    .where('apple_refresh_token', 'is not', null)
-    .$castTo<AppleGrant>()
-    .executeTakeFirst();
-}
-
-export async function changeUser(
+export function changeUser(
   db: Db,
-  user: User,
+  userId: string,
   changes: Partial<Pick<User, 'displayName' | 'defaultPayHandle'>>,
 ): Promise<User> {
-  if (changes.displayName === undefined && changes.defaultPayHandle === undefined) return user;
-  return db
-    .updateTable('users')
-    .set({ display_name: changes.displayName, default_pay_handle: changes.defaultPayHandle })
-    .where('id', '=', user.id)
-    .returning(USER_COLUMNS)
-    .executeTakeFirstOrThrow(accountDeleted);
+  return db.transaction().execute(async (trx) => {
+    const before = await trx
+      .selectFrom('users')
+      .select(USER_COLUMNS)
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(accountDeleted);
+    const { displayName = before.displayName, defaultPayHandle = before.defaultPayHandle } =
+      changes;
+    if (displayName === before.displayName && defaultPayHandle === before.defaultPayHandle)
+      return before;
+    const after = { ...before, displayName, defaultPayHandle };
+    await trx
+      .updateTable('users')
+      .set({ display_name: displayName, default_pay_handle: defaultPayHandle })
+      .where('id', '=', userId)
+      .execute();
+    await updateDrafts(trx, before, after);
+    return after;
+  });
 }

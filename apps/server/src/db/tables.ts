@@ -29,10 +29,21 @@ export interface Tables {
   challenges: {
     hash: string;
     user_id: string | null;
+    new_user_id: string | null;
     display_name: string | null;
     expires_at: string;
   };
-  spent_tokens: { hash: string; expires_at: string };
+  spent_tokens: { hash: string; device_hash: string | null; expires_at: string };
+  sign_in_codes: {
+    session_hash: string;
+    code_hash: string;
+    check_number: string;
+    asker_hash: string | null;
+    approved: Flag;
+    expires_at: string;
+  };
+  deleted_sessions: { token_hash: string; user_id: string | null; used_at: string };
+  apple_revocations: { refresh_token: string; client_id: string; user_id: string | null };
   photos: { bill_id: string; id: string; position: number; jpeg: Buffer };
   bills: {
     id: string;

@@ -220,6 +220,7 @@ const oauthClient = z.object({ clientId: z.string() }).nullable();
 export const signInOptionsAnswer = z
   .toZod<SignInOptions>()(
     z.object({
+      signUp: z.boolean().describe('Whether new accounts can be made'),
       local: z.boolean(),
       passkey: z.object({ rpId: z.string() }).nullable(),
       google: oauthClient,

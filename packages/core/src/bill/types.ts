@@ -177,6 +177,7 @@ export interface User {
 
 /** The ways of signing in that a server offers. Null is one that it is not set up for. */
 export interface SignInOptions {
+  signUp: boolean;
   local: boolean;
   passkey: { rpId: string } | null;
   google: { clientId: string } | null;

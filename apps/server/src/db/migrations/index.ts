@@ -8,6 +8,7 @@ import { indexJoinedBills } from './005-joined-bills';
 import { markLeftovers } from './006-leftovers';
 import { storeDecisions } from './007-decisions';
 import { allowSeveralPhotos } from './008-several-photos';
+import { createAccountUpkeep } from './009-account-upkeep';
 
 /** They run in name order. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   '006-leftovers': { up: markLeftovers },
   '007-decisions': { up: storeDecisions },
   '008-several-photos': { up: allowSeveralPhotos },
+  '009-account-upkeep': { up: createAccountUpkeep },
 };
 
 /** Throws if the database has had a migration that this release does not know. It only reads. */
