@@ -70,7 +70,7 @@ function createSpreader(table: string[]): (line: Line) => Line[] {
 }
 
 /** A line for each claim, then one for what is unclaimed. */
-function claimedLines(
+export function itemLines(
   item: Claimed['items'][number],
   claims: Claim[],
   extras: Extras | undefined,
@@ -116,7 +116,7 @@ export function linesOf(bill: Claimed): Lines {
   const lines: Line[] = [];
   const gifts: Line[] = [];
   for (const item of bill.items) {
-    const claimed = claimedLines(item, groups.get(item.id) ?? [], extras.get(item.id));
+    const claimed = itemLines(item, groups.get(item.id) ?? [], extras.get(item.id));
     const unclaimed = claimed.pop()!;
     let treat: Line | undefined;
     for (const line of claimed) {

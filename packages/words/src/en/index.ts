@@ -3,10 +3,13 @@ import accountRefusals from './accountRefusals';
 import bill from './bill';
 import billRefusals from './billRefusals';
 import clientRefusals from './clientRefusals';
+import breakdown from './breakdown';
 import common from './common';
 import editor from './editor';
 import guest from './guest';
+import host from './host';
 import inputRefusals from './inputRefusals';
+import pay from './pay';
 import scan from './scan';
 import serverRefusals from './serverRefusals';
 import table from './table';
@@ -20,6 +23,9 @@ export default {
     ...clientRefusals,
   },
   table,
+  pay,
+  breakdown,
+  host,
   guest,
   common,
   account,

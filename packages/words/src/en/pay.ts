@@ -1,0 +1,30 @@
+export default {
+  own: {
+    due: 'Pay {{host}}',
+    over: '{{host}} owes you {{amount}}',
+    paid: 'You’re paid up',
+    covered: '{{payer}} pays for you',
+    nothing: 'You owe nothing',
+  },
+  host: {
+    due: '{{name}} owes you',
+    over: 'You owe {{name}} {{amount}}',
+    paid: '{{name}} is paid up',
+    covered: '{{payer}} pays for {{name}}',
+    nothing: '{{name}} owes nothing',
+  },
+  other: {
+    due: '{{name}} owes {{host}}',
+    over: '{{host}} owes {{name}} {{amount}}',
+    paid: '{{name}} is paid up',
+    covered: '{{payer}} pays for {{name}}',
+    nothing: '{{name}} owes nothing',
+  },
+  paidOf: '{{paid}} of {{owed}} paid',
+  payTo: 'Pay to',
+  copyAmount: 'Copy amount',
+  copyHandle: 'Copy payment handle',
+  payFor: 'Pay for {{name}}',
+  stopPayingFor: 'Stop paying for {{name}}',
+  payMyOwn: 'Pay for myself',
+} as const;
