@@ -1,5 +1,13 @@
 // Builds the named parts (default: all) into dist/, skipping those whose inputs are unchanged.
-import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fingerprint, isStamped, root, run, writeStamp } from './workspace.mjs';
@@ -23,15 +31,23 @@ const PARTS = {
     inputs: [...FRONT_END, 'apps/guest'],
     build: (out) => run(`npx vite build --emptyOutDir --outDir ../../${out}`, 'apps/guest'),
   },
+  scanner: {
+    inputs: ['package-lock.json', 'apps/mobile/scanner', 'scripts/precompress.mjs'],
+    build(out) {
+      run(`npx tsx apps/mobile/scanner/build/main.ts ${out}`);
+      run(`node scripts/precompress.mjs ${out} dist/scanner`);
+    },
+  },
   app: {
     inputs: [...FRONT_END, 'apps/mobile', 'scripts/precompress.mjs'],
-    build(out) {
+    async build(out) {
       // Expo exports only into its own project.
       run('npx expo export --platform web --output-dir dist/web', 'apps/mobile');
       renameSync(join(root, 'apps/mobile/dist/web'), join(root, out));
       run(`node apps/mobile/worker/build.mjs ${out}`);
-      run(`node apps/mobile/scanner/build.mjs ${out}/scanner`);
       run(`node scripts/precompress.mjs ${out} dist/app`);
+      await buildPart('scanner');
+      cpSync(join(root, 'dist/scanner'), join(root, out, 'scanner'), { recursive: true });
     },
   },
 };
@@ -68,7 +84,7 @@ async function buildPart(name) {
     if (isStamped(stamp, wanted) && existsSync(join(root, target))) return;
     console.error(`Building the ${name}…`);
     rmSync(join(root, staging), { recursive: true, force: true });
-    PARTS[name].build(staging);
+    await PARTS[name].build(staging);
     rmSync(join(root, target), { recursive: true, force: true });
     renameSync(join(root, staging), join(root, target));
     writeStamp(stamp, wanted);

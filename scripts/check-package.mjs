@@ -85,7 +85,7 @@ async function checkServer(address) {
   const app = await (await call('/')).text();
   assert.match(app, /<script src="\/_expo\//);
   const files = (guestPage + app).match(/\/(b\/assets|_expo)\/[\w./-]+/g);
-  for (const path of new Set([...files, '/scanner/worker.js'])) await (await call(path)).blob();
+  for (const path of new Set([...files, '/scanner/worker-2.js'])) await (await call(path)).blob();
 }
 
 try {

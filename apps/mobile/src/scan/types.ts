@@ -1,10 +1,11 @@
-import type { RecognizedLine } from '@receipt-splitting/core';
+import type { Progress } from '../../scanner/contract';
+
+export type { Progress, Recognition, Turn } from '../../scanner/contract';
+
+export type ScanProgress = Progress | { stage: 'saving' };
 
 export interface RecognizeOptions {
-  signal?: AbortSignal;
-  /** From 0 to 1. The phone's recogniser answers in one step and reports none. */
-  onProgress?: (progress: number) => void;
+  signal: AbortSignal;
+  /** The phone's recogniser answers in one step and reports none. */
+  onProgress: (progress: Progress) => void;
 }
-
-export type ScannerMessage =
-  { progress: number } | { lines: RecognizedLine[] } | { failure: string };

@@ -41,7 +41,7 @@ export const appPages: Routes = async (app, { services }) => {
 
   // A worker obeys the policy of its own file. The recogniser's loads its models and compiles them.
   app.addHook('onRequest', async (request, reply) => {
-    if (request.url === '/scanner/worker.js') {
+    if (request.url.startsWith('/scanner/')) {
       reply.header(
         'content-security-policy',
         contentPolicy(request, { 'script-src': ["'self'", "'wasm-unsafe-eval'"] }),
