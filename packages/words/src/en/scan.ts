@@ -24,7 +24,8 @@ export default {
     'The camera is used only to photograph a receipt, so that you don’t have to type it. You can allow it in this site’s settings, beside the address bar.',
   openSettings: 'Open Settings',
   noCamera: 'The camera isn’t available',
-  cameraUnavailable: 'Close any other app that is using it, or choose a photo of the receipt.',
+  cameraUnavailable:
+    'It is used only to photograph a receipt. Close any other app that has it open, or choose a photo.',
   cameraNeedsHttps:
     'Browsers offer the camera only on https addresses. You can still choose a photo of the receipt, or take one from there.',
   unsupported: 'This browser can’t scan',

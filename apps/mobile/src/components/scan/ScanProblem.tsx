@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { ExclamationTriangleIcon } from 'react-native-heroicons/outline';
 import { StateNotice } from '@/components/common';
 import type { ScanState } from '@/hooks/scan/useScan';
+import { errorText } from '@/i18n';
 
 const IN_BROWSER = Platform.OS === 'web';
 
@@ -39,9 +40,7 @@ export function ScanProblem({ state, onRetake }: ScanProblemProps): ReactElement
       icon={ExclamationTriangleIcon}
       title={t(unsaved ? 'unsaved' : 'failed')}
       message={
-        unsaved
-          ? (state.error as Error).message
-          : t(IN_BROWSER ? 'failedInBrowser' : 'failedOnPhone')
+        unsaved ? errorText(state.error) : t(IN_BROWSER ? 'failedInBrowser' : 'failedOnPhone')
       }
       actionLabel={t('retry')}
       onAction={state.retry}

@@ -15,7 +15,7 @@ export type ScanState =
   /** The photo may be fine, but the recogniser did not load or run. */
   | { step: 'unread'; retry: () => void }
   /** The photo has been read, and a retry only repeats the saving. */
-  | { step: 'unsaved'; error: unknown; retry: () => void };
+  | { step: 'unsaved'; error: Error; retry: () => void };
 
 export interface Scan {
   state: ScanState;
@@ -50,7 +50,7 @@ export function useScan(shareCode: string, onRead: () => void): Scan {
     const { signal, show } = begin();
     const { lines, photo, partial } = reading;
     show({ step: 'reading', progress: { stage: 'saving' } });
-    const outcome = await deliver(lines, photo).catch((error: unknown) => ({ error }));
+    const outcome = await deliver(lines, photo).catch((error: Error) => ({ error }));
     if (outcome === false)
       return show({ step: 'unreadable', cause: partial ? 'script' : 'noItems' });
     if (outcome !== true)
