@@ -1,108 +1,230 @@
-// Stage 2: read each row's amount and label, and say what kind of row it is.
+// Reads one row by itself: its label, its kind, and the amounts that it may stand for.
 import { LIMITS } from '../limits';
-import { sum } from '../money/allocate';
-import { minorUnits } from '../money/currencies';
-import type { Box } from './rows';
-import { DISHES, SUGGESTIONS, VOCABULARY, type Kind } from './vocabulary';
+import { COST } from './costs';
+import type { Customs } from './customs';
+import { endsRow, figuresIn, withSpacedThousands, type Figure, type Notation } from './figures';
+import { splitCount } from './counts';
+import { hasWords, kindOf, mentions, rateOf } from './labels';
+import { lettersOf } from './letters';
+import { COLUMN_TITLES, COURSES, EXTRAS, HEADINGS, type Kind } from './vocabulary';
+
+export interface Price {
+  cents: number;
+  cost: number;
+  /** The print does not say this amount. */
+  guess?: boolean;
+}
 
 export interface Entry {
+  row: number;
   kind: Kind;
   label: string;
+  /** As printed, without its sign; 0 where it could not be read. */
   cents: number;
+  /** What the amount may be, the likeliest first. */
+  prices: Price[];
+  negative: boolean;
   /** Amounts printed before the last one, such as a unit price. */
   earlier: number[];
+  /** The amount is one or two digits alone, as a table's number is. */
+  bare: boolean;
+  count: number | null;
+  rate: number | null;
+  /** The cost of leaving the row out, where there is a reason to think that it is no charge. */
+  spare: number | null;
+  /** Digits that may be what is left of a price. */
+  scrap: string;
+  /** Another row shows the same amount. */
+  echoed?: boolean;
+  /** On the last of several partial sums: what they come to. */
+  closes?: number;
   /** The unpriced rows next to it, which may hold its name or its count. */
   above: string;
   below: string;
 }
 
-const anyOf = (patterns: string[]): RegExp => new RegExp(patterns.join('|'));
-const KINDS = /* @__PURE__ */ VOCABULARY.map(([kind, words]) => ({ kind, pattern: anyOf(words) }));
-const DISH = /* @__PURE__ */ anyOf(DISHES);
-const SUGGESTION = /* @__PURE__ */ anyOf(SUGGESTIONS);
+const labelOf = (head: string, { vatRates }: Customs): string =>
+  head
+    // A tax rate between a counted name and the currency's sign.
+    .replace(/^(\d.*)\s(\d\d?)\s[Ee€]\s?$/, (all, name: string, rate: string) =>
+      vatRates.includes(Number(rate)) ? name : all,
+    )
+    .replace(/(^|[\sa-z])S$/, '$1')
+    .replace(/(^|\s)(?:R[Mp]\.?|EUR|[Ee])[\s-]*$/, '')
+    .replace(/[\s:(*=.\\\p{Sc}-]+$/u, '');
 
-function lettersOf(label: string): string {
-  return label
-    .toLowerCase()
-    .replace(/\d\d?:\d\d\s*[ap]m/, '')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replace(/(t|ta)1/g, '$1l')
-    .replace(/(t)0/g, '$1o')
-    .replace(/\P{L}/gu, '');
-}
+const isNegative = ({ head, tail }: Figure): boolean =>
+  /(?:^|[^-])[-−] ?(?:\p{Sc}|R[Mp]\.? ?)?$|[▲△]$/u.test(head) ||
+  /^ ?[-−](?!\d)/.test(tail) ||
+  (/(?:^|\s)\(\p{Sc}?$/u.test(head) && /^\)/.test(tail));
 
-function kindOf(label: string): Kind {
-  const letters = lettersOf(label);
-  if (DISH.test(letters)) return 'item';
-  return KINDS.find(({ pattern }) => pattern.test(letters))?.kind ?? 'item';
-}
+const isUnitPrice = ({ head, tail }: Figure): boolean =>
+  /(?:@|^\(?\d+(?:[.,]\d+)?\s*(?:uni?d?|kg)?\s*[x×*])\s*(?:\p{Sc}|R[Mp]\.? ?)?$/iu.test(head) ||
+  /^\s*(?:\/|ea)/i.test(tail) ||
+  (/\)/.test(tail) && /\p{L}.*\([^)]*$/u.test(head) && !/\t\(\p{Sc}?$/u.test(head));
 
-/** Matches amounts as this receipt prints them: with the currency's decimals, or in whole units. */
-export function amountReader(boxes: Box[], currency: string): { pattern: RegExp; unit: number } {
-  const places = minorUnits(currency);
-  const decimal = `(?:\\d{1,3}(?:[.,']\\d{3})+|\\d*)[.,] ?\\d{${places}}(?![\\d%]|[.,/:]\\d)`;
-  const whole = `\\d{1,3}(?:[.,]\\d{3})+(?!\\d)|(?<=[¥₩\\\\] ?)\\d+|\\d+(?=[円원])|(?<=\\t)\\d{2,6}$`;
-  const count = (pattern: string): number =>
-    boxes.filter((box) => new RegExp(pattern).test(box.text)).length;
-  return places > 0 && count(decimal) >= count('\\d[.,]\\d{3}$')
-    ? { pattern: new RegExp(decimal, 'g'), unit: 1 }
-    : { pattern: new RegExp(whole, 'g'), unit: 10 ** places };
-}
+type Pricing = Pick<Entry, 'prices' | 'spare'>;
 
-/** Undoes the recogniser's usual slips inside amounts. */
-function tidy(text: string): string {
-  return text
-    .replace(/[oO](?=[.,]\d\d$)|(?<=\d[.,]\d?)[oO](?=[\doO]?$)/g, '0')
-    .replace(/(\d[.,])\t(\d\d)$/, '$1$2')
-    .replace(/(\d\.\d\d)(?=\d+\.\d\d$)/, '$1 ');
-}
-
-export function readEntries(
-  rows: Box[][],
-  { pattern, unit }: ReturnType<typeof amountReader>,
-): Entry[] {
-  const texts = rows.map((row) => tidy(row.map((box) => box.text).join('\t')));
-  const entries: Entry[] = [];
-  let above = '';
-  let previous: Entry | null = null;
-  for (const text of texts) {
-    if (entries.length > 1 && SUGGESTION.test(lettersOf(text))) {
-      if (entries.some((entry) => entry.kind === 'total')) break;
-    }
-    const matches = [...text.matchAll(pattern)];
-    const last = matches[matches.length - 1];
-    const tail = last ? text.slice(last.index + last[0].length) : '';
-    // A line's price ends its row, give or take a currency or a tax class.
-    const priced =
-      last &&
-      lettersOf(tail).length <= 3 &&
-      !/\d\d/.test(tail) &&
-      !/^\s*(?:oz|lb|l\b|%)/i.test(tail);
-    const head = last ? text.slice(0, last.index) : text;
-    const isUnitPrice =
-      /(?:@|^\d+\s*[x×*])\s*\p{Sc}?$/iu.test(head) ||
-      /^\s*(?:\/|ea)/i.test(tail) ||
-      (/\)/.test(tail) && /\p{L}.*\([^)]*$/u.test(head));
-    if (!priced || isUnitPrice) {
-      if (previous) previous.below = text;
-      [above, previous] = [text, null];
-      continue;
-    }
-
-    const amounts = matches.map((match) => Number(match[0].replace(/\D/g, '')) * unit);
-    const cents = amounts.pop()!;
-    const label = head.replace(/[\s:(*-]*(?:\p{Sc}|(?<=[\sa-z])S)?[\s-]*$/u, '');
-    const negative = /(?:^|[\s:\p{Sc}])[-(]\s?\p{Sc}?$/u.test(head) || /^-/.test(tail);
-    const named = kindOf(lettersOf(label).length > 0 ? label : above);
-    // A row of a VAT table: net and tax, then their sum.
-    const isVatRow =
-      amounts.length > 1 && sum(amounts.slice(-2)) === cents && !/\p{L}{4}/u.test(label);
-    const kind = isVatRow ? 'includedTax' : negative && named === 'item' ? 'discount' : named;
-    previous = { kind, label, cents, earlier: amounts, above, below: '' };
-    if (cents > 0 && cents <= LIMITS.amountCents) entries.push(previous);
-    above = '';
+/** What the last figure of a row stands for, and whether it is a line's price at all. */
+function pricing(figure: Figure, count: number | null, notation: Notation): Pricing {
+  const { cents, form, head } = figure;
+  const times = (cost: number, guess?: boolean): Price[] =>
+    count && count > 1 ? [{ cents: cents * count, cost, guess }] : [];
+  if (!endsRow(figure) && kindOf(head) === 'item') {
+    return { prices: [{ cents, cost: head === '' ? COST.slight : COST.odd }], spare: 0 };
   }
-  return entries;
+  if (isUnitPrice(figure) && kindOf(head) === 'item') {
+    return { prices: [{ cents, cost: COST.unusual }, ...times(COST.unusual)], spare: 0 };
+  }
+
+  if (form === 'smudged' && /\t\p{Sc}?$/u.test(head))
+    return { prices: [{ cents, cost: 0 }], spare: COST.unusual };
+  if (form === 'short' || form === 'smudged')
+    return { prices: [{ cents, cost: COST.slight }], spare: 0 };
+  if (form === 'bare' && !notation.whole) {
+    const pointLost = { cents: cents / 10 ** notation.places, cost: COST.odd };
+    return { prices: figure.printed.length > 2 ? [pointLost] : [], spare: 0 };
+  }
+  if (form === 'bare') {
+    const inColumn = /[\t\p{Sc}\\]-?$/u.test(head) || (count !== null && figure.printed.length > 2);
+    return inColumn
+      ? { prices: [{ cents, cost: 0 }, ...times(COST.odd, true)], spare: COST.odd }
+      : {
+          prices: [{ cents, cost: COST.slight }],
+          spare: figure.printed.length < 3 ? 0 : COST.unusual,
+        };
+  }
+  // A currency sign read as a digit, or a digit of the name that touches the price.
+  const shorter = /^\d\d/.test(figure.printed) ? Number(String(cents).slice(1)) : 0;
+  return {
+    prices: [
+      { cents, cost: 0 },
+      ...times(COST.odd, true),
+      { cents: shorter, cost: COST.unexplained, guess: true },
+    ],
+    spare: null,
+  };
+}
+
+/** The line's price is not always in the last column: a rate or a discount may follow it. */
+function otherColumns(last: Figure, earlier: number[], customs: Customs): Price[] {
+  const isRate = last.cents === 0 || customs.vatRates.includes(last.cents / 100);
+  const repeats = earlier.length > 1 && new Set(earlier).size < earlier.length;
+  return earlier
+    .slice(-2)
+    .reverse()
+    .map((cents, at) =>
+      at === 0 && (isRate || repeats || last.form !== 'amount')
+        ? { cents, cost: COST.slight }
+        : { cents, cost: COST.odd, guess: true },
+    );
+}
+
+function kindOfPriced(label: string, cents: number, customs: Customs): Kind {
+  const kind = kindOf(label);
+  // "Rounding" labels the difference on one receipt, and the rounded total on another.
+  return kind === 'rounding' && cents >= Math.max(10 * customs.cashStep, 100) ? 'total' : kind;
+}
+
+function toEntry(figures: Figure[], row: number, notation: Notation, customs: Customs): Entry {
+  const plain = figures[figures.length - 1]!;
+  const spaced = withSpacedThousands(plain, notation);
+  // The number before a price may also be a count.
+  const spacedFirst =
+    spaced &&
+    !spaced.printed.includes('\t') &&
+    (/[\t\p{Sc}]$/u.test(spaced.head) || /^0/.test(plain.printed) || customs.spacedThousands);
+  const [figure, other] = spacedFirst ? [spaced, plain] : [plain, spaced];
+
+  const label = labelOf(figure.head, customs) || (endsRow(figure) ? '' : figure.tail.trim());
+  const count = splitCount(label).count;
+  // A figure before the name is a count or a weight.
+  const earlier = figures
+    .slice(0, -1)
+    .filter(({ head }) => head !== '' || !hasWords(label))
+    .map(({ cents }) => cents);
+  const { prices, spare } = pricing(figure, count, notation);
+  if (other) prices.push({ cents: other.cents, cost: COST.unusual });
+  // "20,00" among whole prices has lost a digit.
+  if (customs.wholePrices && /^\d{1,3}[.,]\d0$/.test(figure.printed)) {
+    prices.push({ cents: figure.cents * 1000, cost: COST.odd, guess: true });
+  }
+  prices.push(...otherColumns(figure, earlier, customs));
+  if (count && count > 1 && earlier[0]) {
+    prices.push({ cents: count * earlier[0], cost: COST.unexplained, guess: true });
+  }
+
+  const cents = prices[0]?.cents ?? 0;
+  const kind = kindOfPriced(label, cents, customs);
+  const uncounted = kind === 'item' && count === null;
+  const isHeading = uncounted && mentions(label, HEADINGS);
+  const isDispensable =
+    isHeading ||
+    (uncounted && (/^[+>]/.test(label) || mentions(label, COURSES) || mentions(label, EXTRAS)));
+  return {
+    row,
+    kind: isHeading && figure.form !== 'amount' ? 'note' : kind,
+    label,
+    cents: cents <= LIMITS.amountCents ? cents : 0,
+    prices: prices.filter(
+      (price, at) =>
+        price.cents > 0 &&
+        price.cents <= LIMITS.amountCents &&
+        prices.findIndex((first) => first.cents === price.cents) === at,
+    ),
+    negative: isNegative(figure),
+    earlier,
+    bare: figure.form === 'bare' && figure.printed.length < 3,
+    count,
+    rate: rateOf(figure.head + ' ' + figure.tail),
+    spare: figure.cents === 0 ? 0 : (spare ?? (isDispensable ? COST.unusual : null)),
+    scrap: figure.form === 'bare' && !notation.whole && hasWords(label) ? figure.printed : '',
+    above: '',
+    below: '',
+  };
+}
+
+/** A row whose amount is missing or garbled. */
+function unread(text: string, row: number): Entry {
+  const [, label = text, cell = ''] = /^(.*)\t([^\t]{1,9})$/.exec(text) ?? [];
+  const kind = kindOf(label);
+  // A sentence that speaks of tax, or a title over the columns, has lost no amount.
+  const isProse =
+    kind !== 'item' &&
+    (lettersOf(label).length > 16 ||
+      (/\s/.test(text) && mentions(text, COLUMN_TITLES) && !/due/i.test(text)));
+  return {
+    row,
+    kind: isProse ? 'note' : kind,
+    label,
+    cents: 0,
+    prices: [],
+    negative: false,
+    earlier: [],
+    bare: false,
+    count: splitCount(label).count,
+    rate: rateOf(text),
+    spare: 0,
+    scrap: hasWords(label) && !hasWords(cell) && !/[:/#]/.test(cell) ? cell.replace(/\D/g, '') : '',
+    above: '',
+    below: '',
+  };
+}
+
+/** One entry, or two where a row reads "Tax 1.19 Total 13.07". */
+export function readRow(text: string, row: number, notation: Notation, customs: Customs): Entry[] {
+  const figures = figuresIn(text, notation);
+  const [first, second] = figures;
+  if (!first) return [unread(text, row)];
+  if (second?.form === 'amount' && figures.length === 2) {
+    const between = second.head.slice(first.head.length + first.printed.length);
+    const isLabel = kindOf(between) !== 'item' || /^\t\p{L}{5}/u.test(between);
+    if (isLabel && kindOf(first.head) !== 'item') {
+      return [
+        { ...first, tail: '' },
+        { ...second, head: between },
+      ].map((figure) => toEntry([figure], row, notation, customs));
+    }
+  }
+  return [toEntry(figures, row, notation, customs)];
 }

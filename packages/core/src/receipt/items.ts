@@ -1,47 +1,70 @@
-// Stage 4: take an item's count and name from its label.
+// Gives each item its name and count.
 import { LIMITS } from '../limits';
 import { checkText } from '../text';
-import type { Entry } from './entries';
+import { splitCount, withoutFigures } from './counts';
+import { hasWords, kindOf, mentions } from './labels';
+import type { Step } from './tally';
 import type { ReceiptItem } from './types';
+import { COLUMN_TITLES, HEADINGS } from './vocabulary';
 
-const UNIT_PRICE = /(?:@\s*|\s[aA]\s?|\s)\p{Sc}?\d+[.,]\d\d\s*$/u;
-const COUNTS = [
-  /^(\d\d?)\s*[x×](?!\d*[.,])\s*/,
-  /\s*\((\d\d?)\s*@[^)]*\)/,
-  /\s*[x×]\s?(\d\d?)$/,
-  /\t(\d\d?)$/,
-  /^(\d\d?)(?:\s+|(?=[*(#$]|\p{L}))(?!oz|pc|in\b)/iu,
-];
-const COUNT_ROW = /^\(?(\d\d?)\s*[x×@]\s*\p{Sc}?\d/iu;
+const COUNT_ROW = /^\(?(\d\d?)\s*(?:un\s*)?[x×@]\D{0,4}([\d.,]+)/i;
+const UNNAMED = '?';
 
-const hasWords = (text: string): boolean => /\p{L}{2}/u.test(text);
-
-function splitCount(label: string): { name: string; count: number } {
-  const pattern = COUNTS.find((candidate) => candidate.test(label));
-  return pattern
-    ? { name: label.replace(pattern, ''), count: Number(pattern.exec(label)![1]) }
-    : { name: label, count: 1 };
+/** Printed text as a name that a bill accepts, or null if nothing of it is left. */
+export function toName(printed: string, maxLength: number): string | null {
+  const text = printed.replace(/^[\s*>+=~-]+|^[x×] |[\s*:=~-]+$/g, '').replace(/\s+/g, ' ');
+  const reading = checkText([...text].slice(0, maxLength).join(''), maxLength);
+  return reading.ok ? reading.text : null;
 }
 
-export function toItem({ label, cents, earlier, above, below }: Entry): ReceiptItem {
-  const own = splitCount(label.replace(UNIT_PRICE, '').trim());
-  const unitCents = earlier.find((amount) => amount > 0 && cents % amount === 0);
-  const countAbove = Number(COUNT_ROW.exec(above)?.[1]);
-  // A count that does not divide the price is more often part of the name: "13 Shrimp Roll".
-  const counted = own.count > 0 && cents % own.count === 0;
-  const count = unitCents ? cents / unitCents : countAbove || (counted ? own.count : 1);
+const couldName = (text: string): boolean =>
+  hasWords(text) &&
+  kindOf(text) === 'item' &&
+  !mentions(text, COLUMN_TITLES) &&
+  !mentions(text, HEADINGS);
 
-  const printed = counted || own.count < 10 ? own.name : label;
-  const name = [printed, below, above].find(hasWords) ?? 'Item';
-  const reading = checkText(
-    [...name.replace(/^[\s*>+]+|[\s*:]+$/g, '').replace(/\s+/g, ' ')]
-      .slice(0, LIMITS.itemName)
-      .join(''),
-    LIMITS.itemName,
-  );
+/** The count in a row such as "2 x 3.50", if that row is about this price. */
+function countFrom(row: string, cents: number): number | undefined {
+  const [, count, unit = ''] = COUNT_ROW.exec(row) ?? [];
+  const product = Number(count) * Number(unit.replace(/\D/g, ''));
+  return product === cents || product * 100 === cents ? Number(count) : undefined;
+}
+
+function toItem({ entry, cents, guess }: Step, neighbours: string[]): ReceiptItem {
+  const { label, earlier, above, below } = entry;
+  const own = splitCount(label);
+  const borrowed = hasWords(label) ? undefined : neighbours.find(couldName);
+  const { name, count } = borrowed ? splitCount(borrowed) : own;
+
+  const stated = own.count ?? countFrom(above, cents) ?? countFrom(below, cents) ?? count ?? 1;
+  // A count that does not divide the price is more often part of the name: "13 Shrimp Roll".
+  const divides = cents % stated === 0;
+  const unitCents = [...earlier].reverse().find((amount) => cents % amount === 0);
+  const byUnit = unitCents && !earlier.includes(cents / stated) ? cents / unitCents : 0;
+  const quantity = byUnit || (divides ? stated : 1);
+
+  const printed = divides || stated < 10 ? name : withoutFigures(borrowed ?? label);
+  // With a unit price, a number that ends the name is the count's column.
+  const uncounted = unitCents
+    ? withoutFigures(printed.replace(new RegExp(`\\s${quantity}$`), ''))
+    : printed;
+  const named = /\p{L}/u.test(uncounted) ? toName(uncounted, LIMITS.itemName) : null;
   return {
-    name: reading.ok ? reading.text : 'Item',
-    quantity: count <= LIMITS.quantity ? count : 1,
+    name: named ?? UNNAMED,
+    quantity: quantity <= LIMITS.quantity ? quantity : 1,
     priceCents: cents,
+    ...(guess || !named ? { doubtful: true } : {}),
   };
+}
+
+export function toItems(steps: Step[]): ReceiptItem[] {
+  // A receipt puts its names all over their figures, or all under them.
+  const nameless = steps.map(({ entry }) => entry).filter(({ label }) => !hasWords(label));
+  const named = (side: 'above' | 'below'): number =>
+    nameless.filter((entry) => couldName(entry[side])).length;
+  const under = named('below') > named('above');
+  return steps.map((step) => {
+    const { above, below } = step.entry;
+    return toItem(step, under ? [below, above] : [above, below]);
+  });
 }

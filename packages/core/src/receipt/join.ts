@@ -9,12 +9,17 @@ type Overlap = Map<number, number>;
 /** Rows that may be lost or garbled in a run, as at a photo's edge. */
 const SLACK = 1;
 
-const sameRow = (a: ReceiptItem, b: ReceiptItem): boolean =>
-  a.priceCents === b.priceCents && readAlike(a.name, b.name);
+type Likeness = (a: ReceiptItem, b: ReceiptItem) => boolean;
+
+const samePrice: Likeness = (a, b) => a.priceCents === b.priceCents;
+const sameRow: Likeness = (a, b) => samePrice(a, b) && readAlike(a.name, b.name);
+
+const hasCharges = ({ taxCents, tipCents, serviceCents }: ReceiptAmounts): boolean =>
+  taxCents + tipCents + serviceCents > 0;
 
 /** Every run of rows that ends the upper photo and starts the lower, as [upper, lower] indexes. */
-function runs(upper: ReceiptItem[], lower: ReceiptItem[]): [number, number][][] {
-  const same = upper.map((a) => lower.map((b) => sameRow(a, b)));
+function runs(upper: ReceiptItem[], lower: ReceiptItem[], alike: Likeness): [number, number][][] {
+  const same = upper.map((a) => lower.map((b) => alike(a, b)));
   const nextPair = (up: number, low: number): [number, number] | undefined => {
     for (let a = up; a <= up + SLACK; a++) {
       for (let b = low; b <= low + SLACK; b++) if (same[a]?.[b]) return [a, b];
@@ -38,12 +43,14 @@ function runs(upper: ReceiptItem[], lower: ReceiptItem[]): [number, number][][] 
 }
 
 /** The longest first, and last none at all. The bottom of a receipt may have been taken first. */
-function overlaps(atHand: ReceiptAmounts, further: ReceiptAmounts): Overlap[] {
-  const below = runs(atHand.items, further.items).map(
+function overlaps(atHand: ReceiptAmounts, further: ReceiptAmounts, alike: Likeness): Overlap[] {
+  const below = runs(atHand.items, further.items, alike).map(
     (run): Overlap => new Map(run.map(([held, added]) => [added, held])),
   );
   const above =
-    atHand.totalCents === null ? [] : runs(further.items, atHand.items).map((run) => new Map(run));
+    atHand.totalCents === null
+      ? []
+      : runs(further.items, atHand.items, alike).map((run) => new Map(run));
   return [...below, ...above, new Map()].sort((a, b) => b.size - a.size);
 }
 
@@ -86,15 +93,21 @@ function combine(
  * both photos show count once; where several rows read alike, the total decides how many those are.
  */
 export function joinReceipts(atHand: ReceiptAmounts, further: ReceiptDraft): JoinedReceipt {
+  const asOne = (alike: Likeness): JoinedReceipt[] =>
+    overlaps(atHand, further, alike).map((overlap) => combine(atHand, further, overlap, true));
   const asAnother = combine(atHand, further, new Map(), false);
-  const totals = new Set([atHand.totalCents, further.totalCents].filter((total) => total !== null));
-  if (totals.size === 2) return asAnother;
+  const [heldIsWhole, furtherIsWhole] = [receiptGap(atHand) === 0, receiptGap(further) === 0];
+  const twoTotals = asAnother.totalCents !== null && atHand.totalCents !== further.totalCents;
+  // The first photo may have ended at a subtotal, which then passed for its total.
+  const mayBeCut = !hasCharges(atHand) && hasCharges(further);
+  if (twoTotals && heldIsWhole && furtherIsWhole && !mayBeCut) return asAnother;
 
-  const asOne = overlaps(atHand, further).map((overlap) => combine(atHand, further, overlap, true));
-  const proven = asOne.find((joined) => receiptGap(joined) === 0);
+  const byName = asOne(sameRow);
+  // Names can be read a row off. Prices alone will do where that is no coincidence.
+  const byPrice = asOne(samePrice).filter(({ repeated }) => repeated > 1 || !furtherIsWhole);
+  const proven = [...byName, ...byPrice].find((joined) => receiptGap(joined) === 0);
   if (proven) return proven;
-  const longest = asOne[0]!;
-  const eitherIsWhole = receiptGap(atHand) === 0 || receiptGap(further) === 0;
+  const longest = byName[0]!;
   const holdsTheOther = longest.repeated === Math.min(atHand.items.length, further.items.length);
-  return eitherIsWhole && !holdsTheOther ? asAnother : longest;
+  return twoTotals || ((heldIsWhole || furtherIsWhole) && !holdsTheOther) ? asAnother : longest;
 }

@@ -1,46 +1,108 @@
-import { LIMITS } from '../limits';
-import { sum } from '../money/allocate';
-import { amountReader, readEntries } from './entries';
-import { toItem } from './items';
-import { bestReading } from './readings';
-import { buildRows, likelyTilts, neighbours, toBoxes } from './rows';
+import { readEntries } from './context';
+import { CLOSE_CALL, COST } from './costs';
+import { customsOf, type Customs } from './customs';
+import { stepsAs, toAmounts } from './draft';
+import type { Entry } from './entries';
+import { tidy, type Notation } from './figures';
+
+import { merchantOf } from './merchant';
+import { likelyRows } from './rows';
+import { bestReadings, type Reading } from './search';
 import type { ReceiptDraft, RecognizedLine } from './types';
-import type { Kind } from './vocabulary';
+
+interface Candidate extends Reading {
+  rows: string[];
+}
 
 /** How much less a reading is believed for each step down the list of likely tilts. */
 const TILT_DOUBT = 0.6;
+const UNPROVEN = 3;
+
+/** Amounts with decimals, or in whole units: the one that this receipt shows more of comes first. */
+function notationsOf(rows: string[], { places, wholePrices }: Customs): Notation[] {
+  const count = (pattern: RegExp): number => rows.filter((row) => pattern.test(row)).length;
+  const decimals = count(new RegExp(`\\d[.,]\\d{${places}}\\D{0,4}$`));
+  const whole = wholePrices || 2 * decimals < Math.max(1, count(/\d[.,]\d{3}\D{0,4}$/));
+  return (places === 0 ? [true] : [whole, !whole]).map((is) => ({ places, whole: is }));
+}
+
+/** A price with nothing beside it suggests that the rows were paired one off. */
+const pairingDoubt = (reading: Reading): number =>
+  stepsAs('item', reading).some(({ entry }) => entry.label === '') ? COST.unusual : 0;
+
+/** A small whole number among prices with decimals is more likely a table's or a guest count. */
+function notationDoubt(reading: Reading): number {
+  const items = stepsAs('item', reading);
+  const bare = items.filter(({ entry }) => entry.bare).length;
+  return bare > 0 && 2 * bare < items.length ? COST.guess : 0;
+}
+
+/** Readings under every likely tilt and notation, best first. */
+function candidates(lines: readonly RecognizedLine[], customs: Customs): Candidate[] {
+  const layouts = likelyRows(lines).flatMap((printed, rank) => {
+    const rows = printed.map(tidy);
+    return notationsOf(rows, customs).map((notation, other) => {
+      let entries: Entry[] | undefined;
+      return {
+        rows,
+        isUsual: other === 0,
+        doubt: Math.sqrt(rank) * TILT_DOUBT + other * COST.odd,
+        entries: () => (entries ??= readEntries(rows, notation, customs)),
+      };
+    });
+  });
+
+  const found: Candidate[] = [];
+  // Most receipts read at little cost, which a first, narrow pass finds quickly.
+  for (let limit of [COST.unexplained, Infinity]) {
+    for (const { rows, isUsual, doubt, entries } of layouts) {
+      if (doubt > limit) continue;
+      for (const reading of bestReadings(entries(), customs, limit - doubt)) {
+        // Without the arithmetic's support, there is little reason to leave the likeliest layout.
+        const cost =
+          reading.cost +
+          doubt * (reading.addsUp ? 1 : UNPROVEN) +
+          pairingDoubt(reading) +
+          (isUsual ? 0 : notationDoubt(reading));
+        if (cost <= limit) found.push({ ...reading, rows, cost });
+        limit = Math.min(limit, cost + CLOSE_CALL);
+      }
+    }
+    if (found.length > 0) break;
+  }
+  return found.sort((a, b) => a.cost - b.cost);
+}
+
+const pricesOf = (reading: Reading): number[] =>
+  stepsAs('item', reading)
+    .map(({ cents }) => cents)
+    .sort((a, b) => a - b);
 
 /** Turns recognised lines into a draft bill. With nothing to read, the draft has no items. */
 export function parseReceipt(lines: readonly RecognizedLine[], currency: string): ReceiptDraft {
-  const boxes = toBoxes(lines);
-  const pairs = neighbours(boxes);
-  const reader = amountReader(boxes, currency);
-  const reading = likelyTilts(boxes, pairs)
-    .map((slope, rank) => {
-      const candidate = bestReading(readEntries(buildRows(boxes, pairs, slope), reader), currency);
-      return { ...candidate, score: candidate.score - Math.sqrt(rank) * TILT_DOUBT };
-    })
-    .reduce((best, next) => (next.score > best.score ? next : best));
-
-  const items = reading.items.slice(0, LIMITS.items).map(toItem);
-  const charge = (kind: Kind, most: number = LIMITS.amountCents): number => {
-    const cents = sum(
-      reading.charges.filter((entry) => entry.kind === kind).map((entry) => entry.cents),
-    );
-    return items.length > 0 && cents <= most ? cents : 0;
+  const nothing = {
+    steps: [],
+    rows: [],
+    totalCents: null,
+    totalInDoubt: false,
+    addsUp: false,
+    cost: 0,
   };
+  const [best = nothing, ...others]: Candidate[] = candidates(lines, customsOf(currency));
+  const amounts = toAmounts(best);
+  const isCloseCall = others.some(
+    (other) =>
+      other.cost <= best.cost + CLOSE_CALL &&
+      `${other.totalCents} ${pricesOf(other)}` !== `${best.totalCents} ${pricesOf(best)}`,
+  );
   return {
-    items,
-    adjustments: [],
-    merchant: null,
-    guessed: false,
-    taxCents: charge('tax'),
-    tipCents: charge('tip'),
-    serviceCents: charge('service'),
-    discountCents: charge(
-      'discount',
-      Math.min(LIMITS.amountCents, sum(items.map((item) => item.priceCents))),
-    ),
-    totalCents: reading.total?.cents ?? null,
+    ...amounts,
+    merchant: merchantOf(best.rows, stepsAs('item', best)[0]?.entry.row ?? 0),
+    guessed:
+      isCloseCall ||
+      (best.cost >= COST.mismatch && best.addsUp) ||
+      best.totalInDoubt ||
+      best.steps.some((step) => step.guess) ||
+      amounts.items.some((item) => item.doubtful),
   };
 }

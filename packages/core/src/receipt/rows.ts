@@ -1,8 +1,8 @@
-// Stage 1: rebuild printed rows from where the recognised lines sit.
+// Rebuilds printed rows from where the recognised lines sit.
 import { sum } from '../money/allocate';
 import type { Point, RecognizedLine } from './types';
 
-export interface Box {
+interface Box {
   text: string;
   left: number;
   right: number;
@@ -14,15 +14,19 @@ export interface Box {
 }
 
 const MAX_LINES = 1000;
-const MAX_TEXT = 200;
+const MAX_TEXT = 120;
+/** Fewer tilts are tried on very many lines, so that their product stays within this. */
+const MAX_LINES_IN_ALL_TILTS = 2400;
 const MAX_SLOPE = 0.2;
 const SLOPE_STEP = 0.005;
+const MAX_NEIGHBOURS = 40;
+const MAX_CELLS = 12;
 const PEAKS_TRIED = 3;
 const NUDGES = [0.025, -0.025, 0.05, -0.05];
 
 const median = (values: number[]): number => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
-export function toBoxes(lines: readonly RecognizedLine[]): Box[] {
+function toBoxes(lines: readonly RecognizedLine[]): Box[] {
   return lines.slice(0, MAX_LINES).flatMap(({ text, corners }) => {
     if (corners.length !== 4 || text.trim() === '') return [];
     const [a, b, c, d] = corners as [Point, Point, Point, Point];
@@ -53,13 +57,15 @@ function offset(a: Box, b: Box, slope: number): number {
 }
 
 /** The pairs that could share a row under some tilt. */
-export function neighbours(boxes: Box[]): [Box, Box][] {
+function neighbours(boxes: Box[]): [Box, Box][] {
   return boxes.flatMap((a) =>
     boxes
       .filter(
         (b) =>
           a.x < b.x && Math.abs(b.y - a.y) < MAX_SLOPE * (b.x - a.x) + a.height && sideBySide(a, b),
       )
+      .sort((b, c) => Math.abs(b.y - a.y) - Math.abs(c.y - a.y))
+      .slice(0, MAX_NEIGHBOURS)
       .map((b): [Box, Box] => [a, b]),
   );
 }
@@ -68,7 +74,7 @@ export function neighbours(boxes: Box[]): [Box, Box][] {
  * The tilts under which the most boxes line up, likeliest first. Evenly spaced rows also line up
  * one row off, so several are kept for the arithmetic to choose from.
  */
-export function likelyTilts(boxes: Box[], pairs: [Box, Box][]): number[] {
+function likelyTilts(boxes: Box[], pairs: [Box, Box][]): number[] {
   const measured = median(boxes.filter((b) => b.right - b.left > 4 * b.height).map((b) => b.slope));
   const steps = Math.round(MAX_SLOPE / SLOPE_STEP);
   const fits = Array.from({ length: 2 * steps + 1 }, (_, step) => {
@@ -86,7 +92,7 @@ export function likelyTilts(boxes: Box[], pairs: [Box, Box][]): number[] {
 }
 
 /** Joins the best-aligned boxes first, and never two that stand above one another. */
-export function buildRows(boxes: Box[], pairs: [Box, Box][], slope: number): Box[][] {
+function buildRows(boxes: Box[], pairs: [Box, Box][], slope: number): Box[][] {
   const rowOf = new Map(boxes.map((box) => [box, [box]]));
   const links = pairs
     .map(([a, b]) => ({ a, b, distance: offset(a, b, slope) }))
@@ -96,7 +102,7 @@ export function buildRows(boxes: Box[], pairs: [Box, Box][], slope: number): Box
     const [first, second] = [rowOf.get(a)!, rowOf.get(b)!];
     const fit = (p: Box): boolean =>
       second.every((q) => sideBySide(p, q) && offset(p, q, slope) < 1);
-    if (first === second || !first.every(fit)) continue;
+    if (first === second || first.length + second.length > MAX_CELLS || !first.every(fit)) continue;
     first.push(...second);
     for (const box of second) rowOf.set(box, first);
   }
@@ -104,4 +110,29 @@ export function buildRows(boxes: Box[], pairs: [Box, Box][], slope: number): Box
   return [...new Set(rowOf.values())]
     .map((row) => row.sort((a, b) => a.x - b.x))
     .sort((a, b) => level(a) - level(b));
+}
+
+/** A row as text, with a tab between boxes that stand apart. */
+function textOf(row: Box[]): string {
+  return row
+    .map((box, at) => {
+      const before = row[at - 1];
+      if (!before) return box.text;
+      return (
+        (box.left - before.right < box.height / 3 && /^\d{3}/.test(box.text) ? ' ' : '\t') +
+        box.text
+      );
+    })
+    .join('')
+    .slice(-MAX_TEXT);
+}
+
+/** The receipt's rows under each likely tilt that gives different ones, likeliest first. */
+export function likelyRows(lines: readonly RecognizedLine[]): string[][] {
+  const boxes = toBoxes(lines);
+  const pairs = neighbours(boxes);
+  const layouts = likelyTilts(boxes, pairs)
+    .slice(0, MAX_LINES_IN_ALL_TILTS / boxes.length)
+    .map((slope) => buildRows(boxes, pairs, slope).map(textOf));
+  return [...new Map(layouts.map((rows) => [rows.join('\n'), rows])).values()];
 }

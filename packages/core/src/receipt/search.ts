@@ -1,0 +1,109 @@
+// Finds the roles for the rows that explain the most printed amounts, by a beam search.
+import { sum } from '../money/allocate';
+import { COST } from './costs';
+import type { Customs } from './customs';
+import type { Entry } from './entries';
+import { waysOn, type Setting } from './roles';
+import { EMPTY, keyOf, stepsOf, type Step, type Tally, type Witness } from './tally';
+
+export interface Reading {
+  steps: Step[];
+  totalCents: number | null;
+  /** The total is only a sum that nothing confirms as the last one. */
+  totalInDoubt: boolean;
+  addsUp: boolean;
+  cost: number;
+}
+
+/** The beam narrows on long receipts, so that the work stays within this many tallies. */
+const TALLIES = 4000;
+const WIDEST_BEAM = 150;
+const READINGS_KEPT = 3;
+
+const WITNESS_COST: Record<Witness, number> = {
+  total: 0,
+  payment: COST.slight,
+  subtotal: COST.unusual,
+  amount: COST.odd,
+};
+
+function finish(
+  tally: Tally,
+  { customs, namesTotal }: Setting,
+): (Omit<Reading, 'steps'> & { tally: Tally }) | null {
+  if (tally.unread || (tally.announced && tally.announced !== tally.running)) return null;
+  const witness = tally.announced ? 'total' : tally.witness;
+  const beforeCharges = (witness === 'subtotal' || witness === 'amount') && tally.tax === 0;
+  const hasTotal = witness !== null && !(beforeCharges && customs.taxOnTop);
+  // Where the receipt names a total, doing without it explains no more than a mismatch does.
+  const withoutTotal = namesTotal ? COST.mismatch : COST.unexplained;
+  const withTotal =
+    witness === 'amount' && tally.running !== tally.items
+      ? COST.slight
+      : WITNESS_COST[witness ?? 'amount'];
+  const isEmpty = tally.items === tally.missing;
+  return {
+    tally,
+    totalCents: hasTotal ? tally.running : null,
+    addsUp: hasTotal && tally.missing === 0,
+    totalInDoubt: hasTotal && beforeCharges,
+    cost: tally.cost + (hasTotal ? withTotal : withoutTotal) + (isEmpty ? COST.odd : 0),
+  };
+}
+
+/** Rows left out between the last charge and a payment of the whole sum were rightly left out. */
+function vouchedByPayment(steps: Step[]): Step[] {
+  let paid = false;
+  let counted = false;
+  return steps.reduceRight<Step[]>((later, step) => {
+    paid ||= step.role === 'paid';
+    counted ||= step.role !== 'paid' && step.role !== 'none';
+    return [paid && !counted && !step.amongItems ? { ...step, guess: false } : step, ...later];
+  }, []);
+}
+
+/** Ranks tallies by their cost and the mismatch that the rows still ahead cannot save them from. */
+function outlook(ahead: Entry[], { namesTotal }: Setting): (tally: Tally) => number {
+  const amounts = (entries: Entry[]): number[] => entries.map(({ cents }) => cents);
+  const totalAhead = ahead.some(({ kind, cents }) => kind === 'total' && cents > 0);
+  const off = ahead.filter(
+    ({ kind, negative }) => negative || kind === 'discount' || kind === 'rounding',
+  );
+  const most = Math.max(...amounts(ahead)) + sum(amounts(off));
+  return ({ cost, stage, items, discount, witness, announced }) => {
+    const isLost = totalAhead
+      ? stage === 'items' && items - discount > most
+      : namesTotal && !witness && !announced;
+    return cost + (isLost ? COST.mismatch : 0);
+  };
+}
+
+/** The most believable readings that cost no more than the limit, best first. */
+export function bestReadings(entries: Entry[], customs: Customs, limit: number): Reading[] {
+  const printed = entries.filter(({ kind }) => kind === 'tax' || kind === 'taxNote');
+  const taxes = printed.flatMap(({ cents, earlier }) => [cents, ...earlier]);
+  const setting = {
+    customs,
+    namesTotal: entries.some(({ kind }) => kind === 'total'),
+    taxes: [...taxes, sum(printed.map(({ cents }) => cents))],
+  };
+  const width = Math.min(WIDEST_BEAM, Math.ceil(TALLIES / entries.length));
+
+  let beam = [EMPTY];
+  for (const [at, entry] of entries.entries()) {
+    const rank = outlook(entries.slice(at + 1), setting);
+    const cheapest = new Map<string, Tally>();
+    for (const next of beam.flatMap((tally) => waysOn(tally, entry, setting))) {
+      if (next.cost > limit) continue;
+      const key = keyOf(next);
+      if (next.cost < (cheapest.get(key)?.cost ?? Infinity)) cheapest.set(key, next);
+    }
+    beam = [...cheapest.values()].sort((a, b) => rank(a) - rank(b)).slice(0, width);
+  }
+  return beam
+    .flatMap((tally) => finish(tally, setting) ?? [])
+    .filter(({ cost }) => cost <= limit)
+    .sort((a, b) => a.cost - b.cost)
+    .slice(0, READINGS_KEPT)
+    .map(({ tally, ...reading }) => ({ ...reading, steps: vouchedByPayment(stepsOf(tally)) }));
+}
