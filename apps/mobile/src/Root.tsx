@@ -13,6 +13,7 @@ import { ToastLayer } from '@/components/global/ToastLayer';
 import { useFontsReady } from '@/config/fonts';
 import { LocaleContext, usableLocale } from '@/hooks/useLocale';
 import '@/i18n';
+import { steerSignIns } from '@/navigation/linking';
 import { Navigation } from '@/navigation/Navigation';
 import { restoreSession } from '@/store/session';
 import { Upkeep } from '@/web/Upkeep';
@@ -30,6 +31,7 @@ export function Root(): ReactElement | null {
       .then(restoreDashboard)
       .then(() => setRestored(true));
   }, []);
+  useEffect(() => steerSignIns(), []);
   useEffect(() => watchReachability(), []);
   useEffect(() => keepQueriesFresh(), []);
   useEffect(() => {

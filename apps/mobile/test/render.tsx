@@ -24,7 +24,9 @@ const Stack = createNativeStackNavigator();
 
 /** Renders inside the app's providers, signed in unless `user` is null. */
 export function renderWithProviders(ui, { user = testUser, offline = false } = {}) {
-  useSession.setState({ user, token: user ? 'test-token' : null, expired: false });
+  // Whatever the last test's session kept in memory goes with it.
+  useSession.setState({ user: null, token: null, ending: null });
+  useSession.setState({ user, token: user ? 'test-token' : null });
   useConnection.setState({ offline });
   dismissToast();
   const queryClient = new QueryClient({
@@ -76,12 +78,14 @@ export function answerRequests(handler) {
       headers,
       body: typeof body === 'string' && body.startsWith('{') ? JSON.parse(body) : body,
     });
-    return {
+    const response = {
       ok: status < 400,
       status,
       headers: new Headers({ 'content-type': 'application/json' }),
       json: async () => json,
       text: async () => JSON.stringify(json),
+      clone: () => response,
     };
+    return response;
   });
 }

@@ -22,23 +22,31 @@ jest.mock('expo-localization', () => {
 });
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
-  CryptoEncoding: { BASE64: 'base64' },
+  CryptoEncoding: { BASE64: 'base64', HEX: 'hex' },
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
   digestStringAsync: async (algorithm, text, { encoding }) =>
     require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
-jest.mock('react-native-keychain', () => {
+// The keychain's and the passkeys' own JavaScript runs. Only their native halves stand in.
+{
+  const { NativeModules, Platform } = require('react-native');
+  Object.defineProperty(Platform, 'Version', { value: Platform.OS === 'ios' ? '18.0' : 35 });
   const entries = new Map();
-  return {
-    ACCESSIBLE: {},
-    getGenericPassword: async ({ service }) => entries.get(service) ?? false,
-    setGenericPassword: async (username, password, { service }) =>
-      entries.set(service, { username, password }),
-    resetGenericPassword: async ({ service }) => entries.delete(service),
+  NativeModules.RNKeychainManager = {
+    entries,
+    getGenericPasswordForOptions: async ({ service }) => entries.get(service) ?? false,
+    setGenericPasswordForOptions: async (options, username, password) => {
+      if (!username || !password) throw new Error('you passed empty or null username/password');
+      entries.set(options.service, { ...options, username, password });
+    },
+    resetGenericPasswordForOptions: async ({ service }) => entries.delete(service),
   };
-});
-
-jest.mock('react-native-passkeys', () => ({ create: jest.fn(), get: jest.fn() }));
+  NativeModules.Passkey = { create: jest.fn(), get: jest.fn() };
+}
+jest.mock('expo-application', () => ({
+  applicationId: 'com.example.receiptsplitting',
+  getAndroidId: () => '9774d56d682e549c',
+}));
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: {
     configure: jest.fn(),

@@ -1,6 +1,6 @@
 export { createApi, createBillApi } from './api/api';
-export type { Credentials, Session } from './api/account';
-export type { Joiner } from './api/api';
+export type { CodeState, Credentials, Session, SignInCode, SignInRequest } from './api/account';
+export type { Api, Joiner } from './api/api';
 export { ApiError } from './api/error';
 export { isGatewayFailure } from './api/request';
 export { routeOf, type BillCommand } from './api/routes';

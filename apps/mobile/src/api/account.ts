@@ -5,13 +5,14 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { createPasskey } from '@/signIn/passkeys';
+import { addPasskey } from '@/signIn/passkeys';
 import { endSession, updateUser, useSession } from '@/store/session';
 import { api } from './client';
 
 const ACCOUNT_KEY = ['account'];
+const PASSKEYS_KEY = ['passkeys'];
 
-type AccountChanges = Pick<User, 'displayName' | 'defaultPayHandle'>;
+type AccountChanges = Partial<Pick<User, 'displayName' | 'defaultPayHandle'>>;
 
 /** The remembered account, brought up to date from the server. */
 export function useAccount(): User | null {
@@ -40,16 +41,25 @@ export function useSaveAccount(): UseMutationResult<User, Error, AccountChanges>
   });
 }
 
-export function useAddPasskey(): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => createPasskey() });
+/** Whether a single passkey is all that opens the account. */
+export function useHasOneWayIn({ provider }: User): boolean {
+  const { data } = useQuery({
+    queryKey: PASSKEYS_KEY,
+    queryFn: () => api.countPasskeys(),
+    enabled: provider === 'passkey',
+  });
+  return data?.count === 1;
 }
 
+export function useAddPasskey(): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: addPasskey,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY }),
+  });
+}
+
+/** If the answer is lost, the next call of any kind is told that the account is deleted. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession() });
-}
-
-/** The device forgets its token even when the server cannot be told to revoke it. */
-export function signOut(): void {
-  api.signOut().catch(() => undefined);
-  endSession();
+  return useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession('deleted') });
 }

@@ -5,17 +5,21 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { reportError } from '@/config/reportError';
-import { DASHBOARD_KEY, useSession } from '@/store/session';
-import { billKeys } from './bills';
+import { useConnection } from '@/store/connection';
+import { COPY_KEYS } from '@/store/deviceData';
+import { restoreSeenBills } from '@/store/seenBills';
+import { useSession } from '@/store/session';
+import { billKeys, loadBillLists } from './bills';
 import { queryClient } from './queryClient';
+import { revokeRetiredTokens } from './signOut';
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
-  key: DASHBOARD_KEY,
+  key: COPY_KEYS.dashboard,
   throttleTime: 0,
 });
 
-/** Keeps one account's dashboard on the device, so that it shows after a cold start offline. */
+/** Keeps one account's lists and bills on the device, so that they show after a cold start offline. */
 async function keepDashboard(userId: string): Promise<void> {
   const options = { queryClient, persister, buster: userId };
   const stop = persistQueryClientSubscribe({
@@ -31,15 +35,23 @@ async function keepDashboard(userId: string): Promise<void> {
     stop();
     stopWatching();
   });
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(reportError);
+  await Promise.all([
+    persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(reportError),
+    restoreSeenBills(userId).catch(reportError),
+  ]);
+  loadBillLists();
 }
 
-/** Restores the signed-in account's dashboard, and follows later sign-ins. */
+/** Restores the signed-in account's dashboard, follows later sign-ins, and finishes sign-outs. */
 export async function restoreDashboard(): Promise<void> {
   queryClient.setQueryDefaults(billKeys.all, { gcTime: Infinity });
   useSession.subscribe((now, before) => {
     if (now.token && !before.token && now.user) void keepDashboard(now.user.id);
   });
+  useConnection.subscribe((now, before) => {
+    if (before.offline && !now.offline) void revokeRetiredTokens();
+  });
+  void revokeRetiredTokens();
   const { user } = useSession.getState();
   if (user) await keepDashboard(user.id);
 }

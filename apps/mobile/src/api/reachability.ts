@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { serverUrl } from '@/config/server';
 import { useConnection } from '@/store/connection';
+import { isStandIn } from './client';
 
 const HEALTH_URL = `${serverUrl}/healthz`;
 const PROBE_MS = 3000;
@@ -9,7 +10,7 @@ async function probe(): Promise<void> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), PROBE_MS);
   const reached = await fetch(HEALTH_URL, { signal: abort.signal }).then(
-    (response) => response.ok,
+    (response) => response.ok && !isStandIn(response),
     () => false,
   );
   clearTimeout(timer);

@@ -5,8 +5,11 @@ import { billKeys } from '@/api/bills';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { useConnection } from '@/store/connection';
+import { seenBill } from '@/store/seenBills';
+import { useSession } from '@/store/session';
 import { afterPaint } from './bill/afterPaint';
 import { openSocket } from './bill/openSocket';
+import { keepSeenBill } from './keepSeenBill';
 
 interface Held {
   live: LiveBill;
@@ -16,8 +19,10 @@ interface Held {
 
 const held = new Map<string, Held>();
 
+const accountId = (): string => useSession.getState().user?.id ?? '';
+
 /** Ties a live bill to the app: its foreground state, its connection and the signed-in account. */
-function connect(live: LiveBill): () => void {
+function connect(live: LiveBill, shareCode: string): () => void {
   let wasOffline = live.getState().offline;
   let askedToJoin = false;
 
@@ -40,9 +45,12 @@ function connect(live: LiveBill): () => void {
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') live.wake();
   });
+  const stopKeeping = keepSeenBill(live, accountId(), shareCode);
   live.start();
+  if (useConnection.getState().offline) live.setOnline(false);
 
   return () => {
+    stopKeeping();
     stopFollowing();
     stopConnection();
     appState.remove();
@@ -55,6 +63,7 @@ function createHeld(shareCode: string): Held {
     api,
     yieldToScreen: afterPaint,
     shareCode,
+    initial: seenBill(accountId(), shareCode),
     openSocket,
     timers: globalThis,
     signedIn: true,
@@ -76,7 +85,7 @@ function heldFor(shareCode: string): Held {
 
 function hold(shareCode: string, entry: Held): () => void {
   held.set(shareCode, entry);
-  if (entry.holders++ === 0) entry.disconnect = connect(entry.live);
+  if (entry.holders++ === 0) entry.disconnect = connect(entry.live, shareCode);
   return () => {
     if (--entry.holders > 0) return;
     entry.disconnect?.();

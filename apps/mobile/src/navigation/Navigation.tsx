@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardTaps } from '@/components/common';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { useSession } from '@/store/session';
 import { later } from './later';
-import { linkingOptions } from './linking';
+import { linkingOptions, signedInNavigation } from './linking';
 import { Tabs } from './Tabs';
 import type { SignedInRoutes, SignedOutRoutes } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -22,29 +22,11 @@ const BreakdownScreen = later('BreakdownScreen');
 const SignedIn = createNativeStackNavigator<SignedInRoutes>();
 const SignedOut = createNativeStackNavigator<SignedOutRoutes>();
 const OWN_HEADER = { headerShown: false };
-const DASHBOARD = { routes: [{ name: 'Tabs' }] };
 
-/** Whoever signs in after a sign-out starts at the dashboard, not at the last person's address. */
-function useSignedOutByChoice(): boolean {
-  const [byChoice, setByChoice] = useState(false);
-  useEffect(
-    () =>
-      useSession.subscribe((now, before) => {
-        if (before.token && !now.token) setByChoice(!now.expired);
-      }),
-    [],
-  );
-  return byChoice;
-}
-
-/**
- * Each stack has its own container. Only the signed-in one reads links, so a link opened while
- * signed out stays untouched and is followed after sign-in.
- */
+/** Each stack has its own container. Only the signed-in one reads links: see `steerSignIns`. */
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
   const signedIn = useSession((state) => state.token !== null);
-  const initialState = useSignedOutByChoice() ? DASHBOARD : undefined;
   const linking = useMemo(() => linkingOptions(), []);
   const shared = {
     theme: useNavigationTheme(),
@@ -63,7 +45,7 @@ export function Navigation(): ReactElement {
     );
   }
   return (
-    <NavigationContainer key="signed-in" linking={linking} initialState={initialState} {...shared}>
+    <NavigationContainer key="signed-in" linking={linking} ref={signedInNavigation} {...shared}>
       <StatusBar style="light" />
       <SignedIn.Navigator screenOptions={OWN_HEADER}>
         <SignedIn.Screen name="Tabs" component={Tabs} />

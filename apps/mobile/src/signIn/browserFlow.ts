@@ -1,5 +1,5 @@
 import { makeRedirectUri, type AuthSessionResult } from 'expo-auth-session';
-import { SignInFailure, type Provider } from './failure';
+import { failureOfAnswer, SignInFailure, type Provider } from './failure';
 
 export const appRedirectUri = (): string =>
   makeRedirectUri({ native: 'receipt-splitting://sign-in' });
@@ -10,7 +10,6 @@ export function returnedParams(
   provider: Provider,
 ): Record<string, string> {
   if (result.type === 'success') return result.params;
-  const refused =
-    result.type === 'error' && !/access_denied|user_cancelled/.test(result.params.error ?? '');
-  throw new SignInFailure(refused || result.type === 'locked' ? 'failed' : 'cancelled', provider);
+  if (result.type === 'error') throw failureOfAnswer(result.params.error, provider);
+  throw new SignInFailure(result.type === 'locked' ? 'failed' : 'cancelled', provider);
 }

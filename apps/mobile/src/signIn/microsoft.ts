@@ -1,5 +1,4 @@
 import type { Credentials } from '@receipt-splitting/client';
-import type { SignInOptions } from '@receipt-splitting/core';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { api } from '@/api/client';
 import { appRedirectUri, returnedParams } from './browserFlow';
@@ -12,11 +11,10 @@ const ENDPOINTS = {
 };
 
 /** The authorization code flow with PKCE, for personal and work accounts alike. */
-export async function microsoftCredentials({ microsoft }: SignInOptions): Promise<Credentials> {
-  if (!microsoft) throw new SignInFailure('notConfigured', 'microsoft');
+export async function microsoftCredentials(clientId: string): Promise<Credentials> {
   const { challenge: nonce } = await api.challenge();
   const client = {
-    clientId: microsoft.clientId,
+    clientId,
     redirectUri: appRedirectUri(),
     scopes: ['openid', 'profile'],
   };

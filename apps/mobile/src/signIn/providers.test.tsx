@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
+import { getAndroidId } from 'expo-application';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { SignInScreen } from '@/screens/account/SignInScreen';
@@ -60,6 +61,7 @@ async function signInWith(
     return session;
   });
   renderWithProviders(<SignInScreen />, { user: null });
+  await screen.findByText(`Sign in with ${provider}`);
   await press('button', `Sign in with ${provider}`);
 }
 
@@ -78,7 +80,10 @@ describe('Google', () => {
   test('sends its token', async () => {
     GoogleSignin.signIn.mockResolvedValueOnce(googleSignedIn('google-token'));
     await signInWith('Google');
-    await expectSignedIn({ provider: 'google', idToken: 'google-token' });
+    // Android repeats its token, so it sends a key that only this phone can repeat with it.
+    const key = createHash('sha256').update(`${getAndroidId()}google-token`).digest('hex');
+    const deviceKey = Platform.OS === 'android' ? key : undefined;
+    await expectSignedIn({ provider: 'google', idToken: 'google-token', deviceKey });
     expect(GoogleSignin.configure).toHaveBeenCalledWith({
       webClientId: 'google-id',
       iosClientId: 'ios-id',

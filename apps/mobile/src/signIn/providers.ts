@@ -1,8 +1,11 @@
 import { ApiError, type Credentials } from '@receipt-splitting/client';
 import type { SignInOptions } from '@receipt-splitting/core';
+import { applicationId } from 'expo-application';
+import { Platform } from 'react-native';
 import { appleCredentials } from './apple';
-import { SignInFailure, type Provider } from './failure';
-import { googleCredentials } from './google';
+import type { Arrival } from './arrival';
+import { SignInFailure, type TokenProvider } from './failure';
+import { googleCredentials, iosClientId } from './google';
 import { microsoftCredentials } from './microsoft';
 
 const FLOWS = {
@@ -11,15 +14,26 @@ const FLOWS = {
   microsoft: microsoftCredentials,
 };
 
+/** The id under which this device asks the provider. Without one, it cannot. */
+export function clientIdOf(provider: TokenProvider, options: SignInOptions): string | undefined {
+  const ios = Platform.OS === 'ios';
+  if (provider === 'google' && ios && !iosClientId()) return undefined;
+  if (provider !== 'apple') return options[provider]?.clientId;
+  return (ios ? options.apple && applicationId : options.apple?.servicesId) ?? undefined;
+}
+
 export async function providerCredentials(
-  provider: Exclude<Provider, 'passkey'>,
-  options: SignInOptions,
+  provider: TokenProvider,
+  clientId: string,
 ): Promise<Credentials> {
   try {
-    return await FLOWS[provider](options);
+    return await FLOWS[provider](clientId);
   } catch (error) {
     if (error instanceof SignInFailure || error instanceof ApiError) throw error;
     const cancelled = (error as { code?: string }).code === 'ERR_REQUEST_CANCELED';
     throw new SignInFailure(cancelled ? 'cancelled' : 'failed', provider);
   }
 }
+
+/** On a phone, each answer comes back to the call that asked for it. */
+export const takeArrival = (): Arrival | null => null;

@@ -2,27 +2,34 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@receipt-splitting/core';
 import { create } from 'zustand';
 import { reportError } from '@/config/reportError';
-import { eraseToken, readToken, writeToken } from './tokenVault';
+import { accountPrefix, COPY_KEYS, eraseUnder } from './deviceData';
+import { restoreRetiredTokens, retireToken } from './retiredTokens';
+import { readVault, writeVault } from './tokenVault';
 import { unsavedPrefix } from './unsavedEdits';
 
-// The account is kept beside the token so that the app opens signed in without a connection.
-const USER_KEY = 'receipt-splitting.user';
-export const DASHBOARD_KEY = 'receipt-splitting.dashboard';
+export type Ending = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
+  /** Kept beside the token, so that the app opens signed in without a connection. */
   user: User | null;
   token: string | null;
-  /** The server ended the last session, rather than the person. */
-  expired: boolean;
+  /** How the last session ended, until the next begins. */
+  ending: Ending | null;
 }
 
-export const useSession = create<SessionState>(() => ({ user: null, token: null, expired: false }));
+export const useSession = create<SessionState>(() => ({ user: null, token: null, ending: null }));
 
 /** Storage that cannot be read leaves the app signed out. */
 export async function restoreSession(): Promise<void> {
   try {
-    const [token, user] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
+    const [token, user] = await Promise.all([
+      readVault('session'),
+      AsyncStorage.getItem(COPY_KEYS.user),
+      restoreRetiredTokens().catch(reportError),
+    ]);
     if (token && user) useSession.setState({ token, user: JSON.parse(user) as User });
+    // An iPhone's keychain outlasts the app's deletion.
+    else if (token) await retireToken(token).then(() => writeVault('session', ''));
   } catch (error) {
     reportError(error);
   }
@@ -30,7 +37,7 @@ export async function restoreSession(): Promise<void> {
 
 function rememberUser(user: User): void {
   useSession.setState({ user });
-  AsyncStorage.setItem(USER_KEY, JSON.stringify(user)).catch(reportError);
+  AsyncStorage.setItem(COPY_KEYS.user, JSON.stringify(user)).catch(reportError);
 }
 
 /** Ignores an answer that arrives after its account has signed out. */
@@ -40,24 +47,18 @@ export function updateUser(user: User): void {
 
 export function beginSession({ token, user }: { token: string; user: User }): void {
   rememberUser(user);
-  useSession.setState({ token, expired: false });
-  writeToken(token).catch(reportError);
-}
-
-/** On the web, the guest page shares this storage, so only the app's own entries go. */
-async function eraseStored(prefixes: string[]): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => prefixes.some((start) => key.startsWith(start))),
-  );
+  useSession.setState({ token, ending: null });
+  writeVault('session', token).catch(reportError);
 }
 
 /** An expired session keeps half-typed bills, for when the same account signs in again. */
-export function endSession({ expired = false } = {}): void {
+export function endSession(ending: Ending): void {
   const { user } = useSession.getState();
-  const halfTyped = user && !expired ? [unsavedPrefix(user.id)] : [];
-  useSession.setState({ user: null, token: null, expired });
-  Promise.all([eraseToken(), eraseStored([USER_KEY, DASHBOARD_KEY, ...halfTyped])]).catch(
-    reportError,
-  );
+  if (!user) return;
+  const ownWork = ending === 'expired' ? [] : [accountPrefix(user.id), unsavedPrefix(user.id)];
+  useSession.setState({ user: null, token: null, ending });
+  Promise.all([
+    writeVault('session', ''),
+    eraseUnder([...Object.values(COPY_KEYS), ...ownWork]),
+  ]).catch(reportError);
 }

@@ -1,14 +1,11 @@
-// A browser has no keychain, so the token lives in the origin's own storage.
-const KEY = 'receipt-splitting.session';
+// A browser has no keychain, so tokens live in the origin's own storage.
+type Slot = 'session' | 'retired';
 
-export async function readToken(): Promise<string | null> {
-  return localStorage.getItem(KEY);
+export async function readVault(slot: Slot): Promise<string | null> {
+  return localStorage.getItem(`receipt-splitting.${slot}`);
 }
 
-export async function writeToken(token: string): Promise<void> {
-  localStorage.setItem(KEY, token);
-}
-
-export async function eraseToken(): Promise<void> {
-  localStorage.removeItem(KEY);
+export async function writeVault(slot: Slot, text: string): Promise<void> {
+  if (text) localStorage.setItem(`receipt-splitting.${slot}`, text);
+  else localStorage.removeItem(`receipt-splitting.${slot}`);
 }

@@ -1,13 +1,35 @@
 import type { SignInOptions, User } from '@receipt-splitting/core';
 import type { Request } from './request';
 
+/** A signed-in device's code, with a secret that the asking device makes and keeps. */
+interface Asker {
+  code: string;
+  secret: string;
+}
+
+export interface SignInCode {
+  code: string;
+  url: string;
+}
+
+export type CodeState = 'none' | 'shown' | 'asked' | 'approved';
+
+export interface SignInRequest {
+  displayName: string;
+  /** To be entered on the signed-in device. */
+  checkNumber: string;
+  approved: boolean;
+}
+
 export type Credentials =
-  | { provider: 'local'; subject: string; displayName: string }
+  | { provider: 'local'; subject: string; displayName: string; orRenamed?: boolean }
+  | ({ provider: 'code' } & Asker)
   | { provider: 'passkey'; challenge: string; credential: object }
   | {
       provider: 'google' | 'apple' | 'microsoft';
       idToken: string;
       nonce?: string;
+      deviceKey?: string;
       authorizationCode?: string;
       displayName?: string;
     };
@@ -27,6 +49,12 @@ export interface AccountApi {
   passkeyOptions<Options>(displayName?: string): Promise<Options>;
   /** Answers a session when the passkey made a new account. */
   addPasskey(challenge: string, credential: object): Promise<Session | undefined>;
+  countPasskeys(): Promise<{ count: number }>;
+  createSignInCode(): Promise<SignInCode>;
+  signInCode(): Promise<{ state: CodeState }>;
+  deleteSignInCode(): Promise<void>;
+  askToSignIn(asker: Asker): Promise<SignInRequest>;
+  approveSignIn(checkNumber: string): Promise<void>;
   me(): Promise<User>;
   updateMe(fields: Partial<Pick<User, 'displayName' | 'defaultPayHandle'>>): Promise<User>;
   deleteMe(): Promise<void>;
@@ -40,6 +68,12 @@ export function accountCalls(request: Request): AccountApi {
     signOut: () => request('DELETE', '/sessions/current'),
     passkeyOptions: (displayName) => request('POST', '/passkey-options', { displayName }),
     addPasskey: (challenge, credential) => request('POST', '/passkeys', { challenge, credential }),
+    countPasskeys: () => request('GET', '/passkeys'),
+    createSignInCode: () => request('POST', '/sign-in-code'),
+    signInCode: () => request('GET', '/sign-in-code'),
+    deleteSignInCode: () => request('DELETE', '/sign-in-code'),
+    askToSignIn: (asker) => request('POST', '/sign-in-requests', asker),
+    approveSignIn: (checkNumber) => request('PUT', '/sign-in-code/approval', { checkNumber }),
     me: () => request('GET', '/me'),
     updateMe: (fields) => request('PATCH', '/me', fields),
     deleteMe: () => request('DELETE', '/me'),

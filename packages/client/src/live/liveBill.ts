@@ -200,6 +200,7 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
 
   return {
     getState: () => state,
+    confirmed: () => sync.read().bill,
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -80,6 +80,8 @@ export type Outcome = { ok: true } | { ok: false; error: ApiError };
 export interface LiveBill {
   /** The same object until something changes. */
   getState(): LiveState;
+  /** The bill as the server holds it, without unconfirmed taps: fit to keep as a later `initial`. */
+  confirmed(): UnsplitView | null;
   subscribe(listener: () => void): () => void;
   start(): void;
   /** Ends the socket, polling and repeats; calls under way finish. `start` resumes. */

@@ -1,90 +1,50 @@
-import { useState, type ReactElement } from 'react';
+import type { User } from '@receipt-splitting/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  ArrowRightStartOnRectangleIcon,
-  FingerPrintIcon,
-  TrashIcon,
-} from 'react-native-heroicons/outline';
-import { signOut, useAddPasskey, useDeleteAccount } from '@/api/account';
-import { useFailureText } from '@/api/signIn';
-import { PillButton, Sheet, TextField, Txt } from '@/components/common';
+import { FingerPrintIcon } from 'react-native-heroicons/outline';
+import { useAddPasskey, useHasOneWayIn } from '@/api/account';
+import { isAvailable, useSignInOptions } from '@/api/signIn';
+import { PillButton, Txt } from '@/components/common';
 import { useConnection } from '@/store/connection';
 import { showToast } from '@/store/toast';
+import { DeleteAccount } from './DeleteAccount';
+import { ErrorLine } from './ErrorLine';
+import { OtherDevice } from './OtherDevice';
+import { SignOut } from './SignOut';
 
-function DeleteForm(): ReactElement {
+export function AccountActions({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('account');
-  const [typed, setTyped] = useState('');
-  const deletion = useDeleteAccount();
-  return (
-    <>
-      <Txt variant="small" tone="muted">
-        {t('deleteWarning')}
-      </Txt>
-      <TextField
-        label={t('deleteConfirmation')}
-        error={deletion.error?.message}
-        value={typed}
-        onChangeText={setTyped}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <PillButton
-        variant="danger"
-        label={t('deleteForGood')}
-        disabled={typed.trim() !== 'DELETE'}
-        loading={deletion.isPending}
-        onPress={() => deletion.mutate()}
-      />
-    </>
-  );
-}
-
-export function AccountActions(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
   const offline = useConnection((state) => state.offline);
+  const options = useSignInOptions().data;
+  const oneWayIn = useHasOneWayIn(user);
   const passkey = useAddPasskey();
-  const problem = useFailureText(passkey.error);
-  const [deleting, setDeleting] = useState(false);
   return (
     <View className="gap-3">
       <Txt role="heading" variant="section" className="px-2">
         {t('section')}
       </Txt>
-      <PillButton
-        variant="outline"
-        icon={FingerPrintIcon}
-        label={t('addPasskey')}
-        disabled={offline}
-        loading={passkey.isPending}
-        onPress={() => passkey.mutate(undefined, { onSuccess: () => showToast(t('passkeyAdded')) })}
-      />
-      {problem ? (
-        <Txt role="alert" variant="small" tone="danger">
-          {problem}
+      {oneWayIn && (
+        <Txt variant="small" tone="warning" className="rounded-card bg-warning-tint p-4">
+          {t('onePasskey')}
         </Txt>
-      ) : null}
-      <PillButton
-        variant="outline"
-        icon={ArrowRightStartOnRectangleIcon}
-        label={t('common:settings.signOut')}
-        onPress={signOut}
-      />
-      <PillButton
-        variant="danger"
-        icon={TrashIcon}
-        label={t('delete')}
-        disabled={offline}
-        onPress={() => setDeleting(true)}
-      />
-      <Sheet
-        visible={deleting}
-        title={t('delete')}
-        icon={TrashIcon}
-        onClose={() => setDeleting(false)}
-      >
-        <DeleteForm />
-      </Sheet>
+      )}
+      {(!options || isAvailable('passkey', options)) && (
+        <PillButton
+          variant="outline"
+          icon={FingerPrintIcon}
+          label={t('addPasskey')}
+          disabled={offline}
+          loading={passkey.isPending}
+          onPress={() =>
+            passkey.mutate(undefined, { onSuccess: () => showToast(t('passkeyAdded')) })
+          }
+        />
+      )}
+      <ErrorLine error={passkey.error} />
+      <OtherDevice />
+      <SignOut userId={user.id} />
+      <DeleteAccount />
     </View>
   );
 }

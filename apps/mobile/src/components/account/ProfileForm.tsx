@@ -6,9 +6,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSaveAccount } from '@/api/account';
-import { Card, PillButton, TextField, Txt } from '@/components/common';
+import { Card, PillButton, TextField } from '@/components/common';
 import { useConnection } from '@/store/connection';
 import { showToast } from '@/store/toast';
+import { ErrorLine } from './ErrorLine';
 
 const formSchema = z.object({ displayName: displayNameSchema, defaultPayHandle: payHandleSchema });
 
@@ -26,13 +27,18 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
     values: fieldsOf(user),
     resetOptions: { keepDirtyValues: true },
   });
-  const submit = handleSubmit((changes) =>
-    save.mutate(changes, {
-      onSuccess: (saved) => {
-        reset(fieldsOf(saved), { keepDirtyValues: false });
-        showToast(t('settings.saved'));
+  // Only what was edited here is sent: another device may have changed the other field.
+  const { displayName: nameEdited, defaultPayHandle: handleEdited } = formState.dirtyFields;
+  const submit = handleSubmit(({ displayName, defaultPayHandle }) =>
+    save.mutate(
+      { ...(nameEdited && { displayName }), ...(handleEdited && { defaultPayHandle }) },
+      {
+        onSuccess: (saved) => {
+          reset(fieldsOf(saved), { keepDirtyValues: false });
+          showToast(t('settings.saved'));
+        },
       },
-    }),
+    ),
   );
 
   return (
@@ -73,11 +79,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
           />
         )}
       />
-      {save.error ? (
-        <Txt role="alert" variant="small" tone="danger">
-          {save.error.message}
-        </Txt>
-      ) : null}
+      <ErrorLine error={save.error} />
       <PillButton
         label={t('settings.save')}
         loading={save.isPending}

@@ -7,13 +7,13 @@ import QRCode from 'react-native-qrcode-svg';
 // Dark on white in both themes: many cameras cannot read an inverted code.
 const { ink, card } = palettes.light;
 
-export const QrTile = memo(function QrTile({ url }: { url: string }) {
+export const QrTile = memo(function QrTile({ url, label }: { url: string; label?: string }) {
   const { t } = useTranslation('bill');
   return (
     <View
       accessible
       role="img"
-      aria-label={t('share.qr')}
+      aria-label={label ?? t('share.qr')}
       className="self-center rounded-panel border border-divider p-7"
       style={{ backgroundColor: card }}
     >

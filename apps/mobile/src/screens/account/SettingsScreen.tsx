@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement | null {
           </Txt>
           <ProfileForm user={user} />
         </View>
-        <AccountActions />
+        <AccountActions user={user} />
       </ScrollView>
     </Frame>
   );

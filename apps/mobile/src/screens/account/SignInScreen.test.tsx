@@ -1,25 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { get } from 'react-native-passkeys';
+import { NativeModules } from 'react-native';
 import { restoreSession, useSession } from '@/store/session';
-import { readToken } from '@/store/tokenVault';
+import { readVault } from '@/store/tokenVault';
 import { answerRequests, renderWithProviders, testUser } from '../../../test/render';
 import { SignInScreen } from './SignInScreen';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
+const { create, get } = NativeModules.Passkey;
+
 const OPTIONS = {
+  signUp: true,
   local: true,
   passkey: { rpId: 'localhost' },
-  google: { clientId: 'web' },
+  google: null,
   apple: null,
-  microsoft: null,
+  microsoft: { clientId: 'web' },
 };
 
-async function openSignIn(answerSession) {
+async function openSignIn(answerSession, options = {}) {
   answerRequests((request) => {
-    if (request.path === '/api/sign-in-options') return [200, OPTIONS];
+    if (request.path === '/api/sign-in-options') return [200, { ...OPTIONS, ...options }];
     return request.path === '/api/challenges'
       ? [200, { challenge: 'abc' }]
       : answerSession(request);
@@ -29,14 +32,59 @@ async function openSignIn(answerSession) {
   return view;
 }
 
-test('a provider that is not set up says so', async () => {
+test('what works comes first, and what is not set up is disabled', async () => {
   await openSignIn();
-  press('Sign in with Microsoft');
-  expect(await screen.findByText('Microsoft sign-in isn’t set up on this server.')).toBeTruthy();
+  const buttons = screen.getAllByRole('button', { name: /^Sign in with/ });
+  expect(
+    buttons.map(({ props }) => [props.accessibilityLabel, props.accessibilityState.disabled]),
+  ).toEqual([
+    ['Sign in with Microsoft', false],
+    ['Sign in with a passkey', false],
+    ['Sign in with Google', true],
+    ['Sign in with Apple', true],
+  ]);
+  expect(screen.getByText('Not set up here')).toBeOnTheScreen();
+});
+
+test('with sign-up closed, no new passkey is offered', async () => {
+  await openSignIn(undefined, { signUp: false });
+  expect(screen.queryByRole('button', { name: /New here/ })).toBeNull();
+  expect(screen.getByText('This server isn’t taking new accounts.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['no passkey', () => Promise.reject({ code: 'NoCredentials' }), /has no passkey for this app/],
+  ['a deleted account’s passkey', async () => '{"id":"key"}', /belongs to no account/],
+])('a device with %s is told so, and not to try again', async (_, answer, message) => {
+  get.mockImplementationOnce(answer);
+  await openSignIn(() => [401, { code: 'sign_in_failed', reason: 'passkeyUnknown', message: '' }]);
+  press('Sign in with a passkey');
+  await screen.findByText(message);
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('a sign-up that never reached the server is sent again, with the same passkey', async () => {
+  create.mockResolvedValueOnce('{"id":"key"}');
+  const answers = [
+    () => Promise.reject(new Error()),
+    () => [200, { token: 'new', user: testUser }],
+  ];
+  await openSignIn(({ path }) =>
+    path === '/api/passkeys'
+      ? answers.shift()()
+      : [200, { challenge: 'abc', user: { id: 'dXNlcg' } }],
+  );
+  press('New here? Create a passkey');
+  type('Name on your bills', 'Noor');
+  press('Create passkey');
+  await screen.findByText(/No connection/);
+  press('Create passkey');
+  await waitFor(() => expect(useSession.getState().token).toBe('new'));
+  expect(create).toHaveBeenCalledTimes(1);
 });
 
 test('a cancelled passkey is shown inline, and a retry signs in', async () => {
-  get.mockRejectedValueOnce(new Error('UserCancelled')).mockResolvedValueOnce({ id: 'key' });
+  get.mockRejectedValueOnce({ code: 'UserCancelled' }).mockResolvedValueOnce('{"id":"key"}');
   await openSignIn(({ body }) => [
     200,
     { token: `${body.challenge} ${body.credential.id}`, user: testUser },
@@ -54,7 +102,7 @@ test('keeps the token in the keychain alone, and restores it at the next start',
   ]);
   type('Your name', ' Alex ');
   press('Continue');
-  await waitFor(async () => expect(await readToken()).toBe('secret'));
+  await waitFor(async () => expect(await readVault('session')).toBe('secret'));
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain('secret');
 
@@ -72,11 +120,11 @@ test('asks for a name before it calls the server', async () => {
   expect(answer).not.toHaveBeenCalled();
 });
 
-test('shows a refusal, keeps the name and offers a retry', async () => {
+test('shows a refusal, and keeps the name', async () => {
   await openSignIn(() => [403, { code: 'forbidden', message: 'Set LOCAL_SIGN_IN' }]);
   type('Your name', 'Alex');
   press('Continue');
   await screen.findByText('Set LOCAL_SIGN_IN');
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex');
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReceiptArt } from '@/components/account/ReceiptArt';
 import { SignInChoices } from '@/components/account/SignInChoices';
 import { Txt } from '@/components/common';
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 
 /** On a shorter screen the picture would push every way in below the fold. */
@@ -22,6 +23,7 @@ export function SignInScreen(): ReactElement {
         className="flex-1 bg-panel"
         style={{ paddingTop: insets.top, paddingBottom: keyboardShown ? 0 : insets.bottom }}
       >
+        <OfflineBanner />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow gap-6 px-6 py-8"

@@ -89,5 +89,5 @@ test('a refused token ends the session', async () => {
   answerRequests(() => [401, { code: 'unauthorized', message: 'Sign in again' }]);
   renderScreen(BillsScreen);
   await screen.findByText('Sign in again');
-  expect(useSession.getState()).toEqual({ user: null, token: null, expired: true });
+  expect(useSession.getState()).toEqual({ user: null, token: null, ending: 'expired' });
 });

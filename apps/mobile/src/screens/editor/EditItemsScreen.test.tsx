@@ -180,12 +180,12 @@ test('typing outlasts an expired session, for the same account alone', async () 
     });
   const first = await open();
   await type('Item 1 name', 'Secret nachos');
-  await leave(first, { expired: true });
+  await leave(first, 'expired');
 
   // This server takes everyone for the host, so only the device's own keys keep them apart.
   const other = await open({ user: { ...testUser, id: 'user-2' } });
   expect(field('Item 1 name')).toHaveDisplayValue('Nachos');
-  await leave(other);
+  await leave(other, 'signedOut');
 
   await open();
   expect(field('Item 1 name')).toHaveDisplayValue('Secret nachos');
