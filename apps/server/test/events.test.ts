@@ -1,7 +1,8 @@
 import { applyEvents, paidTally, reckon, totalOf } from '@receipt-splitting/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { CONTENTS, line, newGuest, seedBill, startServer } from './support';
+import { expect, test, vi } from 'vitest';
+import { expectBalances, expectFairShares } from '../../../packages/core/test/laws/checks';
+import { CONTENTS, line, listen, newGuest, seedBill, startServer } from './support';
 
 const ITEM_IDS = ['a', 'b', 'c', 'd'];
 const item = fc.constantFrom(...ITEM_IDS);
@@ -39,23 +40,48 @@ const anyCall = fc.oneof(
     `/participants/${at(n)}?moveClaimsTo=${at(to)}`,
   ]),
   calls(2, [seat, fc.boolean()], (at, n, paid) => ['PUT', `/participants/${at(n)}/paid`, { paid }]),
-  calls(1, [seat], (at, n) => ['PUT', `/participants/${at(n)}/treated`, {}]),
+  calls(2, [seat, fc.boolean()], (at, n, treated) => [
+    'PUT',
+    `/participants/${at(n)}/treated`,
+    { treated },
+  ]),
+  calls(2, [seat, fc.option(seat)], (at, n, payer) => [
+    'PUT',
+    `/participants/${at(n)}/payer`,
+    { payerId: payer === null ? null : at(payer) },
+  ]),
+  calls(1, [seat], (at, n) => ['PATCH', `/participants/${at(n)}`, { displayName: 'Jo' }]),
+  calls(2, [seat], (at, n) => ['PUT', '/membership', { participantId: at(n) }, newGuest()]),
+  calls(1, [fc.boolean()], (_, joiningClosed) => ['PATCH', '', { joiningClosed }]),
   calls(1, [fc.boolean()], (_, splitUnclaimed) => [
     'PUT',
     '/status',
     { status: 'locked', splitUnclaimed },
   ]),
-  calls(4, [], () => ['PUT', '/status', { status: 'open' }]),
+  calls(4, [fc.boolean()], (_, splitUnclaimed) => [
+    'PUT',
+    '/status',
+    { status: 'open', splitUnclaimed },
+  ]),
   calls(1, [fc.constantFrom('@a', '🍕', null)], (_, payHandle) => ['PATCH', '', { payHandle }]),
   calls(
     2,
-    [lines, cents, fc.constantFrom(null, 12.5), fc.constantFrom('even', 'proportional')],
-    (_, drawn, amount, tipPercent, tipMode) => [
+    [
+      lines,
+      cents,
+      fc.constantFrom(null, 12.5),
+      fc.constantFrom('even', 'proportional'),
+      fc.option(fc.constantFrom('discount', 'tax', 'service')),
+    ],
+    (_, drawn, amount, tipPercent, tipMode, kind) => [
       'PUT',
       '/contents',
       {
         ...CONTENTS,
         items: drawn.map((values) => line(...values)),
+        adjustments: kind
+          ? [{ id: 'x', kind, cents: drawn[1][1], itemIds: [drawn[0][0], drawn[1][0]] }]
+          : undefined,
         serviceCents: amount,
         discountCents: drawn[0][1],
         receiptTotalCents: amount,
@@ -76,6 +102,7 @@ test('a call’s events turn the old bill into the one that the server returns a
   await fc.assert(
     fc.asyncProperty(fc.array(anyCall, { minLength: 30, maxLength: 50 }), async (steps) => {
       const bill = await seedBill(server, { contents });
+      const { socket, messages } = await listen(server, bill);
       let view = await bill.read();
       for (const step of steps) {
         const people = view.participants;
@@ -83,10 +110,11 @@ test('a call’s events turn the old bill into the one that the server returns a
         const answer = await bill.call(guest ?? bill.host, method, path, body);
         expect(answer.status).toBeLessThan(500);
         if (answer.status === 200) {
-          // A join answers with the bill; its one event is the person whom that bill adds.
-          const events = guest
-            ? [{ type: 'participant.joined', participant: answer.body.participants.at(-1) }]
-            : answer.body.events;
+          // A join answers with the bill, so its events are those that the room hears.
+          const heard = () => messages.find(({ version }) => version === answer.body.version);
+          const { events } = guest
+            ? await vi.waitUntil(heard, { interval: 5, timeout: 20_000 })
+            : answer.body;
           const version = view.version + Math.min(events.length, 1);
           const next = applyEvents(view, events);
           view = { ...next, ...reckon(next), version };
@@ -95,9 +123,18 @@ test('a call’s events turn the old bill into the one that the server returns a
         expect(await bill.read()).toEqual(view);
         expect((await reader.call(bill.host, 'GET', bill.path)).body).toEqual(view);
       }
+      socket.close();
+      expectFairShares(view, view);
+      expectBalances(view, view);
       const { bills } = (await server.call(bill.host, 'GET', '/bills?limit=1')).body;
       expect(bills).toMatchObject([
-        { totalCents: totalOf(view), ...paidTally(view.participants, view) },
+        {
+          totalCents: totalOf(view),
+          ...paidTally(view.participants, view),
+          toCollectCents: view.toCollectCents,
+          settled: view.settled,
+          owedCents: view.balances[0].owedCents,
+        },
       ]);
       finished.push({ bill, view });
     }),

@@ -10,7 +10,7 @@ const REMEMBERED_DEPARTURES = 200;
 
 type Entry = Pick<
   Selectable<Tables['participants']>,
-  'id' | 'user_id' | 'guest_token_hash' | 'is_host' | 'withdrawn'
+  'id' | 'user_id' | 'guest_token_hash' | 'is_host'
 >;
 
 const keysOf = (entry: Entry): string[] =>
@@ -19,13 +19,13 @@ const keysOf = (entry: Entry): string[] =>
 function readEntries(trx: Db, billId: string): Promise<Entry[]> {
   return trx
     .selectFrom('participants')
-    .select(['id', 'user_id', 'guest_token_hash', 'is_host', 'withdrawn'])
+    .select(['id', 'user_id', 'guest_token_hash', 'is_host'])
     .where('bill_id', '=', billId)
     .execute();
 }
 
 export async function readHolders(trx: Db, billId: string, known?: Entry[]): Promise<Holders> {
-  const entries = (known ?? (await readEntries(trx, billId))).filter((entry) => !entry.withdrawn);
+  const entries = known ?? (await readEntries(trx, billId));
   const departures = await trx
     .selectFrom('departures')
     .select(['owner', 'kind', 'heir_id', 'carries_on'])
@@ -116,4 +116,15 @@ export async function writeDeparture(
     await entry.set({ user_id: leaver.user_id }).where('id', '=', heir.id).execute();
   }
   await forgetOldDepartures(trx, billId);
+}
+
+/** A deleted account's entry stays, but nobody holds it: the browsers that shared it have left. */
+export async function writeWithdrawal(trx: Db, bill: Bill, participantId: string): Promise<void> {
+  await writeDeparture(trx, bill, participantId, { kind: 'left' });
+  await trx
+    .updateTable('participants')
+    .set({ guest_token_hash: null })
+    .where('bill_id', '=', bill.id)
+    .where('id', '=', participantId)
+    .execute();
 }

@@ -17,7 +17,7 @@ import { billNotFound, Refused } from '../http/errors';
 import type { Rooms } from '../live/rooms';
 import { newShareCode, SHARE_CODE } from '../secrets';
 import { BillCache } from './cache';
-import { writeOwner } from './holders';
+import { writeOwner, writeWithdrawal } from './holders';
 import { lockBill, readBill, readSnapshot, readVersions } from './read';
 import { actorOn, ownerKey, type StoredBill } from './stored';
 import { entryTaken, storeChange } from './storeChange';
@@ -174,6 +174,7 @@ export class BillService {
     const { bill } = before;
     const events = withdrawal(bill, participantId);
     await writeBill(trx, bill, { ...applyEvents(bill, events), version: bill.version + 1 });
+    await writeWithdrawal(trx, bill, participantId);
     return events;
   }
 

@@ -1,7 +1,7 @@
 // The laws about what a command may change, on every step of random evenings.
 import { describe, expect, test } from 'vitest';
 import { linesOf, reckon, splitBill } from '../../src';
-import { after, as, claim, contents, link, pay, treat, UNLOCK } from '../table';
+import { after, as, claim, contents, link, pay, remove, treat, UNLOCK } from '../table';
 import { expectWithin, slackOf, withAccounts } from './checks';
 import { forEachBill, forEachStep, run } from './histories';
 import { PARTS } from './oracle';
@@ -136,6 +136,18 @@ describe('Kept', () => {
       const others = ({ participants }) =>
         participants.filter(({ id }) => !restated || id !== command.participantId);
       expect(paidIn(others(bill))).toBe(paidIn(others(before)));
+    });
+  });
+
+  test('whoever is removed or merged, no payment goes with them', () => {
+    forEachBill((entered) => {
+      const before = opened(entered);
+      for (const { id } of before.participants) {
+        for (const heir of [undefined, before.participants.at(-1).id, 'host']) {
+          const { bill } = run(before, as('host'), remove(id, heir));
+          expect(paidIn(bill.participants)).toBe(paidIn(before.participants));
+        }
+      }
     });
   });
 
