@@ -1,22 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { giveAuthenticator } from './support/passkeys';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const openSettings = (page) => page.getByLabel('Settings', { exact: true }).first().click();
 const DINNER = { title: 'Taco night', items: [{ name: 'Tacos', priceCents: 1200 }] };
-
-async function giveAuthenticator(page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 async function signOutAndUsePasskey(page) {
   await button(page, 'Sign out').click();
@@ -57,6 +44,9 @@ test('a passkey makes an account and signs in to it with no name', async ({ newP
   await page.getByLabel('Name on your bills').fill('Noor');
   await button(page, 'Create passkey').click();
   await openSettings(page);
+  await expect(page.getByText(/One passkey is your only way in/)).toBeVisible();
+  await button(page, 'Add a passkey').click();
+  await expect(page.getByText('This device already has a passkey for your account.')).toBeVisible();
   await signOutAndUsePasskey(page);
   await expect(page.getByText('Signed in with a passkey')).toBeVisible();
   await expect(page.getByLabel('Your name')).toHaveValue('Noor');
@@ -112,4 +102,60 @@ test('a draft can be deleted', async ({ openHost }) => {
   await button(host, 'Delete draft').click();
   await button(host, 'Delete').click();
   await expect(host.getByText('No bills yet')).toBeVisible();
+});
+
+test('two devices each change one field, and the new name opens the same bills', async ({
+  seedBill,
+  openHost,
+}) => {
+  await seedBill(DINNER);
+  const [phone, laptop] = [await openHost(), await openHost()];
+  for (const page of [phone, laptop]) {
+    await Promise.all([page.waitForResponse('**/api/me'), openSettings(page)]);
+  }
+  await phone.getByLabel('Default payment handle').fill('@maya');
+  await button(phone, 'Save changes').click();
+  await expect(phone.getByText('Changes saved')).toBeVisible();
+  await laptop.getByLabel('Your name').fill('Maya K');
+  await button(laptop, 'Save changes').click();
+  await expect(laptop.getByLabel('Default payment handle')).toHaveValue('@maya');
+
+  await button(laptop, 'Sign out').click();
+  await button(laptop, 'Continue').waitFor();
+  await laptop.getByLabel('Your name').fill('Maya K');
+  await button(laptop, 'Continue').click();
+  await expect(laptop.getByText('Taco night')).toBeVisible();
+});
+
+test('a code from one device signs in another, once its number is entered', async ({
+  seedBill,
+  openHost,
+  newPhone,
+  server,
+}) => {
+  await seedBill(DINNER);
+  const [old, fresh, late] = [await openHost(), await newPhone(), await newPhone()];
+  await openSettings(old);
+  await button(old, 'Sign in another device').click();
+  const code = await old.getByText(/^\w{5}-\w{5}$/).innerText();
+
+  await fresh.goto(`${server.url}/sign-in#device=${code}`);
+  await button(fresh, 'Ask to sign in').click();
+  await expect(fresh.getByText(/To sign in as Maya/)).toBeVisible();
+  const number = await fresh.getByText(/^\d{3}$/).innerText();
+
+  await late.goto(server.url);
+  await button(late, 'Use a code from another device').click();
+  await late.getByLabel('Code', { exact: true }).fill(code);
+  await button(late, 'Ask to sign in').click();
+  await expect(late.getByText(/That code is wrong, used or expired/)).toBeVisible();
+
+  const field = old.getByLabel('Number shown on that device');
+  await field.fill(number === '000' ? '001' : '000');
+  await button(old, 'Sign it in').click();
+  await expect(old.getByText(/That isn’t the number/)).toBeVisible();
+  await field.fill(number);
+  await button(old, 'Sign it in').click();
+  await expect(fresh.getByText('Taco night')).toBeVisible();
+  expect(fresh.url()).toBe(`${server.url}/`);
 });
