@@ -23,7 +23,7 @@ const PARTS = {
       const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
       const external = Object.keys(dependencies).map((name) => `--external:${name}`);
       run(
-        `npx esbuild apps/server/src/main.ts --bundle --platform=node --format=esm --log-level=warning --outdir=${out} ${external.join(' ')}`,
+        `npx esbuild main=apps/server/src/main.ts decoder=apps/server/src/photos/decoder.js --bundle --platform=node --format=esm --log-level=warning --outdir=${out} ${external.join(' ')}`,
       );
     },
   },

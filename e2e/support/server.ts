@@ -31,11 +31,12 @@ export async function freePort(): Promise<number> {
 
 /**
  * Runs the built server as its own process, on loopback, with an empty database.
- * Its log goes to the file descriptor `logs`, if given. `main` names another build's entry.
+ * Its log goes to the file descriptor `logs`, if given. `launcher` is a command to run it under. `main` names another build's entry.
  */
 export async function startServer(
   settings: Record<string, string> = {},
   logs: 'ignore' | number = 'ignore',
+  launcher: string[] = [],
   main = MAIN,
 ): Promise<RunningServer> {
   const port = await freePort();
@@ -52,7 +53,8 @@ export async function startServer(
   const running = (): boolean => child.exitCode === null && child.signalCode === null;
 
   async function start(): Promise<void> {
-    child = spawn(process.execPath, [main], { env, stdio: ['ignore', logs, 'inherit'] });
+    const [program, ...words] = [...launcher, process.execPath, main];
+    child = spawn(program!, words, { env, stdio: ['ignore', logs, 'inherit'] });
     for (let attempt = 0; attempt < 1200 && running(); attempt += 1) {
       const health = await fetch(`${url}/healthz`).catch(() => null);
       if (health?.ok) return;

@@ -3,11 +3,14 @@ import { resolve } from 'node:path';
 import manifest from '../../../package.json';
 import { buildServer, listeningPort } from './app';
 import { backUp } from './db/backup';
+import { copyToPostgres } from './db/copy';
+import { holdDataFolder } from './db/dataFolder';
 import { HELP, startFailure, startNotice, usageFailure } from './terminalText';
 import { readSettings } from './settings';
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  if (!settings.databaseUrl) process.once('exit', holdDataFolder(settings.dataDir));
   const app = await buildServer(settings);
   try {
     await app.listen({ port: settings.port, host: settings.host });
@@ -29,6 +32,11 @@ function backUpTo(file: string): void {
   console.log(`Backed up to ${target}`);
 }
 
+async function copy(): Promise<void> {
+  const rows = await copyToPostgres(readSettings(process.env));
+  console.log(`Copied ${rows} rows. Start the server with this DATABASE_URL.`);
+}
+
 async function main(words: string[]): Promise<void> {
   const [first, file] = words;
   if (words.length === 0) await serve();
@@ -37,6 +45,7 @@ async function main(words: string[]): Promise<void> {
     console.log(manifest.version);
   else if (words.length === 2 && first === 'backup' && file && !file.startsWith('-'))
     backUpTo(file);
+  else if (words.length === 1 && first === 'copy-to-postgres') await copy();
   else throw new Error(usageFailure(words));
 }
 

@@ -12,6 +12,12 @@ export interface SocketLimits {
   process: number;
 }
 
+export interface Quotas {
+  accountBills: number;
+  accountPhotoMegabytes: number;
+  serverPhotoMegabytes: number | undefined;
+}
+
 export interface Settings {
   port: number;
   host: string;
@@ -22,6 +28,7 @@ export interface Settings {
   publicUrl: string | undefined;
   trustProxy: boolean | string[];
   rateLimits: boolean;
+  quotas: Quotas;
   localSignIn: 'off' | 'loopback' | 'network';
   /** Whether new accounts can be made. */
   signUp: boolean;
@@ -54,6 +61,11 @@ function oneOf<const T extends [string, ...string[]]>(...values: T) {
   return z.enum(values, `must be one of ${values.join(', ')}`);
 }
 
+const wholeNumber = z
+  .string()
+  .regex(/^\d{1,9}$/, 'must be a whole number')
+  .transform(Number);
+
 const environmentSchema = providerVariables.extend({
   PORT: z
     .string()
@@ -79,6 +91,9 @@ const environmentSchema = providerVariables.extend({
       'must be true, false, or the addresses of your proxies separated by commas',
     )
     .default(false),
+  ACCOUNT_BILLS: wholeNumber.default(10_000),
+  ACCOUNT_PHOTO_MB: wholeNumber.default(1000),
+  SERVER_PHOTO_MB: wholeNumber.optional(),
   RATE_LIMITS: oneOf('on', 'off').default('on'),
   LOCAL_SIGN_IN: oneOf('off', 'loopback', 'network').default('off'),
   SIGN_UP: oneOf('open', 'closed').default('open'),
@@ -117,6 +132,11 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     publicUrl: given.PUBLIC_URL,
     trustProxy: given.TRUST_PROXY,
     rateLimits,
+    quotas: {
+      accountBills: given.ACCOUNT_BILLS,
+      accountPhotoMegabytes: given.ACCOUNT_PHOTO_MB,
+      serverPhotoMegabytes: given.SERVER_PHOTO_MB,
+    },
     localSignIn: given.LOCAL_SIGN_IN,
     signUp: given.SIGN_UP === 'open',
     providers: providerSettings(given),

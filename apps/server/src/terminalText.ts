@@ -4,8 +4,9 @@ import { relyingPartyId } from './accounts/passkeys';
 import { isLoopbackAddress, publicOrigin } from './addresses';
 import type { Settings } from './settings';
 
-const USAGE = `Usage: receipt-splitting                Serve the API, the app and the guest page
-       receipt-splitting backup <file>  Copy the SQLite database, even while it is in use
+const USAGE = `Usage: receipt-splitting                   Serve the API, the app and the guest page
+       receipt-splitting backup <file>     Copy the SQLite database, even while it is in use
+       receipt-splitting copy-to-postgres  Copy it into the empty database at DATABASE_URL
        receipt-splitting --help | --version`;
 
 export const HELP = `${USAGE}
@@ -21,6 +22,11 @@ Settings are environment variables:
   TRUST_PROXY     true, or the addresses of your proxies (false)
   RATE_LIMITS     on or off (on)
   LOG_LEVEL       silent, error, warn or info (warn)
+
+Quotas:
+  ACCOUNT_BILLS     Bills that one account may host (10000)
+  ACCOUNT_PHOTO_MB  Megabytes of photos for one account (1000)
+  SERVER_PHOTO_MB   Megabytes of photos in all (as the disk allows)
 
 Sign-in providers and app links, each off until set:
   GOOGLE_CLIENT_IDS, MICROSOFT_CLIENT_ID, APP_ID, ANDROID_CERTIFICATES,
@@ -77,6 +83,7 @@ export function startFailure(error: unknown): string {
     return 'SQLite was not built, since npm skipped the install script of better-sqlite3. Allow that script and install again.';
   }
   if (syscall === 'listen' || syscall === 'getaddrinfo') return `Check HOST and PORT: ${message}`;
-  if (syscall === 'mkdir' || code?.startsWith('SQLITE_')) return `Check DATA_DIR: ${message}`;
+  if (syscall === 'mkdir' || code === 'ENOSPC' || code?.startsWith('SQLITE_'))
+    return `Check DATA_DIR: ${message}`;
   return message;
 }

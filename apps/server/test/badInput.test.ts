@@ -102,6 +102,12 @@ test('odd addresses get a 4xx in the usual shape', async () => {
   for (const code of ['AAAAAAAAAA', 'short', '%00', '%zz', 'x'.repeat(500), 'AAAAAAAAAA/nothing']) {
     const { status, body } = await server.call(null, 'GET', `/bills/${code}`);
     expect(Math.floor(status / 100)).toBe(4);
-    expect(Object.keys(body)).toEqual(['code', 'message']);
+    expect(Object.keys(body)).toEqual(['code', 'reason', 'message']);
   }
+});
+
+test('a refused name says why in a way that can be translated', async () => {
+  const bill = await seedBill(await startServer());
+  const { body } = await bill.call(bill.host, 'PATCH', '', { title: 'a'.repeat(61) });
+  expect(body).toMatchObject({ field: 'title', reason: 'textTooLong', values: { count: 60 } });
 });

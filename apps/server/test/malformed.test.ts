@@ -251,6 +251,7 @@ test.each(CALLS.map((call) => [call.route, call]))(
         expect(reply.json(), sent).toMatchObject({
           code: expect.any(String),
           message: expect.any(String),
+          reason: expect.any(String),
         });
       }
       // The rest would otherwise meet only a missing bill or session.

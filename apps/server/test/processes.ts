@@ -12,16 +12,21 @@ const BUILD = fileURLToPath(new URL('../../../scripts/build.mjs', import.meta.ur
 beforeAll(() => void execFileSync(process.execPath, [BUILD, 'server']));
 
 /** The built server as a process of its own, killed when the test ends. */
-export async function startProcess(env = {}, logs = undefined) {
+export async function startProcess(env = {}, logs = undefined, launcher = undefined) {
   const databaseUrl = env.DATABASE_URL ?? (await newDatabaseUrl());
-  const server = await startServer({ RATE_LIMITS: 'off', ...env, DATABASE_URL: databaseUrl }, logs);
+  const server = await startServer(
+    { RATE_LIMITS: 'off', ...env, DATABASE_URL: databaseUrl },
+    logs,
+    launcher,
+  );
   onTestFinished(server.dispose);
 
   async function call(who, method, path, payload) {
+    const isForm = payload instanceof FormData;
     const response = await fetch(`${server.url}/api${path}`, {
       method,
-      headers: { 'content-type': 'application/json', ...who?.headers },
-      body: JSON.stringify(payload),
+      headers: { ...(!isForm && { 'content-type': 'application/json' }), ...who?.headers },
+      body: isForm ? payload : JSON.stringify(payload),
     });
     const text = await response.text();
     return { status: response.status, body: text && JSON.parse(text) };
@@ -38,7 +43,11 @@ export function peakMegabytes(server) {
 
 export const UNAVAILABLE = {
   status: 503,
-  body: { code: 'unavailable', message: expect.stringContaining('Try again') },
+  body: {
+    code: 'unavailable',
+    reason: 'unavailable',
+    message: expect.stringContaining('Try again'),
+  },
 };
 
 /** A bill of 200 items and its guests. `claims` lists every claim that they could make. */

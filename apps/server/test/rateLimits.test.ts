@@ -110,6 +110,14 @@ test('sign-ins and joins count by address, but not a repeated join', async () =>
   expect((await join(sam)).status).toBe(200);
 });
 
+test('a flood of joins to a full bill leaves the next table free to join', async () => {
+  const server = await limitedServer();
+  const [full, next] = [await seedBill(server), await seedBill(server)];
+  const join = () => full.call(newGuest(), 'PUT', '/membership', { displayName: 'Sam' });
+  expect((await exhaust('join', join)).body.reason).toBe('tooManyJoins');
+  expect((await next.join('Ana')).id).toBeTruthy();
+});
+
 describe('while someone guesses share codes', () => {
   test('a right guess gets the answer of a wrong one, until the minute is over', async () => {
     const server = await limitedServer();
@@ -215,6 +223,11 @@ test.each([
   ['2001:db8::1:0:0:7', '2001:db8::', true],
   ['2001:db8:0:1::7', '2001:db8:0:2::7', false],
   ['::ffff:192.0.2.7', '::ffff:192.0.2.8', false],
+  ['::ffff:c000:207', '192.0.2.7', true],
+  ['192.0.2.7:50001', '192.0.2.7:50002', true],
+  ['192.0.2.7:50001', '192.0.2.8:50001', false],
+  ['[2001:db8::7]:50001', '2001:db8::8', true],
+  ['made up', 'and another', true],
 ])('whether %s and %s are one network: %s', (first, second, same) => {
   expect(networkOf({ ip: first }) === networkOf({ ip: second })).toBe(same);
 });

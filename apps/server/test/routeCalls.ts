@@ -2,8 +2,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { photoForm } from './routeTable';
-import { listen, newGuest, seedBill, startServer, tempDir } from './support';
+import { listen, newGuest, runSql, seedBill, startServer, tempDir } from './support';
 
 const BUILDS = {
   'guest/index.html': '<!--page--><!--data-->',
@@ -40,7 +39,12 @@ export async function setScene(server, status) {
   await bill.call(host, 'POST', '/participants', { id: 'pat', displayName: 'Patricia' });
   await bill.call(host, 'POST', '/participants', { id: 'lou', displayName: 'Louisa' });
   await bill.call(host, 'PUT', '/items/b/claims/pat', {});
-  await bill.call(host, 'POST', '/photos', photoForm({ id: 'front' }));
+  // An upload would start a decoder for each of hundreds of scenes.
+  const jpeg = server.databaseUrl ? "'\\xffd8'" : "x'ffd8'";
+  await runSql(
+    server,
+    `insert into photos select id, 'front', 0, ${jpeg} from bills where share_code = '${bill.shareCode}'`,
+  );
   const people = {
     host,
     member: await bill.join('Omar', await server.signIn('Omar')),

@@ -64,3 +64,17 @@ test('a socket that stops reading is dropped, and its neighbour misses nothing',
   expect(await stalled.closed).toBe(1006);
   await eventually(() => expect(reading.messages).toHaveLength(1 + saves));
 });
+
+test('a socket that pings and never reads the answers is dropped', async () => {
+  const server = await startServer({}, { heartbeatMs: 3600_000 });
+  const { socket } = await listen(server, await seedBill(server));
+  socket.on('error', () => {}).pause();
+  const { clients } = server.app.websocketServer;
+  // About 50 MB, far more than the system's buffers hold.
+  for (let round = 0; round < 400 && clients.size > 0; round += 1) {
+    for (let n = 0; n < 1000; n += 1) socket.ping(Buffer.alloc(125));
+    await new Promise(setImmediate);
+  }
+  await eventually(() => expect(clients.size).toBe(0));
+  socket.terminate();
+});

@@ -25,7 +25,7 @@ export const accountRoutes: Routes = async (app, { services }) => {
 
   app.delete('/me', { schema: schemas.deleteAccount }, async (request, reply) => {
     const { id, provider } = memberOf(request).user;
-    await prepareDeletion(db, id);
+    await services.storage.erase(() => prepareDeletion(db, id));
     await bills.eraseAccount(id);
     if (provider === 'apple') startUpkeep();
     return reply.code(204).send();

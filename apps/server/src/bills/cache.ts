@@ -1,67 +1,58 @@
+import { createHash, randomBytes } from 'node:crypto';
 import { applyEvents, type BillEvent, type BillMessage } from '@receipt-splitting/core';
-import type { StoredBill } from './stored';
+import { LRUCache } from 'lru-cache';
+import type { Revision, StoredBill } from './stored';
 
 /** About 100 bytes a row: room for thousands of everyday bills, or 48 of the largest. */
 const DEFAULT_MAX_ROWS = 500_000;
 const ROWS_PER_BILL = 10;
+const STAMP_BYTES = 9;
 /** The frequent events. Others may come with a change of owners, which no message tells. */
 const TAPS: BillEvent['type'][] = ['claim.added', 'claim.removed', 'item.changed'];
+
+const areTaps = (events: BillEvent[]): boolean => events.every(({ type }) => TAPS.includes(type));
 
 function rowsOf({ bill }: StoredBill): number {
   return ROWS_PER_BILL + bill.items.length + bill.participants.length + bill.claims.length;
 }
 
+/** After taps, every server that has the bill and hears them works out the same stamp. */
+export function stampAfter({ stamp }: StoredBill, events: BillEvent[]): string {
+  const bytes = areTaps(events)
+    ? createHash('sha256').update(stamp).update(JSON.stringify(events)).digest()
+    : randomBytes(STAMP_BYTES);
+  return bytes.toString('base64url', 0, STAMP_BYTES);
+}
+
 /**
- * The most recently used bills. An entry is only ever served for the version that the database
+ * The most recently used bills. An entry is only ever served for the revision that the database
  * holds, so it stays right when another process writes.
  */
 export class BillCache {
-  readonly #entries = new Map<string, StoredBill>();
-  readonly #maxRows: number;
-  #rows = 0;
+  readonly #entries: LRUCache<string, StoredBill>;
 
   constructor(maxRows = DEFAULT_MAX_ROWS) {
-    this.#maxRows = maxRows;
+    this.#entries = new LRUCache({ maxSize: maxRows, sizeCalculation: rowsOf });
   }
 
-  get(shareCode: string, version: number): StoredBill | undefined {
+  get(shareCode: string, { version, stamp }: Revision): StoredBill | undefined {
     const stored = this.#entries.get(shareCode);
-    if (stored?.bill.version !== version) return undefined;
-    this.keep(stored);
-    return stored;
+    return stored?.bill.version === version && stored.stamp === stamp ? stored : undefined;
   }
 
-  keep(stored: StoredBill): void {
-    this.drop(stored.bill.shareCode);
+  set(stored: StoredBill): void {
     this.#entries.set(stored.bill.shareCode, stored);
-    this.#rows += rowsOf(stored);
-    for (const oldest of this.#entries.keys()) {
-      if (this.#rows <= this.#maxRows) break;
-      this.drop(oldest);
-    }
   }
 
   /** Follows a committed write, so that another server's claim does not cost a reading of the bill. */
   follow(shareCode: string, { version, events }: BillMessage): void {
-    const stored = this.#entries.get(shareCode);
+    const stored = this.#entries.peek(shareCode);
     if (!stored || stored.bill.version >= version) return;
-    if (stored.bill.version === version - 1 && events.every(({ type }) => TAPS.includes(type))) {
-      this.keep({ ...stored, bill: { ...applyEvents(stored.bill, events), version } });
+    if (stored.bill.version === version - 1 && areTaps(events)) {
+      const bill = { ...applyEvents(stored.bill, events), version };
+      this.set({ ...stored, bill, stamp: stampAfter(stored, events) });
     } else {
-      this.drop(shareCode);
+      this.#entries.delete(shareCode);
     }
-  }
-
-  /** After a gap in the messages: a database that failed over may use a version a second time. */
-  clear(): void {
-    this.#entries.clear();
-    this.#rows = 0;
-  }
-
-  drop(shareCode: string): void {
-    const stored = this.#entries.get(shareCode);
-    if (!stored) return;
-    this.#entries.delete(shareCode);
-    this.#rows -= rowsOf(stored);
   }
 }

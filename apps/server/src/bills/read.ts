@@ -2,7 +2,7 @@ import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
 import { readHolders } from './holders';
 import { billFromRow, claimFromRow, itemFromRow, participantFromRow } from './rows';
-import type { StoredBill } from './stored';
+import type { Revision, StoredBill } from './stored';
 
 /** The current version of each of these bills that exists. */
 export async function readVersions(db: Db, shareCodes: string[]): Promise<Map<string, number>> {
@@ -18,15 +18,22 @@ export async function readVersions(db: Db, shareCodes: string[]): Promise<Map<st
   return versions;
 }
 
-/** Holds the bill's row until the transaction ends, and returns its version. */
-export async function lockBill(trx: Db, shareCode: string): Promise<number | undefined> {
-  const row = await trx
-    .selectFrom('bills')
-    .select('version')
-    .where('share_code', '=', shareCode)
-    .forUpdate()
-    .executeTakeFirst();
-  return row?.version;
+function revisionOf(db: Db, shareCode: string) {
+  return db.selectFrom('bills').select(['version', 'stamp']).where('share_code', '=', shareCode);
+}
+
+export function readRevision(db: Db, shareCode: string): Promise<Revision | undefined> {
+  return revisionOf(db, shareCode).executeTakeFirst();
+}
+
+/** Holds the bill's row until the transaction ends. */
+export function lockBill(trx: Db, shareCode: string): Promise<Revision | undefined> {
+  return revisionOf(trx, shareCode).forUpdate().executeTakeFirst();
+}
+
+/** Until the transaction ends, the user gains no bill, entry or photo by any other. */
+export async function lockUser(trx: Db, userId: string): Promise<void> {
+  await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
 }
 
 /** Reads a whole bill as of one moment. It takes no lock and writes nothing. */
@@ -74,6 +81,7 @@ export async function readBill(trx: Db, shareCode: string): Promise<StoredBill |
       participants: people.map(participantFromRow),
       claims: claims.map(claimFromRow),
     },
+    stamp: row.stamp,
     ...(await readHolders(trx, row.id, people)),
   };
 }

@@ -45,7 +45,7 @@ export const createBill = {
   summary: 'Create a draft. A repeat returns it to its host',
   body: newBillSchema,
   response: { 200: billAnswer },
-  refusals: [409] as const,
+  refusals: [409, 507] as const,
 };
 
 export const getBill = {

@@ -4,27 +4,25 @@ import {
   canRead,
   decide,
   newBill,
-  withdrawal,
   type Bill,
-  type BillEvent,
   type BillMessage,
   type Command,
 } from '@receipt-splitting/core';
 import type { Caller } from '../accounts/caller';
 import { holdUser } from '../accounts/store';
+import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { billNotFound, Refused } from '../http/errors';
-import type { Rooms } from '../live/rooms';
+import type { Publish, Rooms } from '../live/rooms';
 import { newShareCode, SHARE_CODE } from '../secrets';
-import { BillCache } from './cache';
-import { writeOwner, writeWithdrawal } from './holders';
-import { lockBill, readBill, readSnapshot, readVersions } from './read';
+import { messageOf } from './billMessage';
+import { BillCache, stampAfter } from './cache';
+import { eraseAccountStep } from './eraseAccount';
+import { writeOwner } from './holders';
+import { lockBill, lockUser, readBill, readRevision, readSnapshot } from './read';
 import { actorOn, ownerKey, type StoredBill } from './stored';
 import { entryTaken, storeChange } from './storeChange';
-import { eraseBill, insertBill, writeBill } from './write';
-
-/** Past this length, a refetch, which is compressed, costs a phone less than the events. */
-const MAX_EVENTS_LENGTH = 64 * 1024;
+import { eraseBill, insertBill } from './write';
 
 export interface Outcome {
   message: BillMessage;
@@ -32,42 +30,39 @@ export interface Outcome {
   stored: StoredBill;
 }
 
-function messageOf(version: number, events: BillEvent[]): BillMessage {
-  const fits = JSON.stringify(events).length <= MAX_EVENTS_LENGTH;
-  return { version, events: fits ? events : [{ type: 'bill.changed' }] };
-}
-
 /**
  * The one way in which bills are read and changed. The rules themselves live in core.
  * Locks go in one order, so that writers never deadlock: a user, then bills by share code.
  */
 export class BillService {
+  readonly #storage: Storage;
   readonly #db: Db;
   readonly #rooms: Rooms;
+  readonly #billsPerAccount: number;
   readonly #cache = new BillCache();
 
-  constructor(db: Db, rooms: Rooms) {
-    this.#db = db;
+  constructor(storage: Storage, rooms: Rooms, billsPerAccount: number) {
+    this.#storage = storage;
+    this.#db = storage.db;
     this.#rooms = rooms;
-    rooms.subscribe({
-      hear: (shareCode, message) => this.#cache.follow(shareCode, message),
-      catchUp: async () => this.#cache.clear(),
-    });
+    this.#billsPerAccount = billsPerAccount;
+    rooms.subscribe({ hear: (shareCode, message) => this.#cache.follow(shareCode, message) });
   }
 
   /** The bill, if it exists and this caller may see it. */
   async find(shareCode: string, caller: Caller | null): Promise<StoredBill | undefined> {
     if (!SHARE_CODE.test(shareCode)) return undefined;
-    const version = (await readVersions(this.#db, [shareCode])).get(shareCode);
-    if (version === undefined) return undefined;
-    const stored = this.#cache.get(shareCode, version) ?? (await readSnapshot(this.#db, shareCode));
+    const revision = await readRevision(this.#db, shareCode);
+    if (!revision) return undefined;
+    const stored =
+      this.#cache.get(shareCode, revision) ?? (await readSnapshot(this.#db, shareCode));
     if (!stored) return undefined;
-    this.#cache.keep(stored);
+    this.#cache.set(stored);
     return canRead(stored.bill, actorOn(stored, caller)) ? stored : undefined;
   }
 
   /** Creates a draft. Repeating the call returns the same bill, to its host only. */
-  create(
+  async create(
     host: Required<Caller>,
     details: Pick<Bill, 'id' | 'title' | 'currency'>,
   ): Promise<StoredBill> {
@@ -80,108 +75,91 @@ export class BillService {
       host: { id: hostId, displayName: user.displayName },
       now: new Date().toISOString(),
     });
+    const hasRoom = await this.#storage.hasRoomFor('bill');
     return this.#db.transaction().execute(async (trx) => {
+      await lockUser(trx, user.id);
       await holdUser(trx, user.id);
-      if (await insertBill(trx, bill, user.id)) {
-        await writeOwner(trx, bill.id, hostId, host);
-        return { bill, owners: new Map([[ownerKey(host), hostId]]), notices: new Map() };
-      }
-      const own = await trx
-        .selectFrom('bills')
-        .select('share_code')
-        .where('id', '=', bill.id)
-        .where('host_user_id', '=', user.id)
-        .executeTakeFirst();
+      const hosted = trx.selectFrom('bills').where('host_user_id', '=', user.id);
+      const own = await hosted.select('share_code').where('id', '=', bill.id).executeTakeFirst();
       const existing = own && (await this.#lock(trx, own.share_code));
       if (existing) return existing;
-      throw new Refused({ status: 409, code: 'conflict', field: 'id', reason: 'idTaken' });
+
+      const limit = this.#billsPerAccount;
+      const { count } = await hosted
+        .select(({ fn }) => fn.countAll().as('count'))
+        .executeTakeFirstOrThrow();
+      if (Number(count) >= limit)
+        throw new Refused({
+          status: 409,
+          code: 'over_quota',
+          reason: 'billQuota',
+          values: { limit },
+        });
+      if (!hasRoom)
+        throw new Refused({ status: 507, code: 'storage_full', reason: 'noRoomForBills' });
+      if (!(await insertBill(trx, bill, user.id)))
+        throw new Refused({ status: 409, code: 'conflict', field: 'id', reason: 'idTaken' });
+      await writeOwner(trx, bill.id, hostId, host);
+      return { bill, stamp: '', owners: new Map([[ownerKey(host), hostId]]), notices: new Map() };
     });
   }
 
   /** Locks the bill, decides, stores and commits, which tells the room. Throws a refusal. */
   async run(shareCode: string, caller: Caller | null, command: Command): Promise<Outcome> {
-    const outcome = await this.#rooms.transact(
-      shareCode,
-      async (trx, publish): Promise<Outcome> => {
-        if (entryTaken(command) && caller?.user) await holdUser(trx, caller.user.id);
-        const before = await this.#lock(trx, shareCode);
-        if (!before) throw billNotFound();
-        const actor = actorOn(before, caller);
-        const decision = decide(before.bill, actor, command, new Date().toISOString());
-        if (!decision.ok) throw new Refused(decision.refusal);
-        const { events } = decision;
-        if (events.length === 0) {
-          return { stored: before, message: { version: before.bill.version, events } };
-        }
-
-        const version = before.bill.version + 1;
-        const message = messageOf(version, events);
-        await publish(shareCode, message);
-        if (command.type === 'delete') {
-          await eraseBill(trx, before.bill.id);
-          return { stored: before, message };
-        }
-        const bill = { ...applyEvents(before.bill, events), version };
-        return { stored: await storeChange(trx, before, bill, command, caller), message };
-      },
-    );
-
+    const transaction = (): Promise<Outcome> =>
+      this.#rooms.transact(shareCode, (trx, publish) =>
+        this.#apply(trx, publish, shareCode, caller, command),
+      );
+    if (command.type === 'delete') return this.#storage.erase(transaction);
+    const outcome = await transaction();
     // Only a committed state may be cached.
-    if (command.type === 'delete') this.#cache.drop(shareCode);
-    else this.#cache.keep(outcome.stored);
+    this.#cache.set(outcome.stored);
     return outcome;
   }
 
-  /** Deletes a user with the bills that they host, and withdraws them from everyone else's. */
+  /**
+   * Deletes a user with the bills that they host, and withdraws them from everyone else's. It takes as
+   * many transactions as it needs, and the account goes last, so a call that was cut short can be repeated.
+   */
   async eraseAccount(userId: string): Promise<void> {
-    const touched = await this.#rooms.transact(userId, async (trx, publish) => {
-      // From here on, the user can neither make nor join a bill.
-      await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
-      const entered = trx
-        .selectFrom('participants')
-        .select('bill_id')
-        .where('user_id', '=', userId);
-      const bills = await trx
-        .selectFrom('bills')
-        .select(['share_code as shareCode', 'host_user_id as hostId', 'version'])
-        .where('id', 'in', entered)
-        .orderBy('share_code')
-        .forUpdate()
-        .execute();
-      for (const { shareCode, hostId, version } of bills) {
-        const events: BillEvent[] =
-          hostId === userId
-            ? [{ type: 'bill.deleted' }]
-            : await this.#withdraw(trx, shareCode, userId);
-        if (events.length > 0) await publish(shareCode, messageOf(version + 1, events));
-      }
-      await trx
-        .updateTable('participants')
-        .set({ user_id: null })
-        .where('user_id', '=', userId)
-        .execute();
-      await trx.deleteFrom('users').where('id', '=', userId).execute();
-      return bills;
-    });
-    for (const { shareCode } of touched) this.#cache.drop(shareCode);
+    const step = (): Promise<boolean> =>
+      this.#rooms.transact(userId, (trx, publish) => eraseAccountStep(trx, publish, userId));
+    while (!(await this.#storage.erase(step)));
   }
 
-  async #withdraw(trx: Db, shareCode: string, userId: string): Promise<BillEvent[]> {
+  async #apply(
+    trx: Db,
+    publish: Publish,
+    shareCode: string,
+    caller: Caller | null,
+    command: Command,
+  ): Promise<Outcome> {
+    if (entryTaken(command) && caller?.user) await holdUser(trx, caller.user.id);
     const before = await this.#lock(trx, shareCode);
-    const participantId = before?.owners.get(userId);
-    // The host may have removed them while the lock was awaited.
-    if (!before || !participantId) return [];
-    const { bill } = before;
-    const events = withdrawal(bill, participantId);
-    await writeBill(trx, bill, { ...applyEvents(bill, events), version: bill.version + 1 });
-    await writeWithdrawal(trx, bill, participantId);
-    return events;
+    if (!before) throw billNotFound();
+    const actor = actorOn(before, caller);
+    const decision = decide(before.bill, actor, command, new Date().toISOString());
+    if (!decision.ok) throw new Refused(decision.refusal);
+    const { events } = decision;
+    if (events.length === 0) {
+      return { stored: before, message: { version: before.bill.version, events } };
+    }
+
+    const version = before.bill.version + 1;
+    const message = messageOf(version, events);
+    await publish(shareCode, message);
+    if (command.type === 'delete') {
+      await eraseBill(trx, before.bill.id);
+      return { stored: before, message };
+    }
+    const bill = { ...applyEvents(before.bill, events), version };
+    const after = { bill, stamp: stampAfter(before, events) };
+    return { stored: await storeChange(trx, before, after, command, caller), message };
   }
 
   /** What it reads stays out of the cache: an earlier write in this transaction may have made it. */
   async #lock(trx: Db, shareCode: string): Promise<StoredBill | undefined> {
-    const version = await lockBill(trx, shareCode);
-    if (version === undefined) return undefined;
-    return this.#cache.get(shareCode, version) ?? readBill(trx, shareCode);
+    const revision = await lockBill(trx, shareCode);
+    return revision && (this.#cache.get(shareCode, revision) ?? readBill(trx, shareCode));
   }
 }

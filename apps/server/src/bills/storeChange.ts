@@ -1,4 +1,4 @@
-import type { Bill, Command, Notice } from '@receipt-splitting/core';
+import type { Command, Notice } from '@receipt-splitting/core';
 import type { Caller } from '../accounts/caller';
 import type { Db } from '../db/tables';
 import { readHolders, writeDeparture, writeOwner } from './holders';
@@ -15,7 +15,7 @@ export function entryTaken(command: Command): string | undefined {
 export async function storeChange(
   trx: Db,
   before: StoredBill,
-  bill: Bill,
+  { bill, stamp }: Pick<StoredBill, 'bill' | 'stamp'>,
   command: Command,
   caller: Caller | null,
 ): Promise<StoredBill> {
@@ -26,8 +26,8 @@ export async function storeChange(
     const notice: Notice = moveClaimsTo ? { kind: 'merged', intoId: moveClaimsTo } : { kind };
     await writeDeparture(trx, bill, participantId, notice);
   }
-  await writeBill(trx, before.bill, bill);
+  await writeBill(trx, before.bill, bill, stamp);
   if (taken && caller) await writeOwner(trx, bill.id, taken, caller);
   const sameHolders = !taken && command.type !== 'removePerson';
-  return { ...(sameHolders ? before : await readHolders(trx, bill.id)), bill };
+  return { ...(sameHolders ? before : await readHolders(trx, bill.id)), bill, stamp };
 }

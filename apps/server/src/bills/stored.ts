@@ -8,9 +8,16 @@ export interface Holders {
   notices: ReadonlyMap<string, Notice>;
 }
 
+/** A database that loses a write uses its version again. The stamp tells the two apart. */
+export interface Revision {
+  version: number;
+  stamp: string;
+}
+
 /** A bill with what must never leave the server. Treated as immutable. */
 export interface StoredBill extends Holders {
   bill: Bill;
+  stamp: string;
 }
 
 export function ownerKey(caller: Caller): string {

@@ -98,8 +98,12 @@ async function writeParts(trx: Db, before: Parts, bill: Bill): Promise<void> {
 }
 
 /** Stores the difference between two states of a bill, whatever command made it. */
-export async function writeBill(trx: Db, before: Bill, after: Bill): Promise<void> {
-  await trx.updateTable('bills').set(billColumns(after)).where('id', '=', after.id).execute();
+export async function writeBill(trx: Db, before: Bill, after: Bill, stamp: string): Promise<void> {
+  await trx
+    .updateTable('bills')
+    .set({ ...billColumns(after), stamp })
+    .where('id', '=', after.id)
+    .execute();
   await writeParts(trx, before, after);
 }
 

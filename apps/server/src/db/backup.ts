@@ -11,6 +11,7 @@ import {
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { Settings } from '../settings';
+import { existingDatabaseFile } from './sqlite';
 
 /** One read transaction, so the copy is of one moment and the server's writes carry on. */
 function snapshot(source: string, copy: string): void {
@@ -31,13 +32,10 @@ function snapshot(source: string, copy: string): void {
 
 /** Copies the SQLite database, running or not. `target` appears whole or not at all. */
 export function backUp({ dataDir, databaseUrl }: Settings, target: string): void {
-  const source = join(dataDir, 'bills.sqlite');
   if (databaseUrl) {
     throw new Error('DATABASE_URL is set, so the bills are in PostgreSQL. Back up with pg_dump.');
   }
-  if (!existsSync(source)) {
-    throw new Error(`There is no database at ${source}. Set DATA_DIR as the server has it.`);
-  }
+  const source = existingDatabaseFile(dataDir);
   if (existsSync(target)) throw new Error(`${target} already exists. Name a new file.`);
   if (!existsSync(dirname(target))) throw new Error(`There is no folder ${dirname(target)}.`);
 

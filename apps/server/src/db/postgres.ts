@@ -14,16 +14,20 @@ const POOL_SIZE = 10;
  */
 const OUTAGE_CODES = /^(08|25006|25P03|40|53|57|58)/;
 
+/**
+ * Said once connected, since a pooler refuses them as start-up parameters. A server that freezes or
+ * loses its network must not keep a bill locked for the others.
+ */
+const SESSION_SETTINGS = `set statement_timeout = ${PATIENCE_MS};
+  set idle_in_transaction_session_timeout = ${PATIENCE_MS};
+  set synchronous_commit = on`;
+
 /** Settings for a connection on which nothing should take long. */
 export function promptConnection(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     connectionTimeoutMillis: PATIENCE_MS,
     query_timeout: PATIENCE_MS,
-    statement_timeout: PATIENCE_MS,
-    // A server that freezes or loses its network must not keep a bill locked for the others.
-    idle_in_transaction_session_timeout: PATIENCE_MS,
-    options: '-c synchronous_commit=on',
   };
 }
 
@@ -69,18 +73,25 @@ async function refuseNarrowEncoding(db: Db): Promise<void> {
   }
 }
 
-/** Connects and migrates. Servers that start together take turns, under Kysely's advisory lock. */
-export async function openPostgres(url: string): Promise<Db> {
-  // A migration, or the wait for another server's, may take any time.
-  const unhurried = connect({ connectionString: url, connectionTimeoutMillis: PATIENCE_MS });
+/**
+ * Connects and migrates, with no limit on how long a statement takes. Servers that start together take
+ * turns, under Kysely's advisory lock.
+ */
+export async function openUnhurried(url: string): Promise<Db> {
+  const db = connect({ connectionString: url, connectionTimeoutMillis: PATIENCE_MS });
   try {
-    await refuseNarrowEncoding(unhurried);
-    await refuseNewerDatabase(unhurried);
-    await migrate(unhurried);
+    await refuseNarrowEncoding(db);
+    await refuseNewerDatabase(db);
+    await migrate(db);
+    return db;
   } catch (cause) {
+    await db.destroy();
     throw new Error(`Check DATABASE_URL: ${(cause as Error).message}`, { cause });
-  } finally {
-    await unhurried.destroy();
   }
-  return connect({ ...promptConnection(url), max: POOL_SIZE });
+}
+
+export async function openPostgres(url: string): Promise<Db> {
+  await (await openUnhurried(url)).destroy();
+  const onConnect = (client: pg.ClientBase): Promise<unknown> => client.query(SESSION_SETTINGS);
+  return connect({ ...promptConnection(url), max: POOL_SIZE, onConnect });
 }

@@ -12,6 +12,7 @@ import {
   type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { Outage } from './outage';
 
 const OUTAGE_CODES = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/;
@@ -29,23 +30,23 @@ function notingOutage<T>(step: () => T): T {
 
 /** The database as Kysely uses it, with each statement compiled once. */
 function reusingStatements(database: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, SqliteStatement>();
-
   function compile(sql: string): SqliteStatement {
     const compiled = notingOutage(() => database.prepare(sql));
-    const statement: SqliteStatement = {
+    return {
       reader: compiled.reader,
       all: (parameters) => notingOutage(() => compiled.all(parameters)),
       run: (parameters) => notingOutage(() => compiled.run(parameters)),
       iterate: (parameters) => compiled.iterate(parameters),
     };
-    if (statements.size >= MAX_STATEMENTS) statements.clear();
-    statements.set(sql, statement);
-    return statement;
   }
 
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: MAX_STATEMENTS,
+    memoMethod: compile,
+  });
   return {
-    prepare: (sql) => statements.get(sql) ?? compile(sql),
+    // A pragma may take effect as it is compiled.
+    prepare: (sql) => (sql.startsWith('pragma') ? compile(sql) : statements.memo(sql)),
     close: () => database.close(),
     get inTransaction() {
       return database.inTransaction;

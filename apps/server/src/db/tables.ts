@@ -1,5 +1,5 @@
 import type { BillStatus, Notice, TipMode, User } from '@receipt-splitting/core';
-import type { ColumnType, Kysely } from 'kysely';
+import type { ColumnType, Generated, Kysely } from 'kysely';
 
 /** A `bigint` column, which PostgreSQL drivers read as a string. */
 type Money<Empty = never> = ColumnType<number | string | Empty, number | Empty, number | Empty>;
@@ -63,6 +63,7 @@ export interface Tables {
     created_at: string;
     locked_at: string | null;
     version: number;
+    stamp: Generated<string>;
     contents_version: number;
     split_unclaimed: Flag;
     joining_closed: Flag;

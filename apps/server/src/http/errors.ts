@@ -26,58 +26,57 @@ const words = createWords(english, 'en');
 
 /** A refusal. Its message is its reason, in English. */
 export class Refused extends Error {
-  readonly problem: Problem;
+  readonly problem: Problem & Cause;
 
-  constructor(problem: Problem | (Omit<Problem, 'message'> & Cause)) {
-    super(
-      'message' in problem
-        ? problem.message
-        : words.say(`refusal.${problem.reason}`, problem.values),
-    );
+  constructor(problem: Omit<Problem, 'message'> & Cause & { message?: string }) {
+    super(problem.message ?? words.say(`refusal.${problem.reason}`, problem.values));
     this.problem = { ...problem, message: this.message };
   }
 }
 
 export function billNotFound(): Refused {
-  return new Refused({ status: 404, code: 'bill_not_found', message: 'Bill not found' });
+  return new Refused({ status: 404, code: 'bill_not_found', reason: 'billNotFound' });
 }
 
-export function badInput(field: string, reason: string): Refused {
-  return new Refused({ status: 400, code: 'invalid', field, message: `${field}: ${reason}` });
+/** `problem` is in English: apps check what people type before they send it. */
+export function badInput(field: string, problem: string): Refused {
+  const values = { field, problem };
+  return new Refused({ status: 400, code: 'invalid', field, reason: 'badInput', values });
 }
-
-export function signInRequired(message = 'Sign in to continue'): Refused {
-  return new Refused({ status: 401, code: 'unauthorized', message });
-}
-
-const UNAVAILABLE: Problem = {
-  status: 503,
-  code: 'unavailable',
-  message: 'The server can’t save or load bills right now. Try again in a moment.',
-  retryAfterSeconds: 2,
-};
 
 /** Fastify's own messages can quote the URL or the body, so none is passed on. */
-function problemOf(error: FastifyError): Problem {
-  if (error instanceof Refused) return error.problem;
-  if (error instanceof Outage) return UNAVAILABLE;
+function refusalOf(error: FastifyError): Refused {
+  if (error instanceof Refused) return error;
+  if (error instanceof Outage)
+    return new Refused({
+      status: 503,
+      code: 'unavailable',
+      reason: 'unavailable',
+      retryAfterSeconds: 2,
+    });
   const [issue] = error.validation ?? [];
   if (issue) {
     const path = issue.instancePath.slice(1).replaceAll('/', '.');
-    return badInput(path || 'body', issue.message ?? 'Not valid').problem;
+    const { problem } = badInput(path || 'body', issue.message ?? 'Not valid');
+    // A name or title that is refused has a cause of its own.
+    return new Refused({ ...problem, ...(issue.params.params as Cause | undefined) });
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    const message = `A request can hold at most ${BODY_LIMIT_BYTES / 1024} kB`;
-    return { status, code: 'too_large', field: 'body', message };
+    const values = { kilobytes: BODY_LIMIT_BYTES / 1024 };
+    return new Refused({
+      status,
+      code: 'too_large',
+      field: 'body',
+      reason: 'bodyTooLarge',
+      values,
+    });
   }
   if (status === 415)
-    return { ...badInput('Content-Type', 'Use application/json').problem, status };
-  if (status >= 500) {
-    return { status: 500, code: 'internal', message: 'Something went wrong. Try again.' };
-  }
-  if (error.code?.startsWith('FST_ERR_CTP_')) return badInput('body', 'Not valid JSON').problem;
-  return { status, code: 'invalid', message: 'This address or request is not valid' };
+    return new Refused({ ...badInput('Content-Type', 'Use application/json').problem, status });
+  if (status >= 500) return new Refused({ status: 500, code: 'internal', reason: 'unexpected' });
+  if (error.code?.startsWith('FST_ERR_CTP_')) return badInput('body', 'Not valid JSON');
+  return new Refused({ status, code: 'invalid', reason: 'badRequest' });
 }
 
 /** Logs the error if it is the server's, sets the status and headers, and gives what to say. */
@@ -86,8 +85,8 @@ export function reportError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Omit<Problem, 'status' | 'retryAfterSeconds'> {
-  const { status, retryAfterSeconds, ...body } = problemOf(error);
-  if (status === 500 || error instanceof Outage)
+  const { status, retryAfterSeconds, ...body } = refusalOf(error).problem;
+  if (status === 500 || status === 507 || error instanceof Outage)
     request.log.error({ err: error, req: request }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.code(status);

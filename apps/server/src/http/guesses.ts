@@ -1,6 +1,8 @@
+import { LRUCache } from 'lru-cache';
+
 export const MINUTE_MS = 60_000;
-/** Between this many and twice as many right secrets are remembered: a few megabytes. */
-const GENERATION = 20_000;
+/** A few megabytes. */
+const RIGHT_SECRETS_REMEMBERED = 40_000;
 
 /**
  * What each network has tried of one kind of secret. Wrong ones count once each, however often they
@@ -10,8 +12,7 @@ export class Guesses {
   readonly #perMinute: number;
   readonly #wrong = new Map<string, Set<string>>();
   #minuteEndsAt = 0;
-  #right = new Set<string>();
-  #olderRight = new Set<string>();
+  readonly #right = new LRUCache<string, true>({ max: RIGHT_SECRETS_REMEMBERED });
 
   constructor(perMinute: number) {
     this.#perMinute = perMinute;
@@ -39,14 +40,10 @@ export class Guesses {
   }
 
   wasRight(network: string, secret: string): void {
-    this.#right.add(`${network} ${secret}`);
-    if (this.#right.size < GENERATION) return;
-    this.#olderRight = this.#right;
-    this.#right = new Set();
+    this.#right.set(`${network} ${secret}`, true);
   }
 
   #knows(network: string, secret: string): boolean {
-    const key = `${network} ${secret}`;
-    return this.#right.has(key) || this.#olderRight.has(key);
+    return this.#right.has(`${network} ${secret}`);
   }
 }

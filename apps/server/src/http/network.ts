@@ -1,14 +1,14 @@
-import { isIPv6 } from 'node:net';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
+
+/** Some proxies add the client's port, which is another for each connection. */
+const WITH_PORT = /^(?:\[(.+)\]|([\d.]+)):\d+$/;
 
 /** Whom a limit "by address" counts. One IPv6 subscriber has a whole /64 to choose from. */
 export function networkOf({ ip }: Pick<FastifyRequest, 'ip'>): string {
-  // An IPv4 address may be written as ::ffff:192.0.2.7.
-  if (!isIPv6(ip) || ip.includes('.')) return ip;
-  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16).toString(16))
-    .join(':');
+  const text = ip?.replace(WITH_PORT, '$1$2');
+  if (!ipaddr.isValid(text)) return 'unknown';
+  const address = ipaddr.process(text);
+  if (address instanceof ipaddr.IPv4) return address.toString();
+  return `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0]).toString()}/64`;
 }

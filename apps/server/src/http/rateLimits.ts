@@ -6,12 +6,12 @@ import { networkOf } from './network';
 
 /** A whole restaurant shares one address, so those allowances hold several tables of 50. */
 export const ALLOWANCES = {
-  caller: { perMinute: 1200, what: 'requests' },
-  stranger: { perMinute: 3000, what: 'requests from this network' },
-  signIn: { perMinute: 200, what: 'sign-ins from this network' },
-  join: { perMinute: 300, what: 'joins from this network' },
-  unknownToken: { perMinute: 300, what: 'expired sign-ins from this network' },
-  unknownCode: { perMinute: 300, what: 'unknown links from this network' },
+  caller: { perMinute: 1200, reason: 'tooManyRequests' },
+  stranger: { perMinute: 3000, reason: 'tooManyNetworkRequests' },
+  signIn: { perMinute: 200, reason: 'tooManySignIns' },
+  join: { perMinute: 300, reason: 'tooManyJoins' },
+  unknownToken: { perMinute: 300, reason: 'tooManyExpiredSignIns' },
+  unknownCode: { perMinute: 300, reason: 'tooManyUnknownLinks' },
 } as const;
 
 type Allowance = keyof typeof ALLOWANCES;
@@ -34,11 +34,12 @@ export interface RateLimits {
 }
 
 function tooMany(allowance: Allowance, seconds: number): Refused {
-  const { perMinute, what } = ALLOWANCES[allowance];
+  const { perMinute, reason } = ALLOWANCES[allowance];
   return new Refused({
     status: 429,
     code: 'rate_limited',
-    message: `Too many ${what} (${perMinute} a minute). Try again in ${seconds} s.`,
+    reason,
+    values: { perMinute, seconds },
     retryAfterSeconds: seconds,
   });
 }
@@ -61,7 +62,7 @@ export async function createRateLimits(
     caller: counter('caller', ({ caller }) => caller!.tokenHash),
     stranger: counter('stranger', networkAndBill),
     signIn: counter('signIn', networkOf),
-    join: counter('join', networkOf),
+    join: counter('join', networkAndBill),
   };
   const tried = {
     unknownToken: new Guesses(ALLOWANCES.unknownToken.perMinute),

@@ -19,11 +19,13 @@ interface Room {
 
 type ReadVersions = (shareCodes: string[]) => Promise<Map<string, number>>;
 
+const isFarBehind = (socket: WebSocket): boolean => socket.bufferedAmount > MAX_BUFFERED_BYTES;
+
 function deliver(sockets: Iterable<WebSocket>, message: BillMessage): void {
   const bytes = Buffer.from(JSON.stringify(message));
   const deleted = message.events.some((event) => event.type === 'bill.deleted');
   for (const socket of sockets) {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+    if (isFarBehind(socket)) socket.terminate();
     else socket.send(bytes, { binary: false });
     if (deleted) socket.close(1000);
   }
@@ -54,6 +56,8 @@ export class Audience implements RoomListener {
     const room = this.#rooms.get(shareCode) ?? this.#open(shareCode);
     room.sockets.set(socket, 0);
     socket.on('pong', () => room.sockets.set(socket, 0));
+    // Each ping is answered, whether or not its sender reads the answers.
+    socket.on('ping', () => isFarBehind(socket) && socket.terminate());
     socket.on('close', () => {
       room.sockets.delete(socket);
       if (room.sockets.size === 0) this.#rooms.delete(shareCode);

@@ -58,7 +58,7 @@ export async function openPostgresRooms(
       client.on('notification', relay).on('error', () => {});
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
-      await Promise.all(listeners.map((listener) => listener.catchUp()));
+      await Promise.all(listeners.map((listener) => listener.catchUp?.()));
     } catch (err) {
       log.warn({ err }, 'not hearing the database');
       await hangUp();

@@ -7,7 +7,7 @@ export type Publish = (shareCode: string, message: BillMessage) => Promise<void>
 export interface RoomListener {
   hear(shareCode: string, message: BillMessage): void;
   /** Messages may have been missed, and are arriving again. */
-  catchUp(): Promise<void>;
+  catchUp?(): Promise<void>;
 }
 
 /** Carries each bill's messages from whoever changed it to whoever watches it. */

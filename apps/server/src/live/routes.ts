@@ -30,7 +30,7 @@ export const liveRoutes: Routes = async (app, { services }) => {
         billOf(request).bill.status === 'draft' ? billNotFound() : seats.refusal(seatOf(request)),
       ),
     handler: async () => {
-      throw new Refused({ status: 426, code: 'invalid', message: 'Connect with a WebSocket' });
+      throw new Refused({ status: 426, code: 'invalid', reason: 'webSocketOnly' });
     },
     wsHandler: (socket, request) => {
       const seat = seatOf(request);

@@ -6,11 +6,11 @@ type Scope = keyof SocketLimits;
 /** Where a socket comes from and what it watches. */
 export type Seat = Record<Exclude<Scope, 'process'>, string>;
 
-const HOLDERS: Record<Scope, string> = {
-  bill: 'A bill',
-  address: 'One network',
-  process: 'This server',
-};
+const REASONS = {
+  bill: 'tooManyBillSockets',
+  address: 'tooManyNetworkSockets',
+  process: 'tooManyServerSockets',
+} as const;
 
 function keysOf({ bill, address }: Seat): [Scope, string][] {
   return [
@@ -34,8 +34,8 @@ export class Seats {
     const [scope] =
       keysOf(seat).find(([scope, key]) => (this.#taken.get(key) ?? 0) >= this.#limits[scope]) ?? [];
     if (!scope) return undefined;
-    const message = `${HOLDERS[scope]} has at most ${this.#limits[scope]} live connections`;
-    return new Refused({ status: 429, code: 'rate_limited', message });
+    const values = { limit: this.#limits[scope] };
+    return new Refused({ status: 429, code: 'rate_limited', reason: REASONS[scope], values });
   }
 
   /** Returns a function that frees the seat. */

@@ -13,7 +13,7 @@ const REFUSALS = {
   401: 'A session is missing or has ended, or the sign-in was refused',
   403: 'The caller may not do this',
   404: 'No such bill, item, person or photo. A draft is found only by its host',
-  409: 'The bill’s state does not allow it; `code` says why',
+  409: 'The bill’s state or a quota does not allow it; `code` says why',
   413: 'The body is too large',
   414: 'A code or id in the path is far too long',
   415: 'The body is of another type',
@@ -22,6 +22,7 @@ const REFUSALS = {
   426: 'The request is not a WebSocket upgrade',
   429: 'Past a limit; `Retry-After` gives the seconds to wait',
   503: 'The server cannot do this now. Repeat the call later',
+  507: 'The server has no room for more of these',
 };
 
 type Status = keyof typeof REFUSALS;

@@ -1,32 +1,33 @@
-import pLimit from 'p-limit';
-import sharp, { type Metadata } from 'sharp';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Refused, type Cause } from '../http/errors';
 
 export const MAX_PHOTO_MEGABYTES = 15;
-const MAX_MEGAPIXELS = 50;
-const MAX_SIDE = 20_000;
-const MAX_DECODING_BYTES = 112 * 2 ** 20;
-/** About as many rows as resizing holds at a time. */
-const ROWS_IN_FLIGHT = 1000;
-const MAX_SECONDS = 15;
-const MAX_STORED_SIDE = 3000;
+const MAX_SECONDS = 30;
+const DECODER = fileURLToPath(new URL('decoder.js', import.meta.url));
+const TERMS = {
+  megapixels: 50,
+  memoryMegabytes: 230,
+  storedSide: 3000,
+  exitCodes: { notAPhoto: 20, tooLarge: 21 },
+};
 
-// Even reading a header runs that format's parser, so only these three may run.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
-});
-// No image is opened twice, and the other cores are for claims.
-sharp.cache(false);
-sharp.concurrency(1);
 const oneAtATime = pLimit(1);
+/** An account has one photo in that line, so that many of its own hold up nobody else's. */
+const accountLines = new LRUCache<string, LimitFunction>({
+  max: 1000,
+  memoMethod: () => pLimit(1),
+});
 
 function tooLarge(cause: Cause): Refused {
   return new Refused({ status: 413, code: 'too_large', field: 'photo', ...cause });
 }
 
 export function photoTooLarge(): Refused {
-  const values = { megabytes: MAX_PHOTO_MEGABYTES, megapixels: MAX_MEGAPIXELS };
+  const values = { megabytes: MAX_PHOTO_MEGABYTES, megapixels: TERMS.megapixels };
   return tooLarge({ reason: 'photoTooLarge', values });
 }
 
@@ -34,41 +35,27 @@ export function notAPhoto(): never {
   throw new Refused({ status: 400, code: 'invalid', field: 'photo', reason: 'notAPhoto' });
 }
 
-/** Most files stream through row by row. The others are held whole as well. */
-function decodingBytes(image: Metadata): number {
-  const { format, width, height, channels } = image;
-  const pixelBytes = channels * (image.depth === 'ushort' ? 2 : 1);
-  const rows = width * pixelBytes * Math.min(height, ROWS_IN_FLIGHT);
-  if (format === 'webp') return rows + width * height * 4;
-  if (!image.isProgressive) return rows;
-  if (format === 'png') return rows + width * height * pixelBytes;
-  // Two bytes a coefficient. "4:2:0" stands for any subsampling, which at least halves the colour.
-  return rows + width * height * 2 * (image.chromaSubsampling === '4:2:0' ? 2 : channels);
-}
-
-function refuseCostly(image: Metadata): void {
-  if (image.width * image.height > MAX_MEGAPIXELS * 1e6) throw photoTooLarge();
-  if (Math.max(image.width, image.height) > MAX_SIDE)
-    throw tooLarge({ reason: 'photoTooLong', values: { pixels: MAX_SIDE } });
-  if (decodingBytes(image) > MAX_DECODING_BYTES) throw tooLarge({ reason: 'photoTooDemanding' });
+/** A small file can take gigabytes to decode, and only a process can be stopped and give it all back. */
+async function decode(upload: Buffer): Promise<Buffer> {
+  const decoding = promisify(execFile)(process.execPath, [DECODER, JSON.stringify(TERMS)], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: MAX_SECONDS * 1000,
+    killSignal: 'SIGKILL',
+  });
+  decoding.child.stdin?.on('error', () => {}).end(upload);
+  try {
+    return (await decoding).stdout;
+  } catch (error) {
+    const { code, signal } = error as ExecFileException;
+    if (code === TERMS.exitCodes.notAPhoto) notAPhoto();
+    if (code === TERMS.exitCodes.tooLarge) throw photoTooLarge();
+    throw signal === 'SIGKILL' ? tooLarge({ reason: 'photoTooDemanding' }) : error;
+  }
 }
 
 /** An upright JPEG with no metadata, and so no place or time. */
-export async function reencode(upload: Buffer): Promise<Buffer> {
+export async function reencode(upload: Buffer, userId: string): Promise<Buffer> {
   if (upload.length === 0) notAPhoto();
-  return oneAtATime(async () => {
-    const image = sharp(upload, { limitInputPixels: false });
-    refuseCostly(await image.metadata().catch(notAPhoto));
-    return image
-      .autoOrient()
-      .resize(MAX_STORED_SIDE, MAX_STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .timeout({ seconds: MAX_SECONDS })
-      .toBuffer()
-      .catch(({ message }: Error) => {
-        if (message.includes('timeout')) throw tooLarge({ reason: 'photoTooDemanding' });
-        notAPhoto();
-      });
-  });
+  return accountLines.memo(userId)(() => oneAtATime(decode, upload));
 }

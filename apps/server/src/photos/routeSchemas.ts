@@ -10,7 +10,11 @@ const byHost = { tags: ['Photos'], security: SESSION, refusals: [403] as const }
 const params = z.object({ photoId: idSchema });
 const photo = z.file().describe(`A JPEG, PNG or WebP image of up to ${MAX_PHOTO_MEGABYTES} MB`);
 const photoAnswer = z.object({ id: z.string() });
-const upload = { ...byHost, consumes: ['multipart/form-data'], refusals: [403, 409, 423] as const };
+const upload = {
+  ...byHost,
+  consumes: ['multipart/form-data'],
+  refusals: [403, 409, 423, 507] as const,
+};
 const download = {
   ...byHost,
   response: {

@@ -62,6 +62,6 @@ export const appPages: Routes = async (app, { services }) => {
   app.get('/index.html', sendIndex);
   app.setNotFoundHandler(async (request, reply) => {
     if (isScreen(request)) return sendIndex(request, reply);
-    throw new Refused({ status: 404, code: 'not_found', message: 'Nothing is at this address' });
+    throw new Refused({ status: 404, code: 'not_found', reason: 'nothingHere' });
   });
 };

@@ -8,7 +8,8 @@ export function readIndex(buildDir: string): string | undefined {
   return existsSync(path) ? readFileSync(path, 'utf8') : undefined;
 }
 
-export function notBuilt(what: string): Refused {
-  const message = `${what} has not been built. Start the server with npm start.`;
-  return new Refused({ status: 503, code: 'not_built', message });
+const NOT_BUILT = { 'The app': 'appNotBuilt', 'The guest page': 'guestPageNotBuilt' } as const;
+
+export function notBuilt(what: keyof typeof NOT_BUILT): Refused {
+  return new Refused({ status: 503, code: 'not_built', reason: NOT_BUILT[what] });
 }

@@ -121,6 +121,24 @@ test('a failover that loses the last write takes caches and screens back with it
   for (const server of servers) expect(await storedKeys(server)).toEqual([claims[3].key]);
 });
 
+test('a version that is written again, unheard, is not served from the cache', async () => {
+  const server = await startServer({}, NO_HEARTBEAT);
+  const other = await startServer({ DATA_DIR: server.dataDir });
+  const bill = await seedBill(server);
+  const claim = (by, item) =>
+    by.call(bill.host, 'PUT', `${bill.path}/items/${item}/claims/${bill.host.id}`, {});
+  const [{ stamp }] = await runSql(server, 'select stamp from bills');
+  const lost = await claim(server, 'a');
+
+  // The connections stay up, as they do behind a pooler.
+  await runSql(
+    server,
+    `delete from claims; update bills set version = version - 1, stamp = '${stamp}'`,
+  );
+  expect((await claim(other, 'b')).body.version).toBe(lost.body.version);
+  expect((await bill.read()).claims).toMatchObject([{ itemId: 'b' }]);
+});
+
 test('a write that fails as it commits is neither heard nor cached', async () => {
   const server = await startServer({}, NO_HEARTBEAT);
   const other = await startServer({ DATA_DIR: server.dataDir });

@@ -7,7 +7,7 @@ import { createPhotos } from './004-photos';
 import { indexJoinedBills } from './005-joined-bills';
 import { markLeftovers } from './006-leftovers';
 import { storeDecisions } from './007-decisions';
-import { allowSeveralPhotos } from './008-several-photos';
+import { addPhotosAndStamps } from './008-photos-and-stamps';
 import { createAccountUpkeep } from './009-account-upkeep';
 
 /** They run in name order. A released migration never changes: add another. */
@@ -19,7 +19,7 @@ const migrations: Record<string, Migration> = {
   '005-joined-bills': { up: indexJoinedBills },
   '006-leftovers': { up: markLeftovers },
   '007-decisions': { up: storeDecisions },
-  '008-several-photos': { up: allowSeveralPhotos },
+  '008-photos-and-stamps': { up: addPhotosAndStamps },
   '009-account-upkeep': { up: createAccountUpkeep },
 };
 
