@@ -1,46 +1,30 @@
-import type { FieldErrors } from 'react-hook-form';
 import type { FlatList, TextInput, View } from 'react-native';
-import type { ContentsValues, RowValues } from './contents';
+import { createStore } from 'zustand';
+import { rowIdOf } from './contents';
 
 /** Room kept around the focused field, for its label above and its error or next row below. */
 const MARGIN = { above: 36, below: 64 };
 
-export const cellKey = (rowId: string, cell: keyof RowValues): string => `${rowId}.${cell}`;
-
-interface FieldAddress {
-  key: string;
-  rowIndex?: number;
-}
-
-const CELLS = ['name', 'quantity', 'price'] as const;
-const CHARGES = ['tax', 'tipAmount', 'tipPercent', 'service', 'discount'] as const;
-
-/** The topmost field that has an error. */
-export function firstInvalid(
-  errors: FieldErrors<ContentsValues>,
-  rows: RowValues[],
-): FieldAddress | null {
-  for (const [rowIndex, row] of rows.entries()) {
-    const cell = CELLS.find((name) => errors.items?.[rowIndex]?.[name]);
-    if (cell) return { key: cellKey(row.id, cell), rowIndex };
-  }
-  const key = CHARGES.find((name) => errors[name]);
-  return key ? { key } : null;
-}
+/** Anything that moved at once would take the next tap's target from under the finger. */
+const LEFT_AFTER_MS = 300;
 
 /**
  * Moves focus between the editor's fields and keeps the focused one above the keyboard. The list
  * mounts only the rows near the screen, so a far field takes focus once scrolling has mounted it.
  */
 export class FieldFocus {
-  private list: FlatList<RowValues> | null = null;
+  /** The field being typed in. It lingers for a moment after that is left. */
+  readonly active = createStore<string | null>(() => null);
+  private list: FlatList<string> | null = null;
   private viewport: View | null = null;
   private readonly inputs = new Map<string, TextInput>();
-  private wanted: FieldAddress | null = null;
+  private wanted: string | null = null;
   private current: string | null = null;
   private offset = 0;
 
-  attachList = (list: FlatList<RowValues> | null): void => {
+  constructor(private readonly onLeft: (key: string) => void) {}
+
+  attachList = (list: FlatList<string> | null): void => {
     this.list = list;
   };
 
@@ -51,12 +35,12 @@ export class FieldFocus {
   attachInput(key: string, input: TextInput | null): void {
     if (!input) return void this.inputs.delete(key);
     this.inputs.set(key, input);
-    if (this.wanted?.key === key) setTimeout(() => this.moveTo(key));
+    if (this.wanted === key) setTimeout(() => this.moveTo(key));
   }
 
-  moveTo(key: string, rowIndex?: number): void {
+  moveTo(key: string): void {
     const input = this.inputs.get(key);
-    this.wanted = input ? null : { key, rowIndex };
+    this.wanted = input ? null : key;
     if (input) input.focus();
     else this.seek();
   }
@@ -64,11 +48,22 @@ export class FieldFocus {
   focused(key: string): void {
     this.current = key;
     this.wanted = null;
+    this.active.setState(key);
     this.reveal();
   }
 
   blurred(key: string): void {
     if (this.current === key) this.current = null;
+    setTimeout(() => {
+      if (this.current === null) this.active.setState(null);
+      if (this.current !== key) this.onLeft(key);
+    }, LEFT_AFTER_MS);
+  }
+
+  /** Scrolls to a row, and leaves the keyboard down. */
+  showRow(id: string): void {
+    const index = Array.from(this.list?.props.data ?? []).indexOf(id);
+    if (index >= 0) this.list?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
   }
 
   scrolled(offset: number): void {
@@ -95,8 +90,6 @@ export class FieldFocus {
   };
 
   private seek(): void {
-    const index = this.wanted?.rowIndex;
-    if (index === undefined || index >= (this.list?.props.data?.length ?? 0)) return;
-    this.list?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    if (this.wanted) this.showRow(rowIdOf(this.wanted));
   }
 }

@@ -11,7 +11,7 @@ export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewBill: undefined;
   Scan: { shareCode: string };
-  EditItems: { shareCode: string };
+  EditItems: { shareCode: string; focus?: 'tip' };
   Share: { shareCode: string };
   BillLive: { shareCode: string };
   Breakdown: { shareCode: string; participantId: string };

@@ -1,19 +1,22 @@
+// What a host has typed, kept on the device across visits and restarts.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ContentsValues } from '@/forms/contents';
-
-/** What a host typed and has not saved, kept on the device across visits and restarts. */
-export interface UnsavedEdit {
-  values: ContentsValues;
-  currency: string;
-  /** The contents that the typing started from, so that a newer save is still noticed. */
-  contentsVersion: number;
-}
 
 /** Each account has its own entries, since they outlast a session that expires. */
 export const unsavedPrefix = (userId: string): string => `unsaved-edit.v2.${userId}.`;
 
+export const editKey = (userId: string, shareCode: string): string =>
+  `${unsavedPrefix(userId)}bill:${shareCode}`;
+
+/** Where version 0.2.0 kept a bill's typing. */
+export const olderEditKey = (userId: string, billId: string): string =>
+  unsavedPrefix(userId) + billId;
+
+/** For a field that stands alone. */
+export const textKey = (userId: string, name: string): string =>
+  `${unsavedPrefix(userId)}text:${name}`;
+
 // Storage may be full or blocked. The editor works without it, so failures are dropped.
-export async function readUnsavedEdit(key: string): Promise<unknown> {
+export async function readKept(key: string): Promise<unknown> {
   try {
     const stored = await AsyncStorage.getItem(key);
     return stored ? JSON.parse(stored) : null;
@@ -22,11 +25,19 @@ export async function readUnsavedEdit(key: string): Promise<unknown> {
   }
 }
 
-export async function writeUnsavedEdit(key: string, edit: UnsavedEdit | null): Promise<void> {
-  try {
-    if (edit) await AsyncStorage.setItem(key, JSON.stringify(edit));
-    else await AsyncStorage.removeItem(key);
-  } catch {
-    return;
-  }
+/** Null removes the entry. */
+export function writeKept(key: string, json: string | null): Promise<void> {
+  const writing = json === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, json);
+  return writing.catch(() => undefined);
+}
+
+/** Whether signing out would lose items that the server does not have. */
+export async function hasUnsavedEdits(userId: string): Promise<boolean> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => []);
+  const kept = await Promise.all(
+    keys.filter((key) => key.startsWith(unsavedPrefix(userId))).map(readKept),
+  );
+  return kept.some(
+    (edit) => edit && typeof edit === 'object' && !('unsaved' in edit && !edit.unsaved),
+  );
 }

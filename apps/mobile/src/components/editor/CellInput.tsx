@@ -1,45 +1,64 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import type { BoundField } from '@/hooks/editor/useTextField';
-import { usePalette } from '@/hooks/usePalette';
+import { cellKey, isBlankRow, type Cell } from '@/forms/contents';
+import type { Editor } from '@/hooks/editor/useEditor';
+import { fieldProps } from './fieldProps';
 
-interface CellInputProps extends TextInputProps {
+interface CellInputProps {
+  editor: Editor;
+  rowId: string;
+  cell: Cell;
   label: string;
-  field: BoundField;
-  /** The id of the row's messages. */
-  errorId: string;
+  value: string;
+  placeholder: string | undefined;
+  state: keyof typeof BORDERS;
   className: string;
 }
 
+const BORDERS = {
+  plain: 'border-field focus:border-accent',
+  doubtful: 'border-warning focus:border-accent',
+  invalid: 'border-danger',
+};
+
+const KEYPADS: Record<Cell, TextInputProps> = {
+  name: { autoCorrect: false },
+  quantity: { inputMode: 'numeric' },
+  price: { inputMode: 'decimal' },
+};
+
+export const errorIdOf = (rowId: string): string => `item-errors-${rowId}`;
+
+/** Next goes along the row, then down. From the spare row or the last, it goes to the tax. */
+function fieldAfter({ form }: Editor, rowId: string, cell: Cell): string {
+  const { items } = form.values();
+  const index = items.findIndex(({ id }) => id === rowId);
+  const [row, below] = [items[index], items[index + 1]];
+  if (cell === 'quantity') return cellKey(rowId, 'price');
+  if (cell === 'price') return below ? cellKey(below.id, 'name') : 'tax';
+  return below || (row && !isBlankRow(row)) ? cellKey(rowId, 'quantity') : 'tax';
+}
+
 /** One cell of an item row: narrower than a field, with its label and error left to the row. */
-export function CellInput({
-  label,
-  field,
-  errorId,
-  className,
-  ...rest
-}: CellInputProps): ReactElement {
-  const palette = usePalette();
-  const [focused, setFocused] = useState(false);
-  const border = field.error ? 'border-danger' : focused ? 'border-accent' : 'border-field';
+export const CellInput = memo(function CellInput(props: CellInputProps): ReactElement {
+  const { editor, rowId, cell, label, value, placeholder, state, className } = props;
+  const bound = useMemo(
+    () => ({
+      ...fieldProps(editor, cellKey(rowId, cell)),
+      ...KEYPADS[cell],
+      onSubmitEditing: () => editor.focus.moveTo(fieldAfter(editor, rowId, cell)),
+    }),
+    [editor, rowId, cell],
+  );
   return (
     <TextInput
-      {...field.input}
-      {...rest}
+      {...bound}
+      value={value}
+      placeholder={placeholder}
       aria-label={label}
-      aria-invalid={Boolean(field.error)}
-      aria-describedby={field.error ? errorId : undefined}
-      placeholderTextColor={palette.hint}
-      cursorColor={palette.accent}
-      onFocus={(event) => {
-        setFocused(true);
-        field.input.onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setFocused(false);
-        field.input.onBlur?.(event);
-      }}
-      className={`min-h-12 rounded-xl bg-card py-0 font-poppins text-[16px] text-ink web:outline-none ${focused ? 'border-2 px-[9px]' : 'border px-2.5'} ${border} ${className}`}
+      aria-invalid={state === 'invalid'}
+      aria-describedby={state === 'plain' ? undefined : errorIdOf(rowId)}
+      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink caret-accent placeholder:text-hint focus:border-2 focus:px-[7px] web:outline-none ${BORDERS[state]} ${className}`}
     />
   );
-}
+});

@@ -1,59 +1,47 @@
-import { amountText, currencySign } from '@receipt-splitting/core';
+import { LIMITS } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { PlusIcon } from 'react-native-heroicons/outline';
-import { PillButton, Segments, TextField, Txt } from '@/components/common';
-import type { Notation } from '@/forms/contents';
-import type { FieldFocus } from '@/forms/fieldFocus';
-import type { ContentsForm } from '@/hooks/editor/useContentsEditor';
-import { useTextField } from '@/hooks/editor/useTextField';
+import { createId } from '@/api/client';
+import { PillButton, Segments, Txt } from '@/components/common';
+import { addAdjustment, setFields } from '@/forms/edits';
+import type { Editor } from '@/hooks/editor/useEditor';
+import { BillFieldInput } from './BillFieldInput';
 import { TipChips } from './TipChips';
 
-type Charge = 'tax' | 'tipAmount' | 'tipPercent' | 'service' | 'discount';
-
-const EXTRAS = [
-  { name: 'service', add: 'charges.addService' },
-  { name: 'discount', add: 'charges.addDiscount' },
-] as const;
+const EXTRAS = ['service', 'discount'] as const;
+const HALF = 'min-w-36 flex-1';
 
 interface ChargeFieldsProps {
-  form: ContentsForm;
-  focus: FieldFocus;
-  notation: Notation;
+  editor: Editor;
+  onAdjust: (adjustmentId: string) => void;
 }
 
-function ChargeField(props: ChargeFieldsProps & { name: Charge; next?: Charge }): ReactElement {
-  const { form, focus, notation, name, next } = props;
+export function ChargeFields({ editor, onAdjust }: ChargeFieldsProps): ReactElement {
+  const { form, focus } = editor;
   const { t } = useTranslation('editor');
-  const { input, error } = useTextField(form.control, focus, name);
-  const percent = name === 'tipPercent';
-  return (
-    <TextField
-      {...input}
-      label={t(`charges.${name}`)}
-      error={error}
-      prefix={percent ? '%' : currencySign(notation.currency, notation.locale)}
-      placeholder={percent ? '0' : amountText(0, notation.currency, notation.locale)}
-      inputMode="decimal"
-      returnKeyType={next ? 'next' : 'done'}
-      onSubmitEditing={() => (next ? focus.moveTo(next) : Keyboard.dismiss())}
-      className="min-w-36 flex-1"
-    />
-  );
-}
-
-export function ChargeFields(props: ChargeFieldsProps): ReactElement {
-  const { form, focus } = props;
-  const { t } = useTranslation('editor');
-  const tipKind = useWatch({ control: form.control, name: 'tipKind' });
-  const { field: tipMode } = useController({ control: form.control, name: 'tipMode' });
-  const [asked, setAsked] = useState<Charge[]>(() =>
-    EXTRAS.map(({ name }) => name).filter((name) => form.getValues(name) !== ''),
-  );
+  const { tipKind, tipMode, used, crowded } = useWatch({
+    control: form.control,
+    compute: (values) => ({
+      tipKind: values.tipKind,
+      tipMode: values.tipMode,
+      used: EXTRAS.filter((name) => values[name] !== ''),
+      crowded: values.adjustments.length >= LIMITS.adjustments,
+    }),
+  });
+  // A field that has appeared stays, also while it is emptied.
+  const [asked, setAsked] = useState(used);
+  const extras = EXTRAS.filter((name) => asked.includes(name) || used.includes(name));
+  if (extras.length > asked.length) setAsked(extras);
   const tip = tipKind === 'amount' ? 'tipAmount' : 'tipPercent';
-  const offered = EXTRAS.filter(({ name }) => !asked.includes(name));
+
+  function adjustSomeItems(): void {
+    const id = createId();
+    form.change(addAdjustment({ id, kind: 'discount', amount: '', itemIds: [], label: '' }));
+    onAdjust(id);
+  }
 
   return (
     <View className="gap-3">
@@ -61,51 +49,63 @@ export function ChargeFields(props: ChargeFieldsProps): ReactElement {
         {t('charges.heading')}
       </Txt>
       <View className="flex-row flex-wrap gap-3">
-        <ChargeField {...props} name="tax" next={tip} />
-        <ChargeField {...props} key={tip} name={tip} next={asked[0]} />
+        <BillFieldInput editor={editor} name="tax" next={tip} className={HALF} />
+        <BillFieldInput editor={editor} key={tip} name={tip} next={extras[0]} className={HALF} />
       </View>
-      <TipChips form={form} focus={focus} />
+      <TipChips editor={editor} />
       <View className="gap-1">
         <Txt aria-hidden variant="small" weight="medium">
           {t('charges.tipMode')}
         </Txt>
         <Segments
           label={t('charges.tipMode')}
-          value={tipMode.value}
-          onChange={tipMode.onChange}
+          value={tipMode}
+          onChange={(mode) => form.change(setFields({ tipMode: mode }))}
           options={[
             { value: 'proportional', label: t('charges.proportional') },
             { value: 'even', label: t('charges.even') },
           ]}
         />
         <Txt variant="caption" tone="muted">
-          {t(`charges.${tipMode.value}Help`)}
+          {t(`charges.${tipMode}Help`)}
         </Txt>
       </View>
-      {asked.length > 0 && (
+      {extras.length > 0 && (
         <View className="flex-row flex-wrap gap-3">
-          {asked.map((name, index) => (
-            <ChargeField {...props} key={name} name={name} next={asked[index + 1]} />
-          ))}
-        </View>
-      )}
-      {offered.length > 0 && (
-        <View className="-mx-3 flex-row flex-wrap">
-          {offered.map(({ name, add }) => (
-            <PillButton
+          {extras.map((name, index) => (
+            <BillFieldInput
               key={name}
-              variant="plain"
-              icon={PlusIcon}
-              label={t(`charges.${name}`)}
-              aria-label={t(add)}
-              onPress={() => {
-                setAsked([...asked, name]);
-                focus.moveTo(name);
-              }}
+              editor={editor}
+              name={name}
+              next={extras[index + 1]}
+              className={HALF}
             />
           ))}
         </View>
       )}
+      <View className="-mx-3 flex-row flex-wrap">
+        {EXTRAS.filter((name) => !extras.includes(name)).map((name) => (
+          <PillButton
+            key={name}
+            variant="plain"
+            icon={PlusIcon}
+            label={t(`fields.${name}`)}
+            aria-label={t(`charges.add.${name}`)}
+            onPress={() => {
+              setAsked([...asked, name]);
+              focus.moveTo(name);
+            }}
+          />
+        ))}
+        {!crowded && (
+          <PillButton
+            variant="plain"
+            icon={PlusIcon}
+            label={t('adjustment.add')}
+            onPress={adjustSomeItems}
+          />
+        )}
+      </View>
     </View>
   );
 }

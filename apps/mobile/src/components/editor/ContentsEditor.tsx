@@ -1,154 +1,95 @@
-import { LIMITS } from '@receipt-splitting/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { CheckIcon } from 'react-native-heroicons/outline';
-import { Frame, IconButton, Txt } from '@/components/common';
-import { ReceiptPhoto } from '@/components/scan/ReceiptPhoto';
-import { cellKey, FieldFocus, firstInvalid } from '@/forms/fieldFocus';
-import { useContentsEditor } from '@/hooks/editor/useContentsEditor';
-import type { EditableBill } from '@/hooks/editor/useEditableBill';
-import { useItemRows } from '@/hooks/editor/useItemRows';
-import { useConnection } from '@/store/connection';
-import { ChargeFields } from './ChargeFields';
-import { CurrencyField } from './CurrencyField';
-import { DeleteDraft } from './DeleteDraft';
+import { PhotoIcon } from 'react-native-heroicons/outline';
+import { useStore } from 'zustand';
+import { usePhotoIds } from '@/api/photo';
+import { Frame, IconButton } from '@/components/common';
+import { cellKey } from '@/forms/contents';
+import type { Editor } from '@/hooks/editor/useEditor';
+import { useLeaving } from '@/hooks/editor/useLeaving';
+import { useSaving } from '@/hooks/editor/useSaving';
+import { useScanIntake } from '@/hooks/editor/useScanIntake';
+import { BelowRows } from './BelowRows';
+import { EditorSheets } from './EditorSheets';
 import { InlineNotice } from './InlineNotice';
 import { ItemTable } from './ItemTable';
+import { PhotoPane } from './PhotoPane';
 import { SaveBar } from './SaveBar';
-import { StaleSheet } from './StaleSheet';
-import { TotalsCard } from './TotalsCard';
-
-type Next = 'share' | 'bill';
 
 interface ContentsEditorProps {
-  source: EditableBill;
+  editor: Editor;
+  startAt: 'tip' | undefined;
   onBack: () => void;
-  onSaved: (next: Next) => void;
-  /** Starts again from the server's bill. */
-  onReload: () => void;
+  onScan: () => void;
+  onSaved: () => void;
+  onDeleted: () => void;
 }
 
-export function ContentsEditor({
-  source,
-  onBack,
-  onSaved,
-  onReload,
-}: ContentsEditorProps): ReactElement {
+/** Says that an earlier visit's typing is back, until that is saved or discarded. */
+function Resumed(props: { editor: Editor; onDiscard: () => void }): ReactElement | null {
   const { t } = useTranslation('editor');
-  const { bill, unsaved } = source;
-  const offline = useConnection((state) => state.offline);
-  const editing = useContentsEditor(source);
-  const { form, notation } = editing;
-  const { rows, full, removeRow, removed, undoRemove } = useItemRows(form);
-  const [focus] = useState(() => new FieldFocus());
-  const [next, setNext] = useState<Next>('share');
+  const waiting = useStore(props.editor.sync.state, (now) => now.unsaved && now.status === 'open');
+  const [over, setOver] = useState(false);
+  if (!waiting && !over) setOver(true);
+  if (over) return null;
+  return (
+    <InlineNotice
+      className="mx-4 mt-4"
+      message={t('unsaved.restored')}
+      actionLabel={t('unsaved.discardShort')}
+      onAction={props.onDiscard}
+    />
+  );
+}
 
-  const onlyRowId = rows.length === 1 && bill.items.length === 0 ? rows[0]?.id : undefined;
+export function ContentsEditor(props: ContentsEditorProps): ReactElement {
+  const { editor, startAt, onBack, onScan, onSaved, onDeleted } = props;
+  const { shareCode, form, focus } = editor;
+  const { t } = useTranslation('editor');
+  const title = useWatch({ control: form.control, name: 'title' });
+  const leaving = useLeaving(editor);
+  const saving = useSaving(editor, () => leaving.unasked(onSaved));
+  const photoIds = usePhotoIds(shareCode);
+  const [photosShown, setPhotosShown] = useState(false);
+  const { goTo } = saving;
+  const adjust = useCallback((id: string) => goTo({ at: 'adjustment', id }), [goTo]);
+  useScanIntake(editor);
+
   useEffect(() => {
-    if (onlyRowId) focus.moveTo(cellKey(onlyRowId, 'name'));
-  }, [focus, onlyRowId]);
-
-  const submit = (destination: Next, overwrite = false) => {
-    setNext(destination);
-    void form.handleSubmit(
-      (contents) => {
-        Keyboard.dismiss();
-        editing.save(contents, { overwrite, onSaved: () => onSaved(destination) });
-      },
-      (errors) => {
-        const field = firstInvalid(errors, rows);
-        if (field) focus.moveTo(field.key, field.rowIndex);
-      },
-    )();
-  };
-  const startOver = () => void editing.discard().then(onReload);
-  const removedClaimed = removed && bill.claims.some(({ itemId }) => itemId === removed.id);
+    const { rowIds } = form.view.getState();
+    if (startAt) focus.moveTo(form.values().tipKind === 'amount' ? 'tipAmount' : 'tipPercent');
+    else if (rowIds.length === 1) focus.moveTo(cellKey(rowIds[0]!, 'name'));
+  }, [focus, form, startAt]);
 
   return (
     <Frame
       title={t('items.heading')}
-      subtitle={bill.title}
+      subtitle={title}
       onBack={onBack}
       actions={
-        <>
-          <ReceiptPhoto bill={bill} />
-          {bill.status === 'open' && (
-            <IconButton
-              label={t('save.only')}
-              icon={CheckIcon}
-              disabled={offline || editing.saving}
-              onPress={() => submit('bill')}
-            />
-          )}
-        </>
-      }
-      footer={
-        <>
-          {removed && (
-            <InlineNotice
-              message={t(removedClaimed ? 'items.removedClaimed' : 'items.removed', {
-                name: removed.name.trim() || t('items.unnamed'),
-              })}
-              actionLabel={t('items.undo')}
-              onAction={undoRemove}
-            />
-          )}
-          <SaveBar
-            editing={editing}
-            receiptTotalCents={bill.receiptTotalCents}
-            disabled={offline}
-            onSave={() => submit('share')}
+        photoIds.length > 0 && (
+          <IconButton
+            label={t(photosShown ? 'photos.hide' : 'photos.view')}
+            icon={PhotoIcon}
+            onPress={() => setPhotosShown(!photosShown)}
           />
-        </>
+        )
       }
+      footer={<SaveBar editor={editor} saving={saving} />}
     >
+      {photosShown && photoIds.length > 0 && <PhotoPane editor={editor} photoIds={photoIds} />}
       <ItemTable
-        control={form.control}
-        focus={focus}
-        notation={notation}
-        rows={rows}
-        onRemove={removeRow}
+        editor={editor}
+        onAdjust={adjust}
         above={
-          unsaved && (
-            <InlineNotice
-              className="mx-4 mt-4"
-              message={t('save.restored')}
-              actionLabel={t('save.discard')}
-              onAction={startOver}
-            />
-          )
+          editor.resumed && <Resumed editor={editor} onDiscard={() => goTo({ at: 'discarding' })} />
         }
         below={
-          <View className="gap-4 px-4 pb-6">
-            <Txt variant="caption" tone="muted">
-              {full ? t('items.full', { limit: LIMITS.items }) : t('items.priceHelp')}
-            </Txt>
-            <ChargeFields form={form} focus={focus} notation={notation} />
-            <TotalsCard
-              form={form}
-              notation={notation}
-              receiptTotalCents={bill.receiptTotalCents}
-            />
-            {bill.status === 'draft' && (
-              <>
-                <CurrencyField value={notation.currency} onChange={editing.setCurrency} />
-                <DeleteDraft
-                  shareCode={bill.shareCode}
-                  disabled={offline}
-                  onDeleted={() => void editing.discard().then(onBack)}
-                />
-              </>
-            )}
-          </View>
+          <BelowRows editor={editor} onAdjust={adjust} onScan={onScan} onDeleted={onDeleted} />
         }
       />
-      <StaleSheet
-        visible={editing.stale}
-        onKeepMine={() => submit(next, true)}
-        onLoadTheirs={startOver}
-        onClose={editing.dismissFailure}
-      />
+      <EditorSheets editor={editor} saving={saving} leaving={leaving} onBack={onBack} />
     </Frame>
   );
 }

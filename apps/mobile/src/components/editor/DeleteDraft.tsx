@@ -1,36 +1,28 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { LiveBill } from '@receipt-splitting/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrashIcon } from 'react-native-heroicons/outline';
-import { billKeys } from '@/api/bills';
-import { api } from '@/api/client';
 import { PillButton, Sheet, Txt } from '@/components/common';
+import { useCommand } from '@/hooks/bill/useCommand';
+import { useConnection } from '@/store/connection';
 
 interface DeleteDraftProps {
-  shareCode: string;
-  disabled: boolean;
+  live: LiveBill;
   onDeleted: () => void;
 }
 
-export function DeleteDraft({ shareCode, disabled, onDeleted }: DeleteDraftProps): ReactElement {
+export function DeleteDraft({ live, onDeleted }: DeleteDraftProps): ReactElement {
   const { t } = useTranslation('editor');
-  const queryClient = useQueryClient();
+  const offline = useConnection((state) => state.offline);
   const [asking, setAsking] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => api.send(shareCode, { type: 'delete' }),
-    onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: billKeys.all });
-      setAsking(false);
-      onDeleted();
-    },
-  });
+  const { send, pending, error } = useCommand(live, onDeleted);
   return (
     <>
       <PillButton
         variant="plain"
         icon={TrashIcon}
         label={t('draft.delete')}
-        disabled={disabled}
+        disabled={offline}
         onPress={() => setAsking(true)}
       />
       <Sheet
@@ -39,14 +31,14 @@ export function DeleteDraft({ shareCode, disabled, onDeleted }: DeleteDraftProps
         icon={TrashIcon}
         onClose={() => setAsking(false)}
       >
-        <Txt variant="small" tone={deletion.error ? 'danger' : 'muted'}>
-          {deletion.error?.message ?? t('draft.warning')}
+        <Txt variant="small" tone={error ? 'danger' : 'muted'}>
+          {error ?? t('draft.warning')}
         </Txt>
         <PillButton
           variant="danger"
           label={t('draft.confirm')}
-          loading={deletion.isPending}
-          onPress={() => deletion.mutate()}
+          loading={pending !== null}
+          onPress={() => void send({ type: 'delete' })}
         />
       </Sheet>
     </>

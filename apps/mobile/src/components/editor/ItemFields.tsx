@@ -1,86 +1,132 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
 import { XMarkIcon } from 'react-native-heroicons/outline';
-import { IconButton, Txt } from '@/components/common';
-import { cellKey, type FieldFocus } from '@/forms/fieldFocus';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { IconButton, PillButton, Txt } from '@/components/common';
+import { ALL_ROWS, cellKey, isBlankRow, type Cell } from '@/forms/contents';
+import { oneMore, patchRow, rowToDiscount } from '@/forms/edits';
 import type { Columns } from '@/hooks/editor/useColumns';
-import { useTextField, type ContentsControl } from '@/hooks/editor/useTextField';
+import type { Editor } from '@/hooks/editor/useEditor';
+import { problemText } from '@/hooks/editor/useProblem';
 import { editorText as t } from '@/i18n';
-import { CellInput } from './CellInput';
+import { CellInput, errorIdOf } from './CellInput';
 
 interface ItemFieldsProps {
-  control: ContentsControl;
-  focus: FieldFocus;
+  editor: Editor;
   columns: Columns;
   id: string;
   index: number;
-  /** The row below, or undefined on the last. */
-  nextId: string | undefined;
+  last: boolean;
   /** Zero as this currency writes it. */
   zero: string;
-  onRemove: (index: number) => void;
+  onAdjust: (adjustmentId: string) => void;
 }
 
-export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement {
-  const { control, focus, columns, id, index, nextId, zero, onRemove } = props;
-  const name = useTextField(control, focus, `items.${index}.name`, cellKey(id, 'name'));
-  const quantity = useTextField(control, focus, `items.${index}.quantity`, cellKey(id, 'quantity'));
-  const price = useTextField(control, focus, `items.${index}.price`, cellKey(id, 'price'));
+export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement | null {
+  const { editor, columns, id, index, last, zero, onAdjust } = props;
+  const { form } = editor;
+  const typed = useWatch({
+    control: form.control,
+    name: 'items',
+    compute: (rows) => {
+      const own = rows.find((one) => one.id === id);
+      return own ? { ...own } : null;
+    },
+  });
+  const { negative, ...errors } = useStore(
+    form.view,
+    useShallow((view) => ({
+      name:
+        problemText(view, cellKey(id, 'name')) ??
+        (index === 0 ? problemText(view, ALL_ROWS) : undefined),
+      quantity: problemText(view, cellKey(id, 'quantity')),
+      price: problemText(view, cellKey(id, 'price')),
+      negative:
+        view.reading.problems.get(cellKey(id, 'price'))?.sentence ===
+        'editor.invalid.negativePrice',
+    })),
+  );
+  if (!typed) return null;
 
   const row = index + 1;
-  const errorId = `item-errors-${id}`;
-  const errors = [name.error, quantity.error, price.error].filter(Boolean);
-  const spare = !nextId && !name.input.value && !price.input.value;
+  const spare = last && isBlankRow(typed);
+  const messages = Object.values(errors).filter(Boolean);
+  const input = (cell: Cell, placeholder: string | undefined, className: string) => (
+    <CellInput
+      editor={editor}
+      rowId={id}
+      cell={cell}
+      label={t(`items.${cell}Of`, { row })}
+      value={typed[cell]}
+      placeholder={placeholder}
+      state={errors[cell] ? 'invalid' : typed.doubtful ? 'doubtful' : 'plain'}
+      className={className}
+    />
+  );
 
   return (
-    <View className={`gap-1 pl-4 pr-1 ${columns.stacked ? 'pb-4' : 'pb-2'}`}>
+    <View className={`gap-1 pl-3 ${columns.stacked ? 'pb-4' : 'pb-2'}`}>
       <View className="flex-row items-center">
-        <View className={`flex-1 flex-row gap-1.5 ${columns.stacked ? 'flex-wrap' : ''}`}>
-          <CellInput
-            label={t('items.nameOf', { row })}
-            field={name}
-            errorId={errorId}
-            className={columns.name}
-            placeholder={nextId ? undefined : t('items.nameHint')}
-            autoCorrect={false}
-            onSubmitEditing={() => focus.moveTo(spare ? 'tax' : cellKey(id, 'quantity'))}
-          />
-          <CellInput
-            label={t('items.quantityOf', { row })}
-            field={quantity}
-            errorId={errorId}
-            className={`text-center ${columns.quantity}`}
-            placeholder="1"
-            inputMode="numeric"
-            onSubmitEditing={() => focus.moveTo(cellKey(id, 'price'))}
-          />
-          <CellInput
-            label={t('items.priceOf', { row })}
-            field={price}
-            errorId={errorId}
-            className={`text-right ${columns.price}`}
-            placeholder={zero}
-            inputMode="decimal"
-            onSubmitEditing={() =>
-              nextId ? focus.moveTo(cellKey(nextId, 'name'), index + 1) : focus.moveTo('tax')
-            }
-          />
+        <View className={`flex-1 flex-row gap-1 ${columns.stacked ? 'flex-wrap' : ''}`}>
+          {input('name', last ? t('items.nameHint') : undefined, columns.name)}
+          {input('quantity', '1', `text-center ${columns.quantity}`)}
+          {input('price', zero, `text-right ${columns.price}`)}
+          {spare ? (
+            <View className="-mx-1 w-11" />
+          ) : (
+            <Pressable
+              role="button"
+              aria-label={t('items.oneMoreOf', { row })}
+              onPress={() => form.change(oneMore(id))}
+              className="-mr-1 min-h-12 w-11 items-center justify-center active:opacity-60"
+            >
+              <Txt weight="bold" tone="accent">
+                {t('items.oneMore')}
+              </Txt>
+            </Pressable>
+          )}
         </View>
         {spare ? (
-          <View className="w-11" />
+          <View className="ml-1 w-11" />
         ) : (
           <IconButton
             label={t('items.remove', { row })}
             icon={XMarkIcon}
             tone="muted"
-            onPress={() => onRemove(index)}
+            onPress={() => form.removeRow(id)}
           />
         )}
       </View>
-      {errors.length > 0 && (
-        <Txt id={errorId} role="alert" variant="caption" tone="danger" className="pr-3">
-          {errors.join('\n')}
+      {messages.length > 0 && (
+        <Txt id={errorIdOf(id)} role="alert" variant="caption" tone="danger" className="pr-3">
+          {messages.join('\n')}
         </Txt>
+      )}
+      {negative && (
+        <PillButton
+          variant="plain"
+          label={t('items.toDiscount')}
+          className="-ml-3 self-start"
+          onPress={() => {
+            form.change(rowToDiscount(id));
+            onAdjust(id);
+          }}
+        />
+      )}
+      {typed.doubtful && messages.length === 0 && (
+        <View className="flex-row items-center">
+          <Txt id={errorIdOf(id)} variant="caption" tone="warning" className="flex-1">
+            {t('scanned.checkRow')}
+          </Txt>
+          <PillButton
+            variant="plain"
+            label={t('scanned.rowRight')}
+            aria-label={t('scanned.rowRightOf', { row })}
+            onPress={() => form.change(patchRow(id, { doubtful: false }))}
+          />
+        </View>
       )}
     </View>
   );

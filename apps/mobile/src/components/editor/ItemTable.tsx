@@ -1,20 +1,16 @@
 import { amountText } from '@receipt-splitting/core';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import type { Notation, RowValues } from '@/forms/contents';
-import type { FieldFocus } from '@/forms/fieldFocus';
+import { useStore } from 'zustand';
 import { useColumns } from '@/hooks/editor/useColumns';
-import type { ContentsControl } from '@/hooks/editor/useTextField';
+import type { Editor } from '@/hooks/editor/useEditor';
 import { useScreenful } from '@/hooks/useScreenful';
 import { ItemFields } from './ItemFields';
 import { ItemHeadings } from './ItemHeadings';
 
 interface ItemTableProps {
-  control: ContentsControl;
-  focus: FieldFocus;
-  notation: Notation;
-  rows: RowValues[];
-  onRemove: (index: number) => void;
+  editor: Editor;
+  onAdjust: (adjustmentId: string) => void;
   above: ReactNode;
   below: ReactElement;
 }
@@ -22,13 +18,16 @@ interface ItemTableProps {
 const SHORTEST_ROW = 56;
 
 /** The editor's scrolling body. Only the rows near the screen are mounted. */
-export function ItemTable(props: ItemTableProps): ReactElement {
-  const { control, focus, notation, rows, onRemove, above, below } = props;
-  const columns = useColumns();
+export function ItemTable({ editor, onAdjust, above, below }: ItemTableProps): ReactElement {
+  const { form, focus } = editor;
+  const columns = useColumns(form);
+  const rowIds = useStore(form.view, (view) => view.rowIds);
+  const zero = useStore(form.view, ({ reading: { notation } }) =>
+    amountText(0, notation.currency, notation.locale),
+  );
   const screenful = useScreenful(SHORTEST_ROW);
   // Under a long list, what follows the rows is out of sight and can wait for their first paint.
-  const belowMounted = useDeferredValue(true, rows.length < screenful);
-  const zero = amountText(0, notation.currency, notation.locale);
+  const belowMounted = useDeferredValue(true, rowIds.length < screenful);
   return (
     // The keyboard shrinks this view, and the focused field is then brought back into it.
     <View
@@ -39,8 +38,8 @@ export function ItemTable(props: ItemTableProps): ReactElement {
     >
       <FlatList
         ref={(list) => focus.attachList(list)}
-        data={rows}
-        keyExtractor={(row) => row.id}
+        data={rowIds}
+        keyExtractor={(id) => id}
         initialNumToRender={screenful}
         maxToRenderPerBatch={5}
         windowSize={5}
@@ -58,16 +57,15 @@ export function ItemTable(props: ItemTableProps): ReactElement {
           </>
         }
         ListFooterComponent={belowMounted ? below : null}
-        renderItem={({ item, index }) => (
+        renderItem={({ item: id, index }) => (
           <ItemFields
-            control={control}
-            focus={focus}
+            editor={editor}
             columns={columns}
-            id={item.id}
+            id={id}
             index={index}
-            nextId={rows[index + 1]?.id}
+            last={index === rowIds.length - 1}
             zero={zero}
-            onRemove={onRemove}
+            onAdjust={onAdjust}
           />
         )}
       />

@@ -1,62 +1,99 @@
 import { formatAmount } from '@receipt-splitting/core';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PillButton, StatusChip, Txt } from '@/components/common';
-import { mismatchOf } from '@/forms/contents';
-import type { ContentsEditing } from '@/hooks/editor/useContentsEditor';
-import { useTotals } from '@/hooks/editor/useTotals';
+import { useStore } from 'zustand';
+import { PillButton, Txt } from '@/components/common';
+import type { EditForm } from '@/forms/editForm';
+import { phraseText } from '@/forms/phraseText';
+import type { Editor } from '@/hooks/editor/useEditor';
+import type { Saving } from '@/hooks/editor/useSaving';
+import { useLocale } from '@/hooks/useLocale';
+import { errorText } from '@/i18n';
+import { useConnection } from '@/store/connection';
+import { AmountKeys } from './AmountKeys';
+import { InlineNotice } from './InlineNotice';
+import { ReceiptCheck } from './ReceiptCheck';
 
 interface SaveBarProps {
-  editing: ContentsEditing;
-  receiptTotalCents: number | null;
-  disabled: boolean;
-  onSave: () => void;
+  editor: Editor;
+  saving: Saving;
+}
+
+/** The only part of the bar that a keystroke renders. */
+function Total({ form }: { form: EditForm }): ReactElement {
+  const locale = useLocale();
+  const total = useStore(form.view, ({ reading }) =>
+    formatAmount(reading.totalCents, reading.notation.currency, locale),
+  );
+  return (
+    <Txt testID="editor-total" variant="title">
+      {total}
+    </Txt>
+  );
+}
+
+function Trouble({ editor: { form, sync }, saving }: SaveBarProps): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const { step } = saving;
+  const blocked = useStore(form.view, (view) => view.blocked);
+  const conflict = useStore(sync.state, (state) => state.conflict);
+  const failure = useStore(sync.state, (state) => state.failure);
+  const offline = useConnection((state) => state.offline);
+  if (conflict) {
+    return (
+      <InlineNotice
+        message={t('stale.notice')}
+        actionLabel={t('stale.choose')}
+        onAction={() => saving.goTo({ at: 'conflict' })}
+      />
+    );
+  }
+
+  const error = step.at === 'failed' ? step.error : failure;
+  // The offline banner speaks for a lost connection, for as long as that lasts.
+  const failed = error && !offline && t('save.failed', { why: errorText(error) });
+  const alert = blocked ? t('save.check') : failed;
+  if (!alert && step.at !== 'typedMore') return null;
+  return (
+    <Txt role="alert" variant="small" tone={alert ? 'danger' : 'warning'}>
+      {alert || t('save.typedMore')}
+    </Txt>
+  );
 }
 
 /** One line high when all is well, to leave the rows room above an open keyboard. */
-export function SaveBar({
-  editing,
-  receiptTotalCents,
-  disabled,
-  onSave,
-}: SaveBarProps): ReactElement {
+export function SaveBar({ editor, saving }: SaveBarProps): ReactElement {
   const { t } = useTranslation('editor');
-  const { form, notation, saving, failure } = editing;
-  const { errors, isSubmitted } = useFormState({ control: form.control });
-  const totals = useTotals(form, notation);
-  const mismatch = mismatchOf(totals, receiptTotalCents);
-  const show = (cents: number) => formatAmount(cents, notation.currency, notation.locale);
-  const problem = isSubmitted && Object.keys(errors).length > 0 ? t('save.check') : failure;
+  const { form, fromDraft } = editor;
+  const offline = useConnection((state) => state.offline);
+  const undo = useStore(form.view, ({ undos }) => undos[undos.length - 1]);
 
   return (
     <>
-      {problem && (
-        <Txt role="alert" variant="small" tone="danger">
-          {problem}
-        </Txt>
-      )}
-      {mismatch && (
-        <StatusChip
-          tone="warning"
-          label={t(`totals.${mismatch.kind}`, { amount: show(mismatch.cents) })}
+      <AmountKeys editor={editor} />
+      {undo && (
+        <InlineNotice
+          message={phraseText(undo.message)}
+          actionLabel={t('items.undo')}
+          onAction={form.undo}
+          onDismiss={form.forgetUndos}
         />
       )}
+      <Trouble editor={editor} saving={saving} />
+      <ReceiptCheck editor={editor} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
         <View accessible className="grow">
           <Txt variant="caption" tone="muted">
             {t('totals.total')}
           </Txt>
-          <Txt testID="editor-total" variant="title">
-            {show(totals.totalCents)}
-          </Txt>
+          <Total form={form} />
         </View>
         <PillButton
-          label={t('save.share')}
-          loading={saving}
-          disabled={disabled}
-          onPress={onSave}
+          label={t(fromDraft ? 'save.share' : 'save.only')}
+          loading={saving.step.at === 'saving'}
+          disabled={offline}
+          onPress={() => saving.save()}
           className="grow"
         />
       </View>

@@ -4,25 +4,19 @@ import { ArrowPathIcon } from 'react-native-heroicons/outline';
 import { PillButton, Sheet, Txt } from '@/components/common';
 
 interface StaleSheetProps {
-  visible: boolean;
   onKeepMine: () => void;
   onLoadTheirs: () => void;
   onClose: () => void;
 }
 
-export function StaleSheet({
-  visible,
-  onKeepMine,
-  onLoadTheirs,
-  onClose,
-}: StaleSheetProps): ReactElement {
+export function StaleSheet({ onKeepMine, onLoadTheirs, onClose }: StaleSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   return (
-    <Sheet visible={visible} title={t('stale.title')} icon={ArrowPathIcon} onClose={onClose}>
+    <Sheet visible title={t('stale.title')} icon={ArrowPathIcon} onClose={onClose}>
       <Txt tone="muted">{t('stale.message')}</Txt>
       <PillButton label={t('stale.mine')} onPress={onKeepMine} />
       <PillButton variant="outline" label={t('stale.theirs')} onPress={onLoadTheirs} />
-      <PillButton variant="plain" label={t('stale.back')} onPress={onClose} />
+      <PillButton variant="plain" label={t('save.keepEditing')} onPress={onClose} />
     </Sheet>
   );
 }

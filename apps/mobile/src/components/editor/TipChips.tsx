@@ -1,13 +1,15 @@
+import { parsePercent } from '@receipt-splitting/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Txt } from '@/components/common';
-import type { ContentsValues } from '@/forms/contents';
-import type { FieldFocus } from '@/forms/fieldFocus';
-import type { ContentsForm } from '@/hooks/editor/useContentsEditor';
+import { PillButton, Txt } from '@/components/common';
+import { setFields, tipAsAmount } from '@/forms/edits';
+import type { Editor } from '@/hooks/editor/useEditor';
+import { useLastBill } from '@/hooks/editor/useLastBill';
+import { useLocale } from '@/hooks/useLocale';
 
-const PERCENTS = ['15', '18', '20'];
+const PERCENTS = [15, 18, 20];
 
 function Chip(props: { label: string; chosen: boolean; onPress: () => void }): ReactElement {
   const { label, chosen, onPress } = props;
@@ -26,42 +28,64 @@ function Chip(props: { label: string; chosen: boolean; onPress: () => void }): R
   );
 }
 
-export function TipChips({ form, focus }: { form: ContentsForm; focus: FieldFocus }): ReactElement {
+export function TipChips({ editor }: { editor: Editor }): ReactElement {
+  const { form, focus, shareCode } = editor;
   const { t } = useTranslation('editor');
-  const [kind, percent] = useWatch({ control: form.control, name: ['tipKind', 'tipPercent'] });
-  const common = PERCENTS.includes(percent);
+  const locale = useLocale();
+  const [kind, typed, amount] = useWatch({
+    control: form.control,
+    name: ['tipKind', 'tipPercent', 'tipAmount'],
+  });
+  const reading = parsePercent(typed);
+  const percent = kind === 'percent' && reading.ok ? reading.percent : null;
+  const common = percent !== null && PERCENTS.includes(percent);
+  const lastPercent = useLastBill(shareCode, kind === 'amount' && amount === '')?.tipPercent;
 
-  const choose = (tipKind: ContentsValues['tipKind'], tipPercent: string) => {
-    form.setValue('tipKind', tipKind);
-    form.setValue('tipPercent', tipPercent, { shouldValidate: true });
+  const choose = (option: number | null): void => {
+    const text = option?.toLocaleString(form.view.getState().reading.notation.locale) ?? '';
+    form.change(setFields({ tipKind: 'percent', tipPercent: text }));
   };
 
   return (
-    <View role="radiogroup" aria-label={t('charges.tipAs')} className="flex-row flex-wrap gap-1.5">
-      <Chip
-        label={t('charges.asAmount')}
-        chosen={kind === 'amount'}
-        onPress={() => {
-          choose('amount', percent);
-          focus.moveTo('tipAmount');
-        }}
-      />
-      {PERCENTS.map((option) => (
+    <>
+      <View
+        role="radiogroup"
+        aria-label={t('charges.tipAs')}
+        className="flex-row flex-wrap gap-1.5"
+      >
         <Chip
-          key={option}
-          label={t('charges.percentChip', { percent: option })}
-          chosen={kind === 'percent' && percent === option}
-          onPress={() => choose('percent', option)}
+          label={t('charges.asAmount')}
+          chosen={kind === 'amount'}
+          onPress={() => {
+            form.change(tipAsAmount);
+            focus.moveTo('tipAmount');
+          }}
         />
-      ))}
-      <Chip
-        label={t('charges.otherPercent')}
-        chosen={kind === 'percent' && !common}
-        onPress={() => {
-          choose('percent', common ? '' : percent);
-          focus.moveTo('tipPercent');
-        }}
-      />
-    </View>
+        {PERCENTS.map((option) => (
+          <Chip
+            key={option}
+            label={t('charges.percentChip', { percent: option.toLocaleString(locale) })}
+            chosen={percent === option}
+            onPress={() => choose(option)}
+          />
+        ))}
+        <Chip
+          label={t('charges.otherPercent')}
+          chosen={kind === 'percent' && !common}
+          onPress={() => {
+            if (kind === 'amount' || common) choose(null);
+            focus.moveTo('tipPercent');
+          }}
+        />
+      </View>
+      {lastPercent ? (
+        <PillButton
+          variant="plain"
+          label={t('charges.lastTip', { percent: lastPercent.toLocaleString(locale) })}
+          className="-ml-3 self-start"
+          onPress={() => choose(lastPercent)}
+        />
+      ) : null}
+    </>
   );
 }

@@ -1,30 +1,32 @@
-import { formatAmount } from '@receipt-splitting/core';
-import type { ReactElement } from 'react';
+import { formatAmount, sum, type AdjustmentKind } from '@receipt-splitting/core';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Card, Txt } from '@/components/common';
-import type { Notation } from '@/forms/contents';
-import type { ContentsForm } from '@/hooks/editor/useContentsEditor';
-import { useTotals } from '@/hooks/editor/useTotals';
+import type { EditForm } from '@/forms/editForm';
+import { useLocale } from '@/hooks/useLocale';
 
-interface TotalsCardProps {
-  form: ContentsForm;
-  notation: Notation;
-  receiptTotalCents: number | null;
-}
-
-export function TotalsCard({ form, notation, receiptTotalCents }: TotalsCardProps): ReactElement {
+export function TotalsCard({ form }: { form: EditForm }): ReactElement {
   const { t } = useTranslation('editor');
-  const totals = useTotals(form, notation);
-  const { tipPercent: percent } = totals;
-  const tip = percent === null ? t('charges.tipAmount') : t('totals.tipAt', { percent });
+  const locale = useLocale();
+  // The typed character and the total are painted first.
+  const reading = useDeferredValue(useStore(form.view, (view) => view.reading));
+
+  const { contents, subtotalCents, notation } = reading;
+  const inAll = (kind: AdjustmentKind): number =>
+    contents[`${kind}Cents`] +
+    sum(contents.adjustments.map((one) => (one.kind === kind ? one.cents : 0)));
+  const percent = contents.tipPercent?.toLocaleString(locale);
   const lines = [
-    { label: t('totals.subtotal'), cents: totals.subtotalCents },
-    { label: t('charges.discount'), cents: totals.discountCents || null, sign: '−' },
-    { label: t('charges.service'), cents: totals.serviceCents || null },
-    { label: t('charges.tax'), cents: totals.taxCents },
-    { label: tip, cents: totals.tipCents },
-    { label: t('totals.receipt'), cents: receiptTotalCents },
+    { label: t('totals.subtotal'), cents: subtotalCents },
+    { label: t('fields.discount'), cents: inAll('discount') || null, sign: '−' },
+    { label: t('fields.service'), cents: inAll('service') || null },
+    { label: t('fields.tax'), cents: inAll('tax') },
+    {
+      label: percent ? t('totals.tipAt', { percent }) : t('fields.tipAmount'),
+      cents: contents.tipCents,
+    },
   ];
   return (
     <Card className="gap-2">
@@ -35,7 +37,7 @@ export function TotalsCard({ form, notation, receiptTotalCents }: TotalsCardProp
               {label}
             </Txt>
             <Txt variant="small" weight="bold">
-              {sign + formatAmount(cents, notation.currency, notation.locale)}
+              {sign + formatAmount(cents, notation.currency, locale)}
             </Txt>
           </View>
         ),

@@ -1,34 +1,29 @@
 import type { Bill } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { PhotoIcon } from 'react-native-heroicons/outline';
-import { useReceiptPhoto } from '@/api/photo';
+import { usePhotoIds } from '@/api/photo';
 import { IconButton, Sheet } from '@/components/common';
+import { PhotoViewer } from '@/components/editor/PhotoViewer';
 
-/** A header button that opens the scanned photo. It is absent from a bill without one. */
-export function ReceiptPhoto({ bill }: { bill: Bill }): ReactElement | null {
-  const { t } = useTranslation('scan');
-  const { data: uri } = useReceiptPhoto(bill.shareCode, bill.items.length > 0);
+/** A header button that opens the bill's photos, for its host. It is absent where there are none. */
+export function ReceiptPhoto({ bill }: { bill: Pick<Bill, 'shareCode'> }): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const { height } = useWindowDimensions();
+  const photoIds = usePhotoIds(bill.shareCode);
   const [open, setOpen] = useState(false);
-  const [aspectRatio, setAspectRatio] = useState(0.5);
-  if (!uri) return null;
-
-  const show = () => {
-    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
-    setOpen(true);
-  };
+  if (photoIds.length === 0) return null;
   return (
     <>
-      <IconButton label={t('viewPhoto')} icon={PhotoIcon} onPress={show} />
-      <Sheet visible={open} title={t('photo')} onClose={() => setOpen(false)}>
-        <Image
-          source={{ uri }}
-          accessible
-          aria-label={t('photo')}
-          resizeMode="contain"
-          style={{ width: '100%', aspectRatio }}
-        />
+      <IconButton label={t('photos.view')} icon={PhotoIcon} onPress={() => setOpen(true)} />
+      <Sheet
+        visible={open}
+        title={t('photos.photo')}
+        scrolls={false}
+        onClose={() => setOpen(false)}
+      >
+        <PhotoViewer shareCode={bill.shareCode} photoIds={photoIds} height={height * 0.55} />
       </Sheet>
     </>
   );

@@ -1,7 +1,9 @@
 import type { LiveBill } from '@receipt-splitting/client';
-import { payHandleSchema } from '@receipt-splitting/core/schemas';
+import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeptText } from '@/hooks/editor/useKeptText';
+import { errorText } from '@/i18n';
 import { showToast } from '@/store/toast';
 import { useCommand } from './useCommand';
 
@@ -9,23 +11,40 @@ export interface PayHandleField {
   text: string;
   error: string | undefined;
   setText: (text: string) => void;
-  /** Resolves to true when the bill holds what the field shows. */
-  save: () => Promise<boolean>;
+  /** Saves this text, or else the typed one. Resolves to true when the bill holds it. */
+  save: (text?: string) => Promise<boolean>;
 }
 
-export function usePayHandleField(live: LiveBill, saved: string | null): PayHandleField {
+/** What is typed stays on the device until the bill has it. */
+export function usePayHandleField(
+  live: LiveBill,
+  shareCode: string,
+  saved: string | null,
+): PayHandleField {
   const { t } = useTranslation('bill');
-  const [typed, setTyped] = useState<string | null>(null);
-  const [fault, setFault] = useState<string>();
+  const { text: typed, type, forget } = useKeptText(`handle-${shareCode}`);
+  const [tried, setTried] = useState<string | null>(null);
   const { send, error } = useCommand(live, () => showToast(t('share.handleSaved')));
+  const read = (text: string) => (text.trim() ? checkText(text, LIMITS.payHandle) : null);
 
-  async function save(): Promise<boolean> {
-    if (typed === null) return true;
-    const parsed = payHandleSchema.safeParse(typed);
-    setFault(parsed.error?.issues[0]?.message);
-    if (!parsed.success) return false;
-    return parsed.data === saved || send({ type: 'setDetails', payHandle: parsed.data });
+  async function save(text: string | null = typed): Promise<boolean> {
+    if (text === null) return true;
+    type(text);
+    setTried(text);
+    const reading = read(text);
+    if (reading && !reading.ok) return false;
+    const payHandle = reading?.text ?? null;
+    const held = payHandle === saved || (await send({ type: 'setDetails', payHandle }));
+    if (held) forget(text);
+    return held;
   }
 
-  return { text: typed ?? saved ?? '', error: fault ?? error, setText: setTyped, save };
+  const failed = typed !== null && typed === tried;
+  const reading = failed ? read(typed) : null;
+  return {
+    text: typed ?? saved ?? '',
+    error: reading && !reading.ok ? errorText(reading) : failed ? error : undefined,
+    setText: type,
+    save,
+  };
 }

@@ -1,13 +1,26 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ArrowUpOnSquareIcon, DocumentDuplicateIcon } from 'react-native-heroicons/outline';
+import {
+  ArrowUpOnSquareIcon,
+  DocumentDuplicateIcon,
+  PencilSquareIcon,
+} from 'react-native-heroicons/outline';
 import { viewerHosts } from '@/api/bills';
 import { BillPending } from '@/components/bill/BillPending';
 import { QrTile } from '@/components/bill/QrTile';
-import { Card, Frame, IconButton, PillButton, TextField, Txt } from '@/components/common';
+import {
+  Card,
+  Frame,
+  IconButton,
+  PillButton,
+  StateNotice,
+  TextField,
+  Txt,
+} from '@/components/common';
 import { useHandOff } from '@/hooks/bill/useHandOff';
 import { usePayHandleField } from '@/hooks/bill/usePayHandleField';
+import { useLastBill } from '@/hooks/editor/useLastBill';
 import { useLiveBill } from '@/hooks/useLiveBill';
 import type { SignedInProps } from '@/navigation/types';
 
@@ -17,12 +30,27 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
   const { live, state } = useLiveBill(shareCode);
   const { bill } = state;
   const handOff = useHandOff();
-  const handle = usePayHandleField(live, bill?.payHandle ?? null);
+  const handle = usePayHandleField(live, shareCode, bill?.payHandle ?? null);
+  const lacksHandle = bill?.status === 'open' && viewerHosts(bill) && handle.text === '';
+  const lastHandle = useLastBill(shareCode, lacksHandle)?.payHandle;
   const [warned, setWarned] = useState<string | null>(null);
   // The system's back gesture neither blurs the field nor presses a button.
   useEffect(() => navigation.addListener('beforeRemove', () => void handle.save()));
 
   if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
+  if (bill.status === 'draft') {
+    return (
+      <Frame title={t('share.title')} subtitle={bill.title} onBack={() => navigation.popTo('Tabs')}>
+        <StateNotice
+          icon={PencilSquareIcon}
+          title={t('draft.notShared', { ns: 'editor' })}
+          message={t('draft.notSharedMessage', { ns: 'editor' })}
+          actionLabel={t('items.heading', { ns: 'editor' })}
+          onAction={() => navigation.replace('EditItems', { shareCode })}
+        />
+      </Frame>
+    );
+  }
 
   const hosting = viewerHosts(bill);
   const locked = bill.status === 'locked';
@@ -90,6 +118,14 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
             onBlur={() => void handle.save()}
           />
         )}
+        {lastHandle ? (
+          <PillButton
+            variant="plain"
+            label={t('handle.last', { ns: 'editor', handle: lastHandle })}
+            disabled={state.offline}
+            onPress={() => void handle.save(lastHandle)}
+          />
+        ) : null}
       </ScrollView>
     </Frame>
   );

@@ -1,72 +1,65 @@
-import { ApiError } from '@receipt-splitting/client';
-import type { ReactElement } from 'react';
+import type { LiveState } from '@receipt-splitting/client';
+import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExclamationTriangleIcon, LockClosedIcon } from 'react-native-heroicons/outline';
+import { LockClosedIcon } from 'react-native-heroicons/outline';
 import { viewerHosts } from '@/api/bills';
-import { Frame, Spinner, StateNotice } from '@/components/common';
+import { BillPending } from '@/components/bill/BillPending';
+import { Frame, StateNotice } from '@/components/common';
 import { ContentsEditor } from '@/components/editor/ContentsEditor';
-import { useEditableBill } from '@/hooks/editor/useEditableBill';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useHeldBill } from '@/hooks/useLiveBill';
 import type { SignedInProps } from '@/navigation/types';
 
-export function EditItemsScreen({ navigation, route }: SignedInProps<'EditItems'>): ReactElement {
-  const { t } = useTranslation('editor');
-  const { shareCode } = route.params;
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useEditableBill(shareCode);
+/** Why the bill cannot be edited. One that has not loaded can be, from the device's copy. */
+function obstacleOf({ phase, bill }: LiveState): 'gone' | 'notHost' | 'locked' | null {
+  if (phase === 'gone') return 'gone';
+  if (bill && !viewerHosts(bill)) return 'notHost';
+  return bill?.status === 'locked' ? 'locked' : null;
+}
 
-  const toBills = () => navigation.popTo('Tabs');
+function BillEditing({ navigation, route }: SignedInProps<'EditItems'>): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const { shareCode, focus } = route.params;
+  const live = useHeldBill(shareCode);
+  const editor = useEditor(shareCode, live);
+  const obstacle = useSyncExternalStore(live.subscribe, () => obstacleOf(live.getState()));
+
+  const toBills = useCallback(() => navigation.popTo('Tabs'), [navigation]);
+  const scan = useCallback(
+    () => navigation.navigate('Scan', { shareCode }),
+    [navigation, shareCode],
+  );
   const toBill = () => navigation.popTo('BillLive', { shareCode });
   const back = () => (navigation.canGoBack() ? navigation.goBack() : toBills());
-  const framed = (content: ReactElement) => (
-    <Frame title={t('items.heading')} onBack={back}>
-      {content}
-    </Frame>
-  );
 
-  if (isFetching) return framed(<Spinner />);
-  if (error instanceof ApiError && error.status === 404) {
-    return framed(
-      <StateNotice
-        icon={ExclamationTriangleIcon}
-        title={t('state.gone')}
-        message={t('state.goneMessage')}
-        actionLabel={t('state.toBills')}
-        onAction={toBills}
-      />,
+  if (obstacle === 'locked' || obstacle === 'notHost') {
+    return (
+      <Frame title={t('items.heading')} onBack={back}>
+        <StateNotice
+          icon={LockClosedIcon}
+          title={t(`state.${obstacle}`)}
+          message={t(`state.${obstacle}Message`)}
+          actionLabel={t('state.toBill')}
+          onAction={toBill}
+        />
+      </Frame>
     );
   }
-  if (error || !data) {
-    return framed(
-      <StateNotice
-        icon={ExclamationTriangleIcon}
-        title={t('state.failed')}
-        message={error instanceof ApiError ? error.message : undefined}
-        actionLabel={t('state.retry')}
-        onAction={() => void refetch()}
-      />,
-    );
-  }
-
-  const hosting = viewerHosts(data.bill);
-  if (!hosting || data.bill.status === 'locked') {
-    const reason = hosting ? 'locked' : 'notHost';
-    return framed(
-      <StateNotice
-        icon={LockClosedIcon}
-        title={t(`state.${reason}`)}
-        message={t(`state.${reason}Message`)}
-        actionLabel={t('state.toBill')}
-        onAction={toBill}
-      />,
-    );
-  }
-
+  if (obstacle || editor === null) return <BillPending live={live} onLeave={toBills} />;
+  if (!editor) return null;
   return (
     <ContentsEditor
-      key={dataUpdatedAt}
-      source={data}
+      editor={editor}
+      startAt={focus === 'tip' ? focus : undefined}
       onBack={back}
-      onReload={() => void refetch()}
-      onSaved={(next) => (next === 'share' ? navigation.replace('Share', { shareCode }) : toBill())}
+      onScan={scan}
+      onSaved={editor.fromDraft ? () => navigation.replace('Share', { shareCode }) : toBill}
+      onDeleted={toBills}
     />
   );
+}
+
+/** A link to another bill's editor can reuse this screen, and must start afresh. */
+export function EditItemsScreen(props: SignedInProps<'EditItems'>): ReactElement {
+  return <BillEditing key={props.route.params.shareCode} {...props} />;
 }

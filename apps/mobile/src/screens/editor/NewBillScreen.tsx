@@ -1,33 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@receipt-splitting/client';
+import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CameraIcon, PencilSquareIcon } from 'react-native-heroicons/outline';
+import { useBillList } from '@/api/bills';
 import { Frame, PillButton, TextField, Txt } from '@/components/common';
 import { CurrencyField } from '@/components/editor/CurrencyField';
 import { defaultCurrency } from '@/forms/currencies';
-import { newBillFormSchema, type NewBillValues } from '@/forms/newBill';
+import { newBillFormSchema, suggestedTitle, type NewBillValues } from '@/forms/newBill';
 import { useCreateBill } from '@/hooks/editor/useCreateBill';
+import { useKeptText } from '@/hooks/editor/useKeptText';
+import { useWords } from '@/hooks/useWords';
+import { errorText } from '@/i18n';
 import type { SignedInProps } from '@/navigation/types';
 import { useConnection } from '@/store/connection';
 
 export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactElement {
   const { t } = useTranslation('editor');
+  const words = useWords();
   const [deviceLocale] = useLocales();
   const offline = useConnection((state) => state.offline);
   const create = useCreateBill();
+  const [suggested] = useState(() => suggestedTitle(new Date(), words));
+  const kept = useKeptText('new-bill-title');
+  const lastCurrency = useBillList('hosted').data?.[0]?.currency;
   const { control, handleSubmit } = useForm<NewBillValues>({
-    defaultValues: { title: '', currency: defaultCurrency(deviceLocale) },
+    // These may arrive after the screen, and then fill in only what the host has not touched.
+    values: {
+      title: kept.text ?? suggested,
+      currency: lastCurrency ?? defaultCurrency(deviceLocale),
+    },
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
     resolver: zodResolver(newBillFormSchema),
   });
   const {
     field: { ref: titleRef, value: title, onChange: setTitle },
-    fieldState: { error: titleError },
+    fieldState: { invalid },
   } = useController({ control, name: 'title' });
   const { field: currency } = useController({ control, name: 'currency' });
+  const titleReading = checkText(title, LIMITS.title);
 
   const [next, setNext] = useState<'Scan' | 'EditItems'>('EditItems');
   const submit = (route: typeof next) =>
@@ -35,23 +50,30 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
       if (offline || create.isPending) return;
       setNext(route);
       create.mutate(values, {
-        onSuccess: ({ shareCode }) => navigation.replace(route, { shareCode }),
+        onSuccess: ({ shareCode }) => {
+          kept.forget();
+          navigation.replace(route, { shareCode });
+        },
       });
     })();
+  const leave = (): void => {
+    kept.forget();
+    navigation.popTo('Tabs');
+  };
 
   return (
     <Frame
       title={t('newBill.heading')}
-      onBack={() => navigation.popTo('Tabs')}
+      onBack={leave}
       footer={
         <>
-          {create.error && (
+          {create.error && !(create.error instanceof ApiError && create.error.status === 0) && (
             <Txt role="alert" variant="small" tone="danger">
-              {create.error instanceof ApiError ? create.error.message : t('save.failed')}
+              {errorText(create.error)}
             </Txt>
           )}
           <PillButton
-            label={t('heading', { ns: 'scan' })}
+            label={t('newBill.scan')}
             icon={CameraIcon}
             loading={create.isPending && next === 'Scan'}
             disabled={offline}
@@ -71,13 +93,16 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-5 p-6">
         <TextField
           ref={titleRef}
-          label={t('newBill.title')}
-          placeholder={t('newBill.titleHint')}
+          label={t('fields.title')}
+          placeholder={suggested}
           value={title}
-          error={titleError?.message}
-          onChangeText={setTitle}
+          error={invalid && !titleReading.ok ? errorText(titleReading) : undefined}
+          onChangeText={(text) => {
+            setTitle(text);
+            kept.type(text);
+          }}
           onSubmitEditing={() => void submit('EditItems')}
-          autoFocus
+          selectTextOnFocus={title === suggested}
           autoComplete="off"
           returnKeyType="go"
         />

@@ -1,0 +1,60 @@
+import {
+  applyEvents,
+  claimsByItem,
+  decide,
+  nameKey,
+  splitItem,
+  type BillView,
+  type Claim,
+  type Item,
+  type ItemInput,
+} from '@receipt-splitting/core';
+import type { TypedContents } from './readContents';
+
+/** What a save would do to the claims on one item, beyond following its price. */
+export interface ClaimChange {
+  kind: 'dropped' | 'renamed' | 'moved';
+  item: Item;
+  /** The item's name after the save. */
+  name: string;
+  participantIds: string[];
+}
+
+/** The rows whose claims a save could touch, whoever holds them by then. */
+export function reshapedItems(bill: BillView, items: ItemInput[]): Item[] {
+  const typed = new Map(items.map((item) => [item.id, item]));
+  return bill.items.filter(({ id, name, quantity }) => {
+    const next = typed.get(id);
+    return !next || nameKey(next.name) !== nameKey(name) || next.quantity !== quantity;
+  });
+}
+
+function movesPortions(item: Item, claims: Claim[], next: Item, nextClaims: Claim[]): boolean {
+  if (next.quantity === item.quantity) return false;
+  const before = splitItem(item, claims).cents;
+  const after = splitItem(next, nextClaims).cents;
+  return claims.some((_, place) => Math.abs(after[place]! - before[place]!) > 1);
+}
+
+export function claimChanges(bill: BillView, contents: TypedContents): ClaimChange[] {
+  const actor = { participantId: bill.viewerId, signedIn: true };
+  const decision = decide(bill, actor, { type: 'setContents', contents }, new Date().toISOString());
+  if (!decision.ok) return [];
+  const saved = applyEvents(bill, decision.events);
+  const [before, after] = [claimsByItem(bill.claims), claimsByItem(saved.claims)];
+
+  return reshapedItems(bill, contents.items).flatMap((item) => {
+    const claims = before.get(item.id);
+    if (!claims) return [];
+    const next = saved.items.find(({ id }) => id === item.id);
+    const change = (kind: ClaimChange['kind']): ClaimChange => ({
+      kind,
+      item,
+      name: (next ?? item).name,
+      participantIds: claims.map((claim) => claim.participantId),
+    });
+    if (!next) return change('dropped');
+    if (nameKey(next.name) !== nameKey(item.name)) return change('renamed');
+    return movesPortions(item, claims, next, after.get(item.id) ?? []) ? change('moved') : [];
+  });
+}

@@ -1,0 +1,178 @@
+import { createFormControl, type Control } from 'react-hook-form';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import {
+  blankRow,
+  isAmountKey,
+  isBlankRow,
+  lacksSpareRow,
+  rowIdOf,
+  type AdjustmentValues,
+  type BillField,
+  type Cell,
+  type ContentsValues,
+} from './contents';
+import { insertRow, removeRow, switchCurrency, type Edit } from './edits';
+import { priceText, readAmount } from './notation';
+import { readContents, type Phrase, type Reading } from './readContents';
+
+export interface Undo {
+  message: Phrase;
+  revert: Edit;
+}
+
+/** All that follows from the values. Nothing here is kept beyond its cause. */
+export interface FormView {
+  reading: Reading;
+  rowIds: string[];
+  adjustments: AdjustmentValues[];
+  longestPrice: number;
+  doubtfulRows: number;
+  /** The keys of the problems on show: a field's appears once it is left, or on saving. */
+  shown: ReadonlySet<string>;
+  /** A save was stopped by a problem that is still there. */
+  blocked: boolean;
+  /** Latest last. */
+  undos: Undo[];
+}
+
+export interface EditForm {
+  control: Control<ContentsValues>;
+  view: StoreApi<FormView>;
+  /** For handlers. What renders reads `view` or watches `control`. */
+  values(): ContentsValues;
+  /** A field's text, by its key. */
+  text(key: string): string;
+  type(key: string, text: string): void;
+  change(edit: Edit, undo?: Undo): void;
+  removeRow(id: string): void;
+  setCurrency(currency: string): void;
+  undo(): void;
+  forgetUndos(): void;
+  /** Works out a sum typed in the field, or shows the field's problem. */
+  leave(key: string): void;
+  /** Shows every problem, and gives the key of the topmost. */
+  checkAll(): string | undefined;
+  /** Starts again from these values, with nothing to undo. */
+  restart(values: ContentsValues): void;
+}
+
+/** The editor's fields, held by react-hook-form, and their reading. */
+export function createEditForm(
+  initial: ContentsValues,
+  locale: string,
+  createId: () => string,
+): EditForm {
+  const withSpareRow = (values: ContentsValues): ContentsValues =>
+    lacksSpareRow(values.items)
+      ? { ...values, items: [...values.items, blankRow(createId())] }
+      : values;
+  const defaultValues = withSpareRow(initial);
+  const form = createFormControl<ContentsValues>({ defaultValues });
+  let lastSwitch: { from: ContentsValues; result: Reading } | undefined;
+
+  function derive(values: ContentsValues, old?: FormView): FormView {
+    const reading = readContents(values, locale);
+    const rowIds = values.items.map(({ id }) => id);
+    const shown = new Set([...(old?.shown ?? [])].filter((key) => reading.problems.has(key)));
+    return {
+      reading,
+      rowIds: old && shallow(old.rowIds, rowIds) ? old.rowIds : rowIds,
+      adjustments: values.adjustments,
+      longestPrice: Math.max(0, ...values.items.map(({ price }) => price.length)),
+      doubtfulRows: values.items.filter((row) => row.doubtful).length,
+      shown,
+      blocked: Boolean(old?.blocked) && shown.size > 0,
+      undos: old?.undos ?? [],
+    };
+  }
+
+  const view = createStore(() => derive(defaultValues));
+  form.subscribe({
+    formState: { values: true },
+    callback: ({ values }) => view.setState((old) => derive(values, old)),
+  });
+
+  function change(edit: Edit, undo?: Undo): void {
+    form.setValues(withSpareRow(edit(form.getValues(), view.getState().reading)));
+    if (undo) view.setState(({ undos }) => ({ undos: [...undos, undo] }));
+  }
+
+  function show(keys: string[]): void {
+    const { shown, reading } = view.getState();
+    const fresh = keys.filter((key) => reading.problems.has(key) && !shown.has(key));
+    if (fresh.length > 0) view.setState({ shown: new Set([...shown, ...fresh]) });
+  }
+  const problemKeys = (): string[] => [...view.getState().reading.problems.keys()];
+  const indexOf = (id: string): number => view.getState().rowIds.indexOf(id);
+
+  /** Null for a row that has gone. */
+  function pathOf(key: string): BillField | `items.${number}.${Cell}` | null {
+    const [id = '', cell] = key.split('.');
+    if (!cell) return key as BillField;
+    return indexOf(id) < 0 ? null : `items.${indexOf(id)}.${cell as Cell}`;
+  }
+
+  return {
+    control: form.control,
+    view,
+    values: () => form.getValues(),
+    text(key) {
+      const path = pathOf(key);
+      return path ? form.getValues(path) : '';
+    },
+    type(key, text) {
+      const path = pathOf(key);
+      if (!path) return;
+      form.setValue(path, text);
+      const row = indexOf(rowIdOf(key));
+      if (form.getValues('items')[row]?.doubtful) form.setValue(`items.${row}.doubtful`, false);
+      if (lacksSpareRow(form.getValues('items'))) change((values) => values);
+    },
+    change,
+    removeRow(id) {
+      const index = indexOf(id);
+      const row = form.getValues('items')[index];
+      if (!row) return;
+      const name = row.name.trim();
+      const message: Phrase = name
+        ? { sentence: 'editor.items.removed', values: { name } }
+        : { sentence: 'editor.items.removedUnnamed' };
+      const revert = insertRow({ ...row }, index);
+      change(removeRow(id), isBlankRow(row) ? undefined : { message, revert });
+    },
+    setCurrency(currency) {
+      // A switch may round, so one that follows another starts from before the first.
+      const untouched = lastSwitch?.result === view.getState().reading;
+      const from = untouched && lastSwitch ? lastSwitch.from : form.getValues();
+      change(() => switchCurrency(currency)(from, readContents(from, locale)));
+      lastSwitch = { from, result: view.getState().reading };
+      if (from.items.some((row) => !isBlankRow(row))) show(problemKeys());
+    },
+    undo() {
+      const { undos } = view.getState();
+      const last = undos[undos.length - 1];
+      view.setState({ undos: undos.slice(0, -1) });
+      if (last) change(last.revert);
+    },
+    forgetUndos: () => view.setState({ undos: [] }),
+    leave(key) {
+      const path = pathOf(key);
+      const { notation } = view.getState().reading;
+      const typed = path && isAmountKey(key) ? form.getValues(path) : '';
+      const result = /[+*x×]/.test(typed) && readAmount(typed, notation);
+      if (path && result && result.ok) form.setValue(path, priceText(result.cents, notation));
+      show([key]);
+    },
+    checkAll() {
+      const keys = problemKeys();
+      show(keys);
+      view.setState({ blocked: keys.length > 0 });
+      return keys[0];
+    },
+    restart(values) {
+      change(() => values);
+      view.setState({ undos: [] });
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import type { LiveBill } from '@receipt-splitting/client';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { billKeys, viewerHosts } from '@/api/bills';
+import { createId } from '@/api/client';
+import { createEditForm, type EditForm } from '@/forms/editForm';
+import { FieldFocus } from '@/forms/fieldFocus';
+import { checkedEdit, freshEdit, upgradedEdit, type StoredEdit } from '@/forms/storedEdit';
+import { createEditSync, type DeviceCopy, type EditSync } from '@/store/editSync';
+import { useSession } from '@/store/session';
+import { editKey, olderEditKey, readKept, writeKept } from '@/store/unsavedEdits';
+import { useTypingLocale } from './useTypingLocale';
+
+/** One visit to Edit items. It never changes, so passing it around renders nothing. */
+export interface Editor {
+  shareCode: string;
+  live: LiveBill;
+  form: EditForm;
+  sync: EditSync;
+  focus: FieldFocus;
+  /** The visit began with typing that an earlier one left unsaved. */
+  resumed: boolean;
+  /** It began on a draft, so saving leads on to the QR code. */
+  fromDraft: boolean;
+}
+
+/** A visit's last write may end after the next visit has begun, which then owns the copy. */
+const owners = new Map<string, DeviceCopy>();
+
+function takeCopy(key: string): DeviceCopy {
+  const { token } = useSession.getState();
+  let written: string | null | undefined;
+  const copy: DeviceCopy = {
+    isTakenOver: () => owners.get(key) !== copy,
+    write(edit) {
+      const json = edit && JSON.stringify(edit);
+      // Signing out has erased the account's entries.
+      if (json === written || copy.isTakenOver() || useSession.getState().token !== token) return;
+      written = json;
+      void writeKept(key, json);
+    },
+  };
+  owners.set(key, copy);
+  return copy;
+}
+
+async function readEdit(
+  userId: string,
+  shareCode: string,
+  live: LiveBill,
+  locale: string,
+): Promise<StoredEdit | null> {
+  const key = editKey(userId, shareCode);
+  const kept = checkedEdit(await readKept(key));
+  const { bill } = live.getState();
+  if (kept || !bill || !viewerHosts(bill)) return kept;
+
+  const olderKey = olderEditKey(userId, bill.id);
+  const older = await readKept(olderKey);
+  const edit = upgradedEdit(older, bill, locale) ?? freshEdit(bill, locale);
+  if (older) await writeKept(key, JSON.stringify(edit)).then(() => writeKept(olderKey, null));
+  return edit;
+}
+
+/**
+ * Opens the device's copy of the bill, or else the bill itself once it has loaded. It gives
+ * undefined while the device is being read, and null while there is neither.
+ */
+export function useEditor(shareCode: string, live: LiveBill): Editor | null | undefined {
+  const locale = useTypingLocale();
+  const queryClient = useQueryClient();
+  const loaded = useSyncExternalStore(live.subscribe, () => live.getState().bill !== null);
+  const [editor, setEditor] = useState<Editor | null>();
+  const opened = Boolean(editor);
+
+  useEffect(() => {
+    if (opened) return;
+    let wanted = true;
+    const userId = useSession.getState().user?.id ?? '';
+    void readEdit(userId, shareCode, live, locale).then((edit) => {
+      if (!wanted) return;
+      if (!edit) return setEditor(null);
+      const form = createEditForm(edit.values, locale, createId);
+      setEditor({
+        shareCode,
+        live,
+        form,
+        sync: createEditSync(live, form, edit, takeCopy(editKey(userId, shareCode))),
+        focus: new FieldFocus(form.leave),
+        resumed: edit.unsaved,
+        fromDraft: (live.getState().bill ?? edit.base).status === 'draft',
+      });
+    });
+    return () => void (wanted = false);
+  }, [live, loaded, locale, opened, shareCode]);
+
+  useEffect(() => {
+    const stop = editor?.sync.start();
+    // The list shows a draft's title and total, which its last write may yet change.
+    return () =>
+      void stop?.().then(() => queryClient.invalidateQueries({ queryKey: billKeys.all }));
+  }, [editor, queryClient]);
+
+  return editor;
+}
