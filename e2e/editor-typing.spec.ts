@@ -157,7 +157,7 @@ test('leaving or discarding an open bill’s edit asks first', async ({ seedBill
 
   await openEditor(host);
   await field(host, 'Item 1 name').fill('Stew');
-  await button(host, 'Back').last().click();
+  await host.goBack();
   await button(host, 'Discard changes').click();
   await backOnBill(host, bill);
   await openEditor(host);

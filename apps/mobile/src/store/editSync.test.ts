@@ -51,11 +51,13 @@ test.each(Array.from({ length: Number(process.env.EDIT_RUNS ?? 20) }, (_, run) =
     const pick = (list) => list[Math.floor(random() * list.length)];
     const server = serveDraft(random);
     let device = JSON.stringify(freshEdit(server.bill, 'en'));
+    const firstSeen = { ...server.bill, viewerId: 'host', notice: null };
     let ids = 0;
     let visit;
 
     function open() {
-      const live = createLiveBill({ api: server.api, shareCode: 'c', timers: globalThis });
+      const initial = pick([null, firstSeen]);
+      const live = createLiveBill({ api: server.api, shareCode: 'c', timers: globalThis, initial });
       const edit = checkedEdit(JSON.parse(device));
       const form = createEditForm(edit.values, 'en', () => `row-${ids++}`);
       const sync = createEditSync(live, form, edit, {

@@ -1,5 +1,5 @@
 import type { ApiError, LiveBill } from '@receipt-splitting/client';
-import type { Bill, BillStatus } from '@receipt-splitting/core';
+import type { Bill, BillStatus, BillView } from '@receipt-splitting/core';
 import { createStore, type StoreApi } from 'zustand';
 import { valuesOf } from '@/forms/contents';
 import type { EditForm } from '@/forms/editForm';
@@ -33,6 +33,8 @@ export interface DeviceCopy {
 
 export interface EditSync {
   state: StoreApi<SyncState>;
+  /** The live bill, once it is no older than the device's copy. */
+  bill(): BillView | null;
   /** Follows the bill and the form until the function that it returns is called. */
   start(): () => Promise<void>;
   /** Sends what the server can take of the typing, and says whether that was stored. */
@@ -68,6 +70,10 @@ export function createEditSync(
   let shownBill: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  // The live bill starts from what the device last saw of it, which may be behind this copy.
+  const seen = live.confirmed();
+  const behind = seen && seen.contentsVersion < base.contentsVersion ? seen : undefined;
+  const currentBill = () => (live.confirmed() === behind ? null : live.getState().bill);
   const reading = () => form.view.getState().reading;
 
   function rebase({ contentsVersion, title, status }: Bill): void {
@@ -103,7 +109,7 @@ export function createEditSync(
   }
 
   function settle(): void {
-    const { bill, phase } = live.getState();
+    const bill = currentBill();
     following = true;
     const conflict = bill ? follow(bill) : false;
     following = false;
@@ -111,7 +117,8 @@ export function createEditSync(
     const failure = unsaved && !conflict ? state.getState().failure : null;
     state.setState({ status, unsaved, conflict, failure });
     // A draft's copy stays, so that it opens without a connection.
-    const wanted = phase !== 'gone' && !forgotten && (running || unsaved || status === 'draft');
+    const wanted =
+      live.getState().phase !== 'gone' && !forgotten && (running || unsaved || status === 'draft');
     copy.write(wanted ? { values: form.values(), base, sent, sentTitles, unsaved } : null);
   }
 
@@ -149,7 +156,7 @@ export function createEditSync(
   }
 
   async function send(mayRepeat: boolean): Promise<boolean> {
-    const { bill } = live.getState();
+    const bill = currentBill();
     if (!bill || state.getState().conflict || copy.isTakenOver()) return false;
     sending = true;
     const error = await write(bill);
@@ -176,9 +183,9 @@ export function createEditSync(
     running = true;
     let reachable = false;
     const onBill = (): void => {
-      const { bill, offline } = live.getState();
-      const returned = !reachable && bill !== null && !offline;
-      reachable = bill !== null && !offline;
+      const wasReachable = reachable;
+      reachable = currentBill() !== null && !live.getState().offline;
+      const returned = reachable && !wasReachable;
       if (returned && state.getState().failure?.status === 0) state.setState({ failure: null });
       const wasUnsaved = unsaved;
       settle();
@@ -207,10 +214,11 @@ export function createEditSync(
 
   return {
     state,
+    bill: currentBill,
     start,
     push,
     keepMine() {
-      const { bill } = live.getState();
+      const bill = currentBill();
       if (bill) base = { ...base, contentsVersion: bill.contentsVersion };
       settle();
       autosave(0);
@@ -220,7 +228,7 @@ export function createEditSync(
       sent = [];
       sentTitles = [];
       shownBill = undefined;
-      forgotten = !live.getState().bill;
+      forgotten = !currentBill();
       settle();
     },
   };

@@ -1,19 +1,16 @@
 // What a host has typed, kept on the device across visits and restarts.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountPrefix, keysUnder } from './deviceData';
 
-/** Each account has its own entries, since they outlast a session that expires. */
+/** Where version 0.2.0 kept an account's typing, by the bill's id. */
 export const unsavedPrefix = (userId: string): string => `unsaved-edit.v2.${userId}.`;
 
 export const editKey = (userId: string, shareCode: string): string =>
-  `${unsavedPrefix(userId)}bill:${shareCode}`;
-
-/** Where version 0.2.0 kept a bill's typing. */
-export const olderEditKey = (userId: string, billId: string): string =>
-  unsavedPrefix(userId) + billId;
+  `${accountPrefix(userId)}edit.${shareCode}`;
 
 /** For a field that stands alone. */
 export const textKey = (userId: string, name: string): string =>
-  `${unsavedPrefix(userId)}text:${name}`;
+  `${accountPrefix(userId)}text.${name}`;
 
 // Storage may be full or blocked. The editor works without it, so failures are dropped.
 export async function readKept(key: string): Promise<unknown> {
@@ -33,10 +30,8 @@ export function writeKept(key: string, json: string | null): Promise<void> {
 
 /** Whether signing out would lose items that the server does not have. */
 export async function hasUnsavedEdits(userId: string): Promise<boolean> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => []);
-  const kept = await Promise.all(
-    keys.filter((key) => key.startsWith(unsavedPrefix(userId))).map(readKept),
-  );
+  const keys = await keysUnder([editKey(userId, ''), unsavedPrefix(userId)]).catch(() => []);
+  const kept = await Promise.all(keys.map(readKept));
   return kept.some(
     (edit) => edit && typeof edit === 'object' && !('unsaved' in edit && !edit.unsaved),
   );

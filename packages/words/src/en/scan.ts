@@ -44,7 +44,4 @@ export default {
   failedInBrowser:
     'The scanner couldn’t be loaded or run. If trying again doesn’t help, reload the page.',
   unsaved: 'The items were read, but not added yet',
-  uploadFailed: 'The photo couldn’t be stored. The bill will save without it.',
-  viewPhoto: 'View receipt photo',
-  photo: 'Receipt photo',
 } as const;

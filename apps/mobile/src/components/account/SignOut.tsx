@@ -4,8 +4,7 @@ import { ArrowRightStartOnRectangleIcon } from 'react-native-heroicons/outline';
 import { signOut } from '@/api/signOut';
 import { PillButton, Sheet, Txt } from '@/components/common';
 import { useConnection } from '@/store/connection';
-import { keysUnder } from '@/store/deviceData';
-import { unsavedPrefix } from '@/store/unsavedEdits';
+import { hasUnsavedEdits } from '@/store/unsavedEdits';
 
 /** Asks first only when something would be lost, or would have to wait. */
 export function SignOut({ userId }: { userId: string }): ReactElement {
@@ -14,7 +13,7 @@ export function SignOut({ userId }: { userId: string }): ReactElement {
   const [asking, setAsking] = useState<{ unsaved: boolean } | null>(null);
 
   async function begin(): Promise<void> {
-    const unsaved = (await keysUnder([unsavedPrefix(userId)]).catch(() => [])).length > 0;
+    const unsaved = await hasUnsavedEdits(userId);
     if (unsaved || offline) setAsking({ unsaved });
     else signOut();
   }

@@ -17,7 +17,7 @@ interface EditorSheetsProps {
 /** The one question, if any, that the editor is asking. */
 export function EditorSheets(props: EditorSheetsProps): ReactElement | null {
   const { editor, saving, leaving, onBack } = props;
-  const { form, sync, live } = editor;
+  const { form, sync } = editor;
   const { step } = saving;
   const close = (): void => {
     leaving.stay();
@@ -36,7 +36,7 @@ export function EditorSheets(props: EditorSheetsProps): ReactElement | null {
           saving.goTo(EDITING);
           // Without the bill, there is nothing to show in place of the typing.
           if (leaving.proceed) leaving.proceed();
-          else if (!live.getState().bill) leaving.unasked(onBack);
+          else if (!sync.bill()) leaving.unasked(onBack);
         }}
         onLater={leaving.proceed}
         onClose={close}

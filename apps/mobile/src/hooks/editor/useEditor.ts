@@ -8,7 +8,7 @@ import { FieldFocus } from '@/forms/fieldFocus';
 import { checkedEdit, freshEdit, upgradedEdit, type StoredEdit } from '@/forms/storedEdit';
 import { createEditSync, type DeviceCopy, type EditSync } from '@/store/editSync';
 import { useSession } from '@/store/session';
-import { editKey, olderEditKey, readKept, writeKept } from '@/store/unsavedEdits';
+import { editKey, readKept, unsavedPrefix, writeKept } from '@/store/unsavedEdits';
 import { useTypingLocale } from './useTypingLocale';
 
 /** One visit to Edit items. It never changes, so passing it around renders nothing. */
@@ -55,7 +55,7 @@ async function readEdit(
   const { bill } = live.getState();
   if (kept || !bill || !viewerHosts(bill)) return kept;
 
-  const olderKey = olderEditKey(userId, bill.id);
+  const olderKey = unsavedPrefix(userId) + bill.id;
   const older = await readKept(olderKey);
   const edit = upgradedEdit(older, bill, locale) ?? freshEdit(bill, locale);
   if (older) await writeKept(key, JSON.stringify(edit)).then(() => writeKept(olderKey, null));

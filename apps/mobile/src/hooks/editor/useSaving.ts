@@ -47,13 +47,13 @@ async function saveAll(editor: Editor, agreed: ClaimChange[]): Promise<SaveStep 
   // Being offline has its own banner, which goes when the connection is back.
   const failedStep = (error: ApiError | null): SaveStep =>
     error && !live.getState().offline ? { at: 'failed', error } : EDITING;
-  const seen = live.getState().bill;
+  const seen = sync.bill();
   // A stalled socket hides claims, so the bill is read again before any could be lost.
   if (!seen || (seen.status === 'open' && reshapedItems(seen, contents.items).length > 0)) {
     await live.refresh();
   }
-  const { bill, error } = live.getState();
-  if (!bill) return failedStep(error);
+  const bill = sync.bill();
+  if (!bill) return failedStep(live.getState().error);
   if (sync.state.getState().conflict) return CONFLICT;
   if (typedMore()) return { at: 'typedMore' };
   const changes = claimChanges(bill, contents);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { forgetBill } from '@/store/seenBills';
 import { endSession, useSession } from '@/store/session';
-import { editKey, hasUnsavedEdits } from '@/store/unsavedEdits';
+import { accountPrefix, keysUnder } from '@/store/deviceData';
+import { editKey, hasUnsavedEdits, unsavedPrefix } from '@/store/unsavedEdits';
 import { serveBill, SHARE_CODE } from '../../../test/billServer';
 import { renderScreen, testUser } from '../../../test/render';
 import { EditItemsScreen } from './EditItemsScreen';
@@ -23,6 +25,8 @@ const press = (name, role = 'button') =>
 const total = () => screen.getByTestId('editor-total');
 const shared = () => screen.findByText(`At Share ${SHARE_CODE}`);
 const saved = () => screen.findByText(`At BillLive ${SHARE_CODE}`);
+const ownKeys = () => keysUnder([accountPrefix(testUser.id), unsavedPrefix(testUser.id)]);
+const nothingKept = () => waitFor(async () => expect(await ownKeys()).toEqual([]));
 const render = (options) =>
   renderScreen(EditItemsScreen, {
     name: 'EditItems',
@@ -42,7 +46,10 @@ async function typeRow(row, name, price) {
   await type(`Item ${row} price`, price);
 }
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  forgetBill(testUser.id, SHARE_CODE);
+  return AsyncStorage.clear();
+});
 
 test('typed rows and tax open the bill, without the blank last row', async () => {
   const server = serveBill();
@@ -64,7 +71,7 @@ test('typed rows and tax open the bill, without the blank last row', async () =>
       { name: 'Nachos', quantity: 1, priceCents: 1250 },
     ],
   });
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  await nothingKept();
 });
 
 test('a saved tip percent comes back and follows the items', async () => {
@@ -207,7 +214,7 @@ test('an edit that 0.2.0 stored opens, with what can be read of it', async () =>
   await press('Save & share');
   await shared();
   expect(server.bill).toMatchObject({ title: 'Dinner', currency: 'EUR', items: [{ id: 'a' }] });
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  await nothingKept();
 });
 
 test.each(['{', '7', '{"values":{"items":7}}'])(
@@ -244,7 +251,7 @@ test('a refused token on the photo ends the session, like any other call', async
   const server = serveBill(OPEN);
   server.photoStatus = 401;
   await open();
-  await waitFor(() => expect(useSession.getState().expired).toBe(true));
+  await waitFor(() => expect(useSession.getState().ending).toBe('expired'));
 });
 
 test('a save that stops halfway can be edited and sent again', async () => {

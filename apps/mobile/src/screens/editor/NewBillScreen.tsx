@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiError } from '@receipt-splitting/client';
 import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { defaultCurrency } from '@/forms/currencies';
 import { newBillFormSchema, suggestedTitle, type NewBillValues } from '@/forms/newBill';
 import { useCreateBill } from '@/hooks/editor/useCreateBill';
 import { useKeptText } from '@/hooks/editor/useKeptText';
+import { useErrorText } from '@/hooks/useErrorText';
 import { useWords } from '@/hooks/useWords';
 import { errorText } from '@/i18n';
 import type { SignedInProps } from '@/navigation/types';
@@ -25,6 +25,7 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
   const [deviceLocale] = useLocales();
   const offline = useConnection((state) => state.offline);
   const create = useCreateBill();
+  const failure = useErrorText(create.error);
   const [suggested] = useState(() => suggestedTitle(new Date(), words));
   const kept = useKeptText('new-bill-title');
   const lastCurrency = useBillList('hosted').data?.[0]?.currency;
@@ -67,9 +68,9 @@ export function NewBillScreen({ navigation }: SignedInProps<'NewBill'>): ReactEl
       onBack={leave}
       footer={
         <>
-          {create.error && !(create.error instanceof ApiError && create.error.status === 0) && (
+          {failure && (
             <Txt role="alert" variant="small" tone="danger">
-              {errorText(create.error)}
+              {failure}
             </Txt>
           )}
           <PillButton
