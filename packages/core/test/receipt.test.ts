@@ -227,7 +227,7 @@ test('any lines give a valid draft', () => {
   fc.assert(
     fc.property(
       fc.oneof(anywhere, inRows),
-      fc.constantFrom('USD', 'JPY', 'KWD'),
+      fc.constantFrom('USD', 'JPY', 'KWD', 'EUR', 'IDR'),
       (input, currency) => {
         const draft = parseReceipt(input, currency);
         const items = draft.items.map((item, at) => ({ ...item, id: `i${at}` }));

@@ -58,6 +58,7 @@ function noteNeighbours(entries: Entry[], rows: string[]): void {
     const textOf = (other?: Entry): string =>
       other && !isPriced(other) && other.spare === 0 ? rows[other.row]! : '';
     entry.above = textOf(entries[at - 1]);
+    if (entry.above && !hasWords(entry.above)) entry.overAbove = textOf(entries[at - 2]);
     entry.below = textOf(entries[at + 1]);
     // An amount on the line under its label.
     const unlabelled = /^(?:amount|rp|rm|eur|e|)$/.test(lettersOf(entry.label));

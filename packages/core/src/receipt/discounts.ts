@@ -64,12 +64,12 @@ export function placeDiscounts(printed: Step[], discounts: Step[]): Discounted {
   for (const discount of lowering) {
     const { cents, entry } = discount;
     const index = items.indexOf(loweredBy(discount, items)!);
-    if (cents > (left[index] ?? 0)) {
+    if (cents > (left[index] ?? 0) || adjustments.length === LIMITS.adjustments) {
       billCents += cents;
       continue;
     }
     left[index]! -= cents;
-    const label = hasWords(entry.label) && toName(entry.label, LIMITS.title);
+    const label = hasWords(entry.label) && toName(entry.label, LIMITS.itemName);
     adjustments.push({
       kind: 'discount',
       cents,

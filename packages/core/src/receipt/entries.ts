@@ -1,19 +1,13 @@
 // Reads one row by itself: its label, its kind, and the amounts that it may stand for.
 import { LIMITS } from '../limits';
 import { COST } from './costs';
+import { splitCount } from './counts';
 import type { Customs } from './customs';
 import { endsRow, figuresIn, withSpacedThousands, type Figure, type Notation } from './figures';
-import { splitCount } from './counts';
 import { hasWords, kindOf, mentions, rateOf } from './labels';
 import { lettersOf } from './letters';
+import { pricesOf, type Price } from './prices';
 import { COLUMN_TITLES, COURSES, EXTRAS, HEADINGS, type Kind } from './vocabulary';
-
-export interface Price {
-  cents: number;
-  cost: number;
-  /** The print does not say this amount. */
-  guess?: boolean;
-}
 
 export interface Entry {
   row: number;
@@ -40,6 +34,7 @@ export interface Entry {
   closes?: number;
   /** The unpriced rows next to it, which may hold its name or its count. */
   above: string;
+  overAbove?: string;
   below: string;
 }
 
@@ -57,68 +52,6 @@ const isNegative = ({ head, tail }: Figure): boolean =>
   /(?:^|[^-])[-−] ?(?:\p{Sc}|R[Mp]\.? ?)?$|[▲△]$/u.test(head) ||
   /^ ?[-−](?!\d)/.test(tail) ||
   (/(?:^|\s)\(\p{Sc}?$/u.test(head) && /^\)/.test(tail));
-
-const isUnitPrice = ({ head, tail }: Figure): boolean =>
-  /(?:@|^\(?\d+(?:[.,]\d+)?\s*(?:uni?d?|kg)?\s*[x×*])\s*(?:\p{Sc}|R[Mp]\.? ?)?$/iu.test(head) ||
-  /^\s*(?:\/|ea)/i.test(tail) ||
-  (/\)/.test(tail) && /\p{L}.*\([^)]*$/u.test(head) && !/\t\(\p{Sc}?$/u.test(head));
-
-type Pricing = Pick<Entry, 'prices' | 'spare'>;
-
-/** What the last figure of a row stands for, and whether it is a line's price at all. */
-function pricing(figure: Figure, count: number | null, notation: Notation): Pricing {
-  const { cents, form, head } = figure;
-  const times = (cost: number, guess?: boolean): Price[] =>
-    count && count > 1 ? [{ cents: cents * count, cost, guess }] : [];
-  if (!endsRow(figure) && kindOf(head) === 'item') {
-    return { prices: [{ cents, cost: head === '' ? COST.slight : COST.odd }], spare: 0 };
-  }
-  if (isUnitPrice(figure) && kindOf(head) === 'item') {
-    return { prices: [{ cents, cost: COST.unusual }, ...times(COST.unusual)], spare: 0 };
-  }
-
-  if (form === 'smudged' && /\t\p{Sc}?$/u.test(head))
-    return { prices: [{ cents, cost: 0 }], spare: COST.unusual };
-  if (form === 'short' || form === 'smudged')
-    return { prices: [{ cents, cost: COST.slight }], spare: 0 };
-  if (form === 'bare' && !notation.whole) {
-    const pointLost = { cents: cents / 10 ** notation.places, cost: COST.odd };
-    return { prices: figure.printed.length > 2 ? [pointLost] : [], spare: 0 };
-  }
-  if (form === 'bare') {
-    const inColumn = /[\t\p{Sc}\\]-?$/u.test(head) || (count !== null && figure.printed.length > 2);
-    return inColumn
-      ? { prices: [{ cents, cost: 0 }, ...times(COST.odd, true)], spare: COST.odd }
-      : {
-          prices: [{ cents, cost: COST.slight }],
-          spare: figure.printed.length < 3 ? 0 : COST.unusual,
-        };
-  }
-  // A currency sign read as a digit, or a digit of the name that touches the price.
-  const shorter = /^\d\d/.test(figure.printed) ? Number(String(cents).slice(1)) : 0;
-  return {
-    prices: [
-      { cents, cost: 0 },
-      ...times(COST.odd, true),
-      { cents: shorter, cost: COST.unexplained, guess: true },
-    ],
-    spare: null,
-  };
-}
-
-/** The line's price is not always in the last column: a rate or a discount may follow it. */
-function otherColumns(last: Figure, earlier: number[], customs: Customs): Price[] {
-  const isRate = last.cents === 0 || customs.vatRates.includes(last.cents / 100);
-  const repeats = earlier.length > 1 && new Set(earlier).size < earlier.length;
-  return earlier
-    .slice(-2)
-    .reverse()
-    .map((cents, at) =>
-      at === 0 && (isRate || repeats || last.form !== 'amount')
-        ? { cents, cost: COST.slight }
-        : { cents, cost: COST.odd, guess: true },
-    );
-}
 
 function kindOfPriced(label: string, cents: number, customs: Customs): Kind {
   const kind = kindOf(label);
@@ -143,18 +76,7 @@ function toEntry(figures: Figure[], row: number, notation: Notation, customs: Cu
     .slice(0, -1)
     .filter(({ head }) => head !== '' || !hasWords(label))
     .map(({ cents }) => cents);
-  const { prices, spare } = pricing(figure, count, notation);
-  if (other) prices.push({ cents: other.cents, cost: COST.unusual });
-  // "20,00" among whole prices has lost a digit.
-  if (customs.wholePrices && /^\d{1,3}[.,]\d0$/.test(figure.printed)) {
-    prices.push({ cents: figure.cents * 1000, cost: COST.odd, guess: true });
-  }
-  prices.push(...otherColumns(figure, earlier, customs));
-  if (count && count > 1 && earlier[0]) {
-    prices.push({ cents: count * earlier[0], cost: COST.unexplained, guess: true });
-  }
-
-  const cents = prices[0]?.cents ?? 0;
+  const { cents, prices, spare } = pricesOf({ figure, other, count, earlier }, notation, customs);
   const kind = kindOfPriced(label, cents, customs);
   const uncounted = kind === 'item' && count === null;
   const isHeading = uncounted && mentions(label, HEADINGS);
@@ -166,12 +88,7 @@ function toEntry(figures: Figure[], row: number, notation: Notation, customs: Cu
     kind: isHeading && figure.form !== 'amount' ? 'note' : kind,
     label,
     cents: cents <= LIMITS.amountCents ? cents : 0,
-    prices: prices.filter(
-      (price, at) =>
-        price.cents > 0 &&
-        price.cents <= LIMITS.amountCents &&
-        prices.findIndex((first) => first.cents === price.cents) === at,
-    ),
+    prices,
     negative: isNegative(figure),
     earlier,
     bare: figure.form === 'bare' && figure.printed.length < 3,

@@ -2,6 +2,7 @@
 import { LIMITS } from '../limits';
 import { checkText } from '../text';
 import { splitCount, withoutFigures } from './counts';
+import type { Entry } from './entries';
 import { hasWords, kindOf, mentions } from './labels';
 import type { Step } from './tally';
 import type { ReceiptItem } from './types';
@@ -58,13 +59,14 @@ function toItem({ entry, cents, guess }: Step, neighbours: string[]): ReceiptIte
 }
 
 export function toItems(steps: Step[]): ReceiptItem[] {
+  const over = ({ above, overAbove }: Entry): string => overAbove ?? above;
   // A receipt puts its names all over their figures, or all under them.
   const nameless = steps.map(({ entry }) => entry).filter(({ label }) => !hasWords(label));
-  const named = (side: 'above' | 'below'): number =>
-    nameless.filter((entry) => couldName(entry[side])).length;
-  const under = named('below') > named('above');
+  const under =
+    nameless.filter(({ below }) => couldName(below)).length >
+    nameless.map(over).filter(couldName).length;
   return steps.map((step) => {
-    const { above, below } = step.entry;
-    return toItem(step, under ? [below, above] : [above, below]);
+    const neighbours = [over(step.entry), step.entry.below];
+    return toItem(step, under ? neighbours.reverse() : neighbours);
   });
 }

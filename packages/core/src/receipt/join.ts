@@ -96,7 +96,10 @@ export function joinReceipts(atHand: ReceiptAmounts, further: ReceiptDraft): Joi
   const asOne = (alike: Likeness): JoinedReceipt[] =>
     overlaps(atHand, further, alike).map((overlap) => combine(atHand, further, overlap, true));
   const asAnother = combine(atHand, further, new Map(), false);
-  const [heldIsWhole, furtherIsWhole] = [receiptGap(atHand) === 0, receiptGap(further) === 0];
+  const [heldIsWhole, furtherIsWhole] = [
+    receiptGap(atHand) === 0,
+    receiptGap(further) === 0 && !further.guessed,
+  ];
   const twoTotals = asAnother.totalCents !== null && atHand.totalCents !== further.totalCents;
   // The first photo may have ended at a subtotal, which then passed for its total.
   const mayBeCut = !hasCharges(atHand) && hasCharges(further);

@@ -4,10 +4,10 @@ import { customsOf, type Customs } from './customs';
 import { stepsAs, toAmounts } from './draft';
 import type { Entry } from './entries';
 import { tidy, type Notation } from './figures';
-
 import { merchantOf } from './merchant';
 import { likelyRows } from './rows';
 import { bestReadings, type Reading } from './search';
+import type { Step } from './tally';
 import type { ReceiptDraft, RecognizedLine } from './types';
 
 interface Candidate extends Reading {
@@ -16,25 +16,47 @@ interface Candidate extends Reading {
 
 /** How much less a reading is believed for each step down the list of likely tilts. */
 const TILT_DOUBT = 0.6;
+/** How many times over that counts where the reading does not plainly add up. */
 const UNPROVEN = 3;
 
 /** Amounts with decimals, or in whole units: the one that this receipt shows more of comes first. */
 function notationsOf(rows: string[], { places, wholePrices }: Customs): Notation[] {
+  if (wholePrices) return [{ places, whole: true }];
   const count = (pattern: RegExp): number => rows.filter((row) => pattern.test(row)).length;
   const decimals = count(new RegExp(`\\d[.,]\\d{${places}}\\D{0,4}$`));
-  const whole = wholePrices || 2 * decimals < Math.max(1, count(/\d[.,]\d{3}\D{0,4}$/));
-  return (places === 0 ? [true] : [whole, !whole]).map((is) => ({ places, whole: is }));
+  const whole = 2 * decimals < Math.max(1, count(/\d[.,]\d{3}\D{0,4}$/));
+  return [whole, !whole].map((is) => ({ places, whole: is }));
 }
 
 /** A price with nothing beside it suggests that the rows were paired one off. */
-const pairingDoubt = (reading: Reading): number =>
-  stepsAs('item', reading).some(({ entry }) => entry.label === '') ? COST.unusual : 0;
+function pairingDoubt({ steps, totalCents }: Reading): number {
+  const isOrphan = ({ entry, role }: Step): boolean => {
+    const exceedsTotal =
+      entry.kind === 'item' && entry.spare === null && entry.cents > (totalCents ?? 0);
+    return entry.label === '' && (role === 'item' || exceedsTotal);
+  };
+  return steps.some(isOrphan) ? COST.unusual : 0;
+}
 
 /** A small whole number among prices with decimals is more likely a table's or a guest count. */
 function notationDoubt(reading: Reading): number {
   const items = stepsAs('item', reading);
   const bare = items.filter(({ entry }) => entry.bare).length;
   return bare > 0 && 2 * bare < items.length ? COST.guess : 0;
+}
+
+/** The reading's own cost, with that of its layout and what can only be judged of the whole. */
+function costOf(reading: Reading, layoutDoubt: number, isUsualNotation: boolean): number {
+  const guesses = reading.steps.filter((step) => step.guess).length;
+  // Without the arithmetic's plain support, there is little reason to leave the likeliest layout.
+  const isProven = reading.addsUp && guesses === 0;
+  return (
+    reading.cost +
+    layoutDoubt * (isProven ? 1 : UNPROVEN) +
+    Math.max(0, guesses - 1) * COST.odd +
+    pairingDoubt(reading) +
+    (isUsualNotation ? 0 : notationDoubt(reading))
+  );
 }
 
 /** Readings under every likely tilt and notation, best first. */
@@ -58,12 +80,7 @@ function candidates(lines: readonly RecognizedLine[], customs: Customs): Candida
     for (const { rows, isUsual, doubt, entries } of layouts) {
       if (doubt > limit) continue;
       for (const reading of bestReadings(entries(), customs, limit - doubt)) {
-        // Without the arithmetic's support, there is little reason to leave the likeliest layout.
-        const cost =
-          reading.cost +
-          doubt * (reading.addsUp ? 1 : UNPROVEN) +
-          pairingDoubt(reading) +
-          (isUsual ? 0 : notationDoubt(reading));
+        const cost = costOf(reading, doubt, isUsual);
         if (cost <= limit) found.push({ ...reading, rows, cost });
         limit = Math.min(limit, cost + CLOSE_CALL);
       }
@@ -73,7 +90,7 @@ function candidates(lines: readonly RecognizedLine[], customs: Customs): Candida
   return found.sort((a, b) => a.cost - b.cost);
 }
 
-const pricesOf = (reading: Reading): number[] =>
+const itemPrices = (reading: Reading): number[] =>
   stepsAs('item', reading)
     .map(({ cents }) => cents)
     .sort((a, b) => a - b);
@@ -93,7 +110,7 @@ export function parseReceipt(lines: readonly RecognizedLine[], currency: string)
   const isCloseCall = others.some(
     (other) =>
       other.cost <= best.cost + CLOSE_CALL &&
-      `${other.totalCents} ${pricesOf(other)}` !== `${best.totalCents} ${pricesOf(best)}`,
+      `${other.totalCents} ${itemPrices(other)}` !== `${best.totalCents} ${itemPrices(best)}`,
   );
   return {
     ...amounts,

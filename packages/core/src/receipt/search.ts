@@ -27,27 +27,33 @@ const WITNESS_COST: Record<Witness, number> = {
   amount: COST.odd,
 };
 
-function finish(
-  tally: Tally,
-  { customs, namesTotal }: Setting,
-): (Omit<Reading, 'steps'> & { tally: Tally }) | null {
-  if (tally.unread || (tally.announced && tally.announced !== tally.running)) return null;
-  const witness = tally.announced ? 'total' : tally.witness;
-  const beforeCharges = (witness === 'subtotal' || witness === 'amount') && tally.tax === 0;
-  const hasTotal = witness !== null && !(beforeCharges && customs.taxOnTop);
-  // Where the receipt names a total, doing without it explains no more than a mismatch does.
-  const withoutTotal = namesTotal ? COST.mismatch : COST.unexplained;
-  const withTotal =
-    witness === 'amount' && tally.running !== tally.items
-      ? COST.slight
-      : WITNESS_COST[witness ?? 'amount'];
-  const isEmpty = tally.items === tally.missing;
+type Verdict = Omit<Reading, 'steps'>;
+
+/** What the end of the receipt makes of a tally: its total, and the cost of how that was found. */
+function verdictOn(tally: Tally, { customs, namesTotal }: Setting): Verdict {
+  const { announced, running, items, missing, tax } = tally;
+  const cost = tally.cost + (items === missing ? COST.odd : 0);
+  const unproven = { totalInDoubt: false, addsUp: false };
+  if (announced && announced !== running) {
+    return { ...unproven, totalCents: announced, cost: cost + COST.mismatch };
+  }
+  const witness = announced ? 'total' : tally.witness;
+  const beforeTax = (witness === 'subtotal' || witness === 'amount') && tax === 0;
+  if (!witness || (beforeTax && customs.taxOnTop)) {
+    // Where the receipt names a total, doing without it explains no more than a mismatch does.
+    return {
+      ...unproven,
+      totalCents: null,
+      cost: cost + (namesTotal ? COST.mismatch : COST.unexplained),
+    };
+  }
+  // Charges that lead to an amount vouch for it, whatever it is called.
+  const isLedTo = witness === 'amount' && running !== items;
   return {
-    tally,
-    totalCents: hasTotal ? tally.running : null,
-    addsUp: hasTotal && tally.missing === 0,
-    totalInDoubt: hasTotal && beforeCharges,
-    cost: tally.cost + (hasTotal ? withTotal : withoutTotal) + (isEmpty ? COST.odd : 0),
+    totalCents: running,
+    totalInDoubt: beforeTax,
+    addsUp: missing === 0,
+    cost: cost + (isLedTo ? COST.slight : WITNESS_COST[witness]),
   };
 }
 
@@ -69,7 +75,8 @@ function outlook(ahead: Entry[], { namesTotal }: Setting): (tally: Tally) => num
   const off = ahead.filter(
     ({ kind, negative }) => negative || kind === 'discount' || kind === 'rounding',
   );
-  const most = Math.max(...amounts(ahead)) + sum(amounts(off));
+  const most =
+    Math.max(...amounts(ahead.filter(({ kind }) => kind !== 'item'))) + sum(amounts(off));
   return ({ cost, stage, items, discount, witness, announced }) => {
     const isLost = totalAhead
       ? stage === 'items' && items - discount > most
@@ -82,9 +89,11 @@ function outlook(ahead: Entry[], { namesTotal }: Setting): (tally: Tally) => num
 export function bestReadings(entries: Entry[], customs: Customs, limit: number): Reading[] {
   const printed = entries.filter(({ kind }) => kind === 'tax' || kind === 'taxNote');
   const taxes = printed.flatMap(({ cents, earlier }) => [cents, ...earlier]);
+  const firstTotal = entries.findIndex(({ kind, cents }) => kind === 'total' && cents > 0);
   const setting = {
     customs,
     namesTotal: entries.some(({ kind }) => kind === 'total'),
+    beforeTotal: entries[firstTotal - 1],
     taxes: [...taxes, sum(printed.map(({ cents }) => cents))],
   };
   const width = Math.min(WIDEST_BEAM, Math.ceil(TALLIES / entries.length));
@@ -101,7 +110,8 @@ export function bestReadings(entries: Entry[], customs: Customs, limit: number):
     beam = [...cheapest.values()].sort((a, b) => rank(a) - rank(b)).slice(0, width);
   }
   return beam
-    .flatMap((tally) => finish(tally, setting) ?? [])
+    .filter((tally) => !tally.unread)
+    .map((tally) => ({ tally, ...verdictOn(tally, setting) }))
     .filter(({ cost }) => cost <= limit)
     .sort((a, b) => a.cost - b.cost)
     .slice(0, READINGS_KEPT)

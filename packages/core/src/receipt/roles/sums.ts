@@ -1,12 +1,11 @@
 // The ways in which a row can be a sum of the rows above it.
-import { COST } from './costs';
-import type { Customs } from './customs';
-import type { Entry } from './entries';
-import { oneSlipApart } from './figures';
-import { hasWords } from './labels';
-import { leave, take, type Tally, type Witness } from './tally';
-
-export const MAX_TAX_RATE = 0.3;
+import { COST } from '../costs';
+import type { Customs } from '../customs';
+import type { Entry } from '../entries';
+import { oneSlipApart } from '../figures';
+import { hasWords } from '../labels';
+import { leave, take, type Tally, type Witness } from '../tally';
+import { MAX_TAX_RATE } from './ways';
 
 const STRONGEST_FIRST: (Witness | null)[] = ['total', 'payment', 'subtotal', 'amount', null];
 
