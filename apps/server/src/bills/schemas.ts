@@ -71,7 +71,7 @@ export const setDetails = {
 export const deleteBill = {
   ...byHost,
   operationId: 'deleteBill',
-  summary: 'Delete the bill and its photo',
+  summary: 'Delete the bill and its photos',
   refusals: [403] as const,
 };
 

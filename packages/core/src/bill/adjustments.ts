@@ -12,18 +12,23 @@ export function extrasByItem(
   adjustments: readonly Omit<Adjustment, 'id'>[],
 ): Map<string, Extras> {
   const byItem = new Map<string, Extras>();
+  const places = new Map(items.map(({ id }, place) => [id, place]));
   for (const { kind, cents, itemIds } of adjustments) {
-    const chosen = new Set(itemIds);
-    const own = items.filter(({ id }) => chosen.has(id));
+    // In the bill's order, which settles ties.
+    const own = [...new Set(itemIds)]
+      .map((id) => places.get(id))
+      .filter((place) => place !== undefined)
+      .sort((a, b) => a - b)
+      .map((place) => items[place]!);
     const free = own.every((item) => item.priceCents === 0);
     const parts = allocate(
       cents,
       own.map((item) => (free ? 1 : item.priceCents)),
     );
+    const field = `${kind}Cents` as const;
     own.forEach(({ id }, place) => {
-      const extras = byItem.get(id) ?? { discountCents: 0, taxCents: 0, serviceCents: 0 };
-      extras[`${kind}Cents`] += parts[place]!;
-      byItem.set(id, extras);
+      if (!byItem.has(id)) byItem.set(id, { discountCents: 0, taxCents: 0, serviceCents: 0 });
+      byItem.get(id)![field] += parts[place]!;
     });
   }
   return byItem;

@@ -33,14 +33,14 @@ export interface Lines {
 }
 
 /** Divides amounts equally. Odd cents go round, starting where the last amount's left off. */
-function createDealer(seats: number): (cents: number) => number[] {
-  const equal = new Array<number>(seats).fill(1);
+function createDealer(seats: number): (cents: number) => (seat: number) => number {
   let next = 0;
   return (cents) => {
-    const parts = allocate(cents, equal);
-    const dealt = [...parts.slice(seats - next), ...parts.slice(0, seats - next)];
-    next = (next + cents) % seats;
-    return dealt;
+    const odd = cents % seats;
+    const each = (cents - odd) / seats;
+    const first = next;
+    next = (next + odd) % seats;
+    return (seat) => each + Number((seat - first + seats) % seats < odd);
   };
 }
 
@@ -49,22 +49,22 @@ function createSpreader(table: string[]): (line: Line) => Line[] {
   if (table.length === 0) return (line) => [line];
   const deal = { net: createDealer(table.length), discount: createDealer(table.length) };
   const dealCharge = { tax: createDealer(table.length), service: createDealer(table.length) };
-  return ({ itemId, reason, cents, fraction, ...extras }) => {
+  return (line) => {
     // The price goes round in two parts, so that nobody's discount exceeds their part of it.
-    const net = deal.net(cents - extras.discountCents);
-    const discount = deal.discount(extras.discountCents);
-    const tax = dealCharge.tax(extras.taxCents);
-    const service = dealCharge.service(extras.serviceCents);
-    const each: Line['fraction'] = [fraction[0], fraction[1] * table.length];
+    const net = deal.net(line.cents - line.discountCents);
+    const discount = deal.discount(line.discountCents);
+    const tax = dealCharge.tax(line.taxCents);
+    const service = dealCharge.service(line.serviceCents);
+    const fraction: Line['fraction'] = [line.fraction[0], line.fraction[1] * table.length];
     return table.map((participantId, seat) => ({
-      itemId,
+      itemId: line.itemId,
       participantId,
-      cents: net[seat]! + discount[seat]!,
-      fraction: each,
-      reason,
-      discountCents: discount[seat]!,
-      taxCents: tax[seat]!,
-      serviceCents: service[seat]!,
+      cents: net(seat) + discount(seat),
+      fraction,
+      reason: line.reason,
+      discountCents: discount(seat),
+      taxCents: tax(seat),
+      serviceCents: service(seat),
     }));
   };
 }
@@ -76,21 +76,19 @@ export function itemLines(
   extras: Extras | undefined,
 ): Line[] {
   const { cents, weights, whole } = splitItem(item, claims);
-  const lines = weights.map((weight, place): Line => ({
+  const [discounts, taxes, services] = EXTRAS.map(
+    (kind) => extras && allocate(extras[kind], item.priceCents > 0 ? cents : weights),
+  );
+  return weights.map((weight, place) => ({
     itemId: item.id,
     participantId: claims[place]?.participantId ?? null,
     cents: cents[place]!,
     fraction: [weight, whole],
     reason: place < claims.length ? 'own' : 'unclaimed',
-    discountCents: 0,
-    taxCents: 0,
-    serviceCents: 0,
+    discountCents: discounts?.[place] ?? 0,
+    taxCents: taxes?.[place] ?? 0,
+    serviceCents: services?.[place] ?? 0,
   }));
-  for (const kind of extras ? EXTRAS : []) {
-    const parts = allocate(extras![kind], item.priceCents > 0 ? cents : weights);
-    lines.forEach((line, place) => (line[kind] = parts[place]!));
-  }
-  return lines;
 }
 
 function addToTreat(treat: Line | undefined, gift: Line): Line {
@@ -104,7 +102,9 @@ function addToTreat(treat: Line | undefined, gift: Line): Line {
 /** The one pass that says who pays for each item. Every amount on every screen comes from it. */
 export function linesOf(bill: Claimed): Lines {
   const claiming = new Set<string>();
-  for (const claim of bill.claims) claiming.add(claim.participantId);
+  for (const claim of bill.claims) {
+    if (claiming.add(claim.participantId).size === bill.participants.length) break;
+  }
   const treated = new Set(bill.participants.filter((p) => p.treated).map((p) => p.id));
   const table = bill.participants
     .map((person) => person.id)
@@ -120,7 +120,7 @@ export function linesOf(bill: Claimed): Lines {
     const unclaimed = claimed.pop()!;
     let treat: Line | undefined;
     for (const line of claimed) {
-      const isGift = treated.has(line.participantId!);
+      const isGift = treated.size > 0 && treated.has(line.participantId!);
       (isGift ? gifts : lines).push(line);
       if (isGift) treat = addToTreat(treat, line);
     }

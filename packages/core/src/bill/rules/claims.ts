@@ -6,7 +6,6 @@ import {
   accept,
   claimAdded,
   claimRemoved,
-  findEntry,
   findLine,
   findPerson,
   noSuchItem,
@@ -67,8 +66,8 @@ export function releaseAll(bill: Bill, participantId: string): BillEvent[] {
 export function unclaim(bill: Bill, { itemId, participantId }: CommandOf<'unclaim'>): Decision {
   const { item, claims } = findLine(bill, itemId);
   if (!item) return noSuchItem();
-  if (findEntry(bill, participantId)?.withdrawn) return noSuchPerson();
   const own = claims.filter((one) => one.participantId === participantId);
+  if (own.length > 0 && !findPerson(bill, participantId)) return noSuchPerson();
   return accept(release(item, claims, own));
 }
 
