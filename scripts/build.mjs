@@ -28,8 +28,11 @@ const PARTS = {
     },
   },
   guest: {
-    inputs: [...FRONT_END, 'apps/guest'],
-    build: (out) => run(`npx vite build --emptyOutDir --outDir ../../${out}`, 'apps/guest'),
+    inputs: [...FRONT_END, 'apps/guest', 'scripts/precompress.mjs'],
+    build(out) {
+      run(`npx vite build --emptyOutDir --outDir ../../${out}`, 'apps/guest');
+      run(`node scripts/precompress.mjs ${out}/assets dist/guest/assets`);
+    },
   },
   scanner: {
     inputs: ['package-lock.json', 'apps/mobile/scanner', 'scripts/precompress.mjs'],

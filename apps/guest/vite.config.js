@@ -1,18 +1,20 @@
-import { fileURLToPath } from 'node:url';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
-import { inlinePage } from './plugins/inline-page.js';
+import { firstResponse } from './plugins/first-response.js';
 
 const tailwindConfig = fileURLToPath(new URL('tailwind.config.cjs', import.meta.url));
 
 export default defineConfig({
   base: '/b/',
-  plugins: [inlinePage()],
+  plugins: [firstResponse(readFileSync(new URL('index.html', import.meta.url), 'utf8'))],
   css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } },
   build: {
     outDir: '../../dist/guest',
-    // Guests bring whatever phone they have. Safari 15.4 is the first with <dialog>.
-    target: ['safari15.4', 'chrome100', 'firefox100'],
+    // Guests bring whatever phone they have.
+    target: ['safari15', 'chrome100', 'firefox100'],
     assetsInlineLimit: 0,
     cssCodeSplit: false,
     modulePreload: false,
@@ -24,9 +26,15 @@ export default defineConfig({
       await builder.build(client);
       ssr.config.build.emptyOutDir = false;
       await builder.build(ssr);
+      const built = (name) => resolve(ssr.config.root, ssr.config.build.outDir, name);
+      const { LANGUAGES } = await import(pathToFileURL(built('render.mjs')).href);
+      for (const { file } of LANGUAGES) writeFileSync(built(file.name), file.text);
     },
   },
   environments: {
+    client: {
+      build: { rolldownOptions: { input: 'src/main.tsx', preserveEntrySignatures: 'strict' } },
+    },
     ssr: {
       resolve: { noExternal: true },
       build: {

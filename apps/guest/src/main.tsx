@@ -1,10 +1,13 @@
 import type { LiveBill } from '@receipt-splitting/client';
 import type { UnsplitView } from '@receipt-splitting/core';
+import { createWords, type Catalogue, type Words } from '@receipt-splitting/words';
 import { hydrate, render, type VNode } from 'preact';
 import { GuestPage } from './GuestPage';
 import { useLiveState } from './hooks/useLiveState';
+import { WordsContext } from './hooks/useWords';
 import type { PageData } from './pageData';
-import { connect, followPageLifecycle } from './platform/connection';
+import { isSignedIn } from './platform/account';
+import { connect, followPageLifecycle, nextTask } from './platform/connection';
 import { loadIdentity } from './platform/identity';
 import { loadTypeface } from './platform/typeface';
 import './styles/page.css';
@@ -13,24 +16,32 @@ function LivePage(props: { live: LiveBill; locale: string; storageBlocked: boole
   return <GuestPage {...props} state={useLiveState(props.live)} />;
 }
 
-function takeOver(page: HTMLElement, bill: UnsplitView, locale: string): void {
+async function takeOver(bill: UnsplitView, words: Words): Promise<void> {
+  const page = document.getElementById('page')!;
   const identity = loadIdentity(bill.shareCode);
   // A browser that has lost its token is a new guest, whoever the server drew the page for.
   const stranger = identity.isNew && !!bill.viewerId;
   const live = connect(stranger ? { ...bill, viewerId: null } : bill, identity);
+  // `early/taps.ts` hands over at this event, and presses the buttons that waited at the next.
+  dispatchEvent(new Event('page-drawing'));
   if (stranger) page.replaceChildren();
-  const draw = stranger ? render : hydrate;
-  draw(<LivePage live={live} locale={locale} storageBlocked={!identity.durable} />, page);
+  (stranger ? render : hydrate)(
+    <WordsContext.Provider value={words}>
+      <LivePage live={live} locale={words.locale} storageBlocked={!identity.durable} />
+    </WordsContext.Provider>,
+    page,
+  );
   followPageLifecycle(live);
-  // `earlyTaps.ts` waits for this.
+  await nextTask();
   dispatchEvent(new Event('page-ready'));
 }
 
-function start(): void {
+/** `early/main.ts` calls this, with the words of the page's language. */
+export async function start(catalogue: Partial<Catalogue>): Promise<void> {
   void loadTypeface();
   const { bill, locale } = JSON.parse(document.getElementById('data')!.textContent) as PageData;
-  if (bill) takeOver(document.getElementById('page')!, bill, locale);
+  if (!bill) return;
+  // Someone who is already a guest here stays that guest.
+  if (!bill.viewerId && (await isSignedIn())) return location.replace(`/bills/${bill.shareCode}`);
+  await takeOver(bill, createWords(catalogue, locale, document.documentElement.lang));
 }
-
-// The server's markup is painted first.
-requestAnimationFrame(() => setTimeout(start));

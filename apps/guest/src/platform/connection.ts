@@ -1,9 +1,10 @@
 import { createBillApi, createGuestBill, type LiveBill } from '@receipt-splitting/client';
 import type { UnsplitView } from '@receipt-splitting/core';
 import type { Identity } from './identity';
+import { outboxOf } from './outbox';
 
 /** A message, because a page that has just been left gets few timers and no frames. */
-function nextTask(): Promise<void> {
+export function nextTask(): Promise<void> {
   return new Promise((resolve) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => resolve(port1.close());
@@ -23,6 +24,7 @@ export function connect(bill: UnsplitView, identity: Identity): LiveBill {
     }),
     shareCode: bill.shareCode,
     initial: bill,
+    outbox: outboxOf(bill.shareCode),
     yieldToScreen: nextTask,
     openSocket: (url) => new WebSocket(url),
     timers: window,
@@ -30,7 +32,9 @@ export function connect(bill: UnsplitView, identity: Identity): LiveBill {
 
   let remembered: string | null | undefined;
   live.subscribe(() => {
-    const viewerId = live.getState().bill?.viewerId ?? null;
+    const { viewerId = null, notice } = live.getState().bill ?? {};
+    // Someone whose entry has gone is still known, so that a reload does not greet them as new.
+    if (notice && !viewerId) return;
     if (viewerId !== remembered) identity.remember((remembered = viewerId));
   });
   return live;

@@ -1,3 +1,5 @@
+import { KEYS, read, write } from './storage';
+
 /** Who this browser is on one bill. */
 export interface Identity {
   token: string;
@@ -18,26 +20,8 @@ function randomToken(): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-function read(key: string): string | null {
-  try {
-    return localStorage.getItem(key);
-  } catch {
-    return null;
-  }
-}
-
-function write(key: string, value: string): boolean {
-  try {
-    localStorage.setItem(key, value);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** Each bill gets a token of its own, so the server cannot link a guest's dinners. */
 export function loadIdentity(shareCode: string): Identity {
-  const tokenKey = `guest-token:${shareCode}`;
+  const tokenKey = KEYS.token(shareCode);
   const storedToken = read(tokenKey);
   const token = storedToken || randomToken();
   const durable = write(tokenKey, token);

@@ -1,7 +1,6 @@
 import type { LiveBill, LiveState } from '@receipt-splitting/client';
 import { checkText, LIMITS, type BillView } from '@receipt-splitting/core';
-import { createWords, errorText } from '@receipt-splitting/words';
-import english from '@receipt-splitting/words/en';
+import { errorText } from '@receipt-splitting/words';
 import type { VNode } from 'preact';
 import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { hostLine } from '../components/bill/hostLine';
@@ -10,6 +9,7 @@ import { ReceiptPicture } from '../components/bill/ReceiptPicture';
 import { Frame } from '../components/common/Frame';
 import { Note } from '../components/common/Note';
 import { PillButton } from '../components/common/PillButton';
+import { useWords } from '../hooks/useWords';
 
 interface Props {
   bill: BillView;
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
+  const words = useWords();
   const field = useRef<HTMLInputElement>(null);
   const [error, setError] = useState<string | null>(null);
   const [joining, setJoining] = useState(false);
@@ -28,7 +29,7 @@ export function NameScreen({ bill, state, locale, onJoin }: Props): VNode {
     event.preventDefault();
     const name = checkText(field.current?.value ?? '', LIMITS.displayName);
     if (!name.ok) {
-      setError(errorText(createWords(english, locale), name));
+      setError(errorText(words, name));
       return field.current?.focus();
     }
     setJoining(true);

@@ -104,3 +104,8 @@ dialog::backdrop {
     display: none;
   }
 }
+
+.tap-shield {
+  @apply z-20 -m-8 size-16 rounded-full;
+  position: fixed;
+}

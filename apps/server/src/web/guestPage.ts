@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import staticFiles from '@fastify/static';
-import type { Bill, UnsplitView } from '@receipt-splitting/core';
+import type { UnsplitView } from '@receipt-splitting/core';
+import type { Failure } from '@receipt-splitting/words';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { lookUpBill } from '../bills/access';
 import { reportError } from '../http/errors';
@@ -12,16 +13,17 @@ import { contentPolicy, inlineHashes } from './policy';
 
 interface Subject {
   bill: UnsplitView | null;
-  problem?: string;
+  displaced?: boolean;
+  problem?: Failure;
 }
 
 /** The guest build's `render.mjs`. */
 interface Renderer {
-  renderPage(data: Subject & { locale: string }): string;
+  renderPage(data: Subject & { locale: string }): Record<'language' | 'head' | 'page', string> & { taps: object };
 }
 
 const RELOAD_AFTER_SECONDS = 5;
-const PLACEHOLDERS = /<!--(page|data)-->/g;
+const PLACEHOLDERS = /<!--(language|head|page|taps|data)-->/g;
 /** A language with its script and region: every tag of this form is one that `Intl` accepts. */
 const FIRST_LANGUAGE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
 
@@ -30,12 +32,13 @@ function localeOf({ headers }: FastifyRequest): string {
 }
 
 /** Whose screen to draw. It proves nothing, and shows nothing that the link does not. */
-function rememberedViewer({ headers }: FastifyRequest, { participants }: Bill): string | null {
-  const cookies = headers.cookie?.split('; ') ?? [];
-  return participants.find(({ id }) => cookies.includes(`viewer=${id}`))?.id ?? null;
+function rememberedViewer({ headers }: FastifyRequest): string | undefined {
+  return /(?:^|; )viewer=([^;]+)/.exec(headers.cookie ?? '')?.[1];
 }
 
-/** One response holds the styles, the first screen, the bill and the script, in that order. */
+const embedded = (value: object): string => JSON.stringify(value).replaceAll('<', '\\u003c');
+
+/** The first response holds the first screen and what a tap on it needs. The rest is cached. */
 export const guestPage: Routes = async (app, { services }) => {
   const buildDir = join(services.settings.webDir, 'guest');
   const template = readIndex(buildDir) ?? '';
@@ -43,7 +46,7 @@ export const guestPage: Routes = async (app, { services }) => {
     ? await import(pathToFileURL(join(buildDir, 'render.mjs')).href)
     : undefined;
   const sources = {
-    'script-src': inlineHashes(template, 'script'),
+    'script-src': [...inlineHashes(template, 'script'), "'self'"],
     'style-src': inlineHashes(template, 'style'),
     'font-src': ["'self'"],
     'img-src': ["'self'", 'data:'],
@@ -55,6 +58,8 @@ export const guestPage: Routes = async (app, { services }) => {
       root,
       prefix: '/b/assets/',
       index: false,
+      preCompressed: true,
+      setHeaders: (response) => response.setHeader('vary', 'accept-encoding'),
       immutable: true,
       maxAge: '1y',
     });
@@ -63,10 +68,8 @@ export const guestPage: Routes = async (app, { services }) => {
   function sendPage(request: FastifyRequest, reply: FastifyReply, subject: Subject): FastifyReply {
     if (!renderer) throw notBuilt('The guest page');
     const data = { ...subject, locale: localeOf(request) };
-    const parts = {
-      page: renderer.renderPage(data),
-      data: JSON.stringify(data).replaceAll('<', '\\u003c'),
-    };
+    const { taps, ...markup } = renderer.renderPage(data);
+    const parts = { ...markup, taps: embedded(taps), data: embedded(data) };
     return reply
       .type('text/html; charset=utf-8')
       .header('content-security-policy', contentPolicy(request, sources))
@@ -76,16 +79,18 @@ export const guestPage: Routes = async (app, { services }) => {
   /** A guest gets an outage or a rate limit as a page, which tries again by itself. */
   function errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
     if (!renderer) throw error;
-    const { message } = reportError(error, request, reply);
+    const problem = reportError(error, request, reply);
     reply.header('refresh', RELOAD_AFTER_SECONDS);
-    void sendPage(request, reply, { bill: null, problem: message });
+    void sendPage(request, reply, { bill: null, problem });
   }
 
   app.get('/b/:shareCode', { errorHandler }, async (request, reply) => {
     const stored = await lookUpBill(services, request);
     if (!stored) return sendPage(request, reply.code(404), { bill: null });
-    const viewerId = rememberedViewer(request, stored.bill);
+    const remembered = rememberedViewer(request);
+    const viewerId = stored.bill.participants.find(({ id }) => id === remembered)?.id ?? null;
     const shareUrl = services.shareUrl(stored.bill.shareCode);
-    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, notice: null, shareUrl } });
+    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, notice: null, shareUrl }, displaced: !!remembered && !viewerId });
   });
+  app.get('/b', (request, reply) => sendPage(request, reply.code(404), { bill: null }));
 };

@@ -1,1 +1,4 @@
-export default {} as const;
+export default {
+  title: 'Split the bill',
+  description: 'Tap what you had and see your share, with tax and tip.',
+} as const;

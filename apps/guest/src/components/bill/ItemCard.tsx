@@ -37,6 +37,7 @@ export const ItemCard = memo((props: Props) => {
         type="button"
         role="checkbox"
         class="item-toggle"
+        data-item={row.id}
         data-mark={markOf(props)}
         aria-label={row.name}
         aria-describedby={aboutId}
