@@ -19,7 +19,7 @@
     <!-- prettier-ignore -->
     <script type="application/json" id="taps"><!--taps--></script>
     <div id="page"><!--page--></div>
-    <div id="end"></div>
+    <noscript id="end"><!--noScript--></noscript>
     <!-- prettier-ignore -->
     <script type="application/json" id="data"><!--data--></script>
   </body>

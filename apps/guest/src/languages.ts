@@ -12,8 +12,9 @@ interface Language {
   file: { name: string; text: string };
 }
 
-async function languageOf([code, { refusal, table, guest }]: [string, Catalogue]): Promise<Language> {
-  const catalogue = { refusal, table, guest };
+async function languageOf([code, whole]: [string, Catalogue]): Promise<Language> {
+  const { refusal, table, pay, breakdown, guest } = whole;
+  const catalogue = { refusal, table, pay, breakdown, guest };
   const text = JSON.stringify(catalogue);
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
   const name = `assets/words-${code}-${new DataView(digest).getUint32(0).toString(36)}.json`;

@@ -2,6 +2,7 @@ import type { LiveBill } from '@receipt-splitting/client';
 import type { UnsplitView } from '@receipt-splitting/core';
 import { createWords, type Catalogue, type Words } from '@receipt-splitting/words';
 import { hydrate, render, type VNode } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
 import { GuestPage } from './GuestPage';
 import { useLiveState } from './hooks/useLiveState';
 import { WordsContext } from './hooks/useWords';
@@ -9,14 +10,28 @@ import type { PageData } from './pageData';
 import { isSignedIn } from './platform/account';
 import { connect, followPageLifecycle, nextTask } from './platform/connection';
 import { loadIdentity } from './platform/identity';
+import { reloadUnlessJustDone } from './platform/reload';
 import { loadTypeface } from './platform/typeface';
 import './styles/page.css';
 
-function LivePage(props: { live: LiveBill; locale: string; storageBlocked: boolean }): VNode {
-  return <GuestPage {...props} state={useLiveState(props.live)} />;
+interface Props {
+  live: LiveBill;
+  displaced: boolean;
+  storageBlocked: boolean;
 }
 
-async function takeOver(bill: UnsplitView, words: Words): Promise<void> {
+function LivePage({ live, displaced, storageBlocked }: Props): VNode {
+  const state = useLiveState(live);
+  const [unsure, setUnsure] = useState(displaced);
+  useEffect(
+    () => void (displaced && live.refresh().then(() => setUnsure(false))),
+    [displaced, live],
+  );
+  useEffect(() => void (state.outdated && reloadUnlessJustDone()), [state.outdated]);
+  return <GuestPage state={state} live={live} unsure={unsure} storageBlocked={storageBlocked} />;
+}
+
+async function takeOver(bill: UnsplitView, displaced: boolean, words: Words): Promise<void> {
   const page = document.getElementById('page')!;
   const identity = loadIdentity(bill.shareCode);
   // A browser that has lost its token is a new guest, whoever the server drew the page for.
@@ -27,7 +42,7 @@ async function takeOver(bill: UnsplitView, words: Words): Promise<void> {
   if (stranger) page.replaceChildren();
   (stranger ? render : hydrate)(
     <WordsContext.Provider value={words}>
-      <LivePage live={live} locale={words.locale} storageBlocked={!identity.durable} />
+      <LivePage live={live} displaced={displaced} storageBlocked={!identity.durable} />
     </WordsContext.Provider>,
     page,
   );
@@ -39,9 +54,14 @@ async function takeOver(bill: UnsplitView, words: Words): Promise<void> {
 /** `early/main.ts` calls this, with the words of the page's language. */
 export async function start(catalogue: Partial<Catalogue>): Promise<void> {
   void loadTypeface();
-  const { bill, locale } = JSON.parse(document.getElementById('data')!.textContent) as PageData;
+  const {
+    bill,
+    displaced = false,
+    locale,
+  } = JSON.parse(document.getElementById('data')!.textContent) as PageData;
   if (!bill) return;
   // Someone who is already a guest here stays that guest.
-  if (!bill.viewerId && (await isSignedIn())) return location.replace(`/bills/${bill.shareCode}`);
-  await takeOver(bill, createWords(catalogue, locale, document.documentElement.lang));
+  if (!bill.viewerId && !displaced && (await isSignedIn()))
+    return location.replace(`/bills/${bill.shareCode}`);
+  await takeOver(bill, displaced, createWords(catalogue, locale, document.documentElement.lang));
 }

@@ -1,13 +1,14 @@
-import { createItemRows, isTap, keepTap, restingState, routeOf, tapCommand, type LiveBill } from '@receipt-splitting/client';
-import { reckon, type BillView } from '@receipt-splitting/core';
-import { createWords, type Words } from '@receipt-splitting/words';
+import { keepTap, restingState, routeOf, type LiveBill } from '@receipt-splitting/client';
+import { createItemRows } from '@receipt-splitting/client/table';
+import { decideAsDiner, reckon, type BillView } from '@receipt-splitting/core';
+import { createWords, errorText, type Words } from '@receipt-splitting/words';
 import { renderToString } from 'preact-render-to-string';
 import { GuestPage } from './GuestPage';
 import { WordsContext } from './hooks/useWords';
 import icon from './icon.svg?inline';
 import { languageFor } from './languages';
 import type { EarlyTaps, PageData } from './pageData';
-import { NoBillScreen } from './screens/NoBillScreen';
+import { MessageScreen } from './screens/MessageScreen';
 
 export { LANGUAGES } from './languages';
 
@@ -18,12 +19,14 @@ const EARLY_ROWS = 24;
 const INERT = {} as LiveBill;
 
 function earlyTapsOf(bill: BillView, words: Words): EarlyTaps {
-  const rows = createItemRows()(bill, words.locale)
+  const actor = { participantId: bill.viewerId, signedIn: false };
+  const rows = createItemRows()(bill, words)
     .slice(0, EARLY_ROWS)
-    .flatMap((row) => {
-      const command = row.editable && !row.taken && tapCommand(row);
-      return command && isTap(command) ? [[row.id, [keepTap(bill, command), ...routeOf(command)]]] : [];
-    });
+    .flatMap(({ id, tap }) =>
+      tap && decideAsDiner(bill, actor, tap).ok
+        ? [[id, [keepTap(bill, tap), ...routeOf(tap)]]]
+        : [],
+    );
   return { shareCode: bill.shareCode, rows: Object.fromEntries(rows) };
 }
 
@@ -31,11 +34,12 @@ interface Rendering {
   language: string;
   head: string;
   page: string;
+  noScript: string;
   taps: EarlyTaps | object;
 }
 
 /** The server's entry: the page's first screen as HTML, which `main.tsx` takes over. */
-export function renderPage({ bill: stored, problem, locale }: PageData): Rendering {
+export function renderPage({ bill: stored, displaced, problem, locale }: PageData): Rendering {
   const { code, catalogue, file } = languageFor(locale);
   const words = createWords(catalogue, locale, code);
   const bill = stored && { ...stored, ...reckon(stored) };
@@ -46,18 +50,29 @@ export function renderPage({ bill: stored, problem, locale }: PageData): Renderi
         <title>{words.say('guest.title')}</title>
         <link rel="icon" href={icon} />
         <meta name="description" content={words.say('guest.description')} />
-        <link rel="preload" as="fetch" crossorigin="anonymous" id="words" href={import.meta.env.BASE_URL + file.name} />
+        <link
+          rel="preload"
+          as="fetch"
+          crossorigin="anonymous"
+          id="words"
+          href={import.meta.env.BASE_URL + file.name}
+        />
       </>,
     ),
     page: renderToString(
       <WordsContext.Provider value={words}>
         {problem ? (
-          <NoBillScreen problem={problem} />
+          <MessageScreen
+            icon="warning"
+            title={words.say('guest.message.problem')}
+            text={errorText(words, problem)}
+          />
         ) : (
-          <GuestPage state={restingState(bill)} live={INERT} locale={locale} />
+          <GuestPage state={restingState(bill)} live={INERT} unsure={displaced} />
         )}
       </WordsContext.Provider>,
     ),
+    noScript: renderToString(<>{words.say('guest.noScript')}</>),
     taps: bill ? earlyTapsOf(bill, words) : {},
   };
 }

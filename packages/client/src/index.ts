@@ -4,7 +4,7 @@ export type { Api, Joiner } from './api/api';
 export { ApiError } from './api/error';
 export { isGatewayFailure } from './api/request';
 export { routeOf, type BillCommand } from './api/routes';
-export { isTap, keepTap } from './live/keptTaps';
+export { keepTap } from './live/keptTaps';
 export { createGuestBill, createLiveBill } from './live/create';
 export { restingState } from './live/liveBill';
 export type * from './live/types';

@@ -35,7 +35,7 @@ export function takeEarlyTaps(): void {
   const tickOf = (button: HTMLElement): string | null => button.getAttribute('aria-checked');
 
   function take(event: MouseEvent): void {
-    const button = (event.target as Element).closest('button');
+    const button = (event.target as Element).closest<HTMLElement>('button, [data-opens]');
     if (!button) return;
     event.preventDefault();
     event.stopPropagation();

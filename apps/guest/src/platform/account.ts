@@ -5,5 +5,8 @@ export async function isSignedIn(): Promise<boolean> {
   const token = read(KEYS.session);
   if (!token) return false;
   const headers = { Authorization: `Bearer ${token}` };
-  return fetch('/api/me', { headers }).then(({ ok }) => ok, () => false);
+  return fetch('/api/me', { headers }).then(
+    ({ ok }) => ok,
+    () => false,
+  );
 }

@@ -2,6 +2,7 @@
 export const KEYS = {
   token: (shareCode: string): string => `guest-token:${shareCode}`,
   taps: (shareCode: string): string => `guest-taps:${shareCode}`,
+  told: (shareCode: string): string => `guest-told:${shareCode}`,
   name: 'guest-name',
   /** The app's web build shares this origin. */
   session: 'receipt-splitting.session',

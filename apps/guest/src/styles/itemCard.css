@@ -1,6 +1,7 @@
 /* There can be 200 rows, so each has few elements and draws its icons with borders and gradients. */
 .item {
-  @apply relative mb-2 rounded-card;
+  @apply relative mb-2 grid rounded-card;
+  grid-template-columns: 100%;
   contain: content;
 }
 /* Rows far from the screen skip layout and paint. 72px is a row whose name fits one line. */
@@ -13,7 +14,11 @@
 }
 
 .item-toggle {
-  @apply block w-full rounded-card border border-divider bg-card py-3 pl-3 pr-11 text-left;
+  @apply flex flex-col rounded-card border border-divider bg-card py-3 pl-3 pr-11 text-left;
+  grid-area: 1/1;
+}
+.item-toggle > * {
+  width: 100%;
 }
 .item-toggle[aria-checked='true'] {
   @apply border-accent/40 bg-tint;
@@ -22,12 +27,9 @@
   cursor: default;
 }
 
-.item-line {
-  @apply flex justify-between gap-x-3;
-}
 /* A long price drops below the name rather than squeeze it. */
-.item-line:first-child {
-  @apply flex-wrap;
+.item-line {
+  @apply flex flex-wrap justify-between gap-x-3;
 }
 .item-line bdi {
   @apply w-[6rem] max-w-full grow;
@@ -35,18 +37,39 @@
 .item-line b {
   @apply max-w-full shrink-0;
 }
+.item-note {
+  @apply text-caption text-accent;
+}
 .item-claims {
-  @apply mt-0.5 gap-x-2 whitespace-nowrap text-caption text-muted;
+  @apply mt-0.5 flex whitespace-pre text-caption text-muted;
   line-height: 1.25rem;
 }
 .item-claimers {
-  @apply flex h-[1.25rem] min-w-0 max-w-full gap-2;
+  display: contents;
 }
 .item-remark {
-  @apply h-[1.25rem] max-w-full shrink-0 truncate text-accent;
+  @apply ml-auto h-[1.25rem] min-w-0 max-w-full truncate pl-2 text-accent;
 }
+.item-warning {
+  @apply font-semibold text-warning;
+}
+/* Names give way first. Their "(2)" and counts never do. */
 .claimer {
-  @apply min-w-5 truncate;
+  @apply truncate;
+  flex-shrink: 1000000;
+  min-width: 1.75em;
+}
+.claimer:not(:first-child) {
+  @apply ml-2;
+}
+/* "+2" is small to the eye, and 44 wide to a thumb. */
+[data-opens] {
+  @apply relative ml-1.5 cursor-pointer rounded-full bg-ink/10 px-1.5 font-semibold text-ink;
+}
+[data-opens]::before {
+  content: '';
+  position: absolute;
+  inset: -12px -10px;
 }
 .claimer::before {
   @apply mr-1 align-top;
@@ -61,20 +84,20 @@
 .item-options::before {
   content: '';
   position: absolute;
-  inset-block: 0;
+  top: 0;
+  bottom: calc(100% - 72px);
   margin: auto;
 }
 [data-mark]::before {
   @apply left-3 size-7 rounded-full text-muted;
   border: 1.5px solid;
 }
-[data-mark='free']::before,
-[data-mark='paused']::before {
+[data-mark='free']::before {
   background:
     linear-gradient(currentColor 0 0) 50% / 11px 1.5px no-repeat,
     linear-gradient(currentColor 0 0) 50% / 1.5px 11px no-repeat;
 }
-[data-mark='free']::before {
+[data-mark='free'][aria-disabled='false']::before {
   @apply text-accent;
 }
 [data-mark='nobody']::before {
@@ -86,12 +109,14 @@
 [data-mark='taken']::before {
   @apply border-0 bg-ink/10;
 }
-[data-mark='slow']::before {
+[data-mark='slow']::before,
+[data-mark][data-waiting]::before {
   @apply animate-spin border-2 text-accent;
+  background: none;
   border-top-color: transparent;
 }
 /* The tick. */
-[data-mark='mine']::after {
+[data-mark='mine']:not([data-waiting])::after {
   left: 23px;
   width: 7px;
   height: 12px;
@@ -101,7 +126,7 @@
 }
 
 .item-options {
-  @apply absolute inset-y-0 right-0 w-11 rounded-card text-muted;
+  @apply absolute right-0 top-0 h-[72px] w-11 rounded-card text-muted;
 }
 .item-options:active {
   @apply bg-ink/10;
@@ -121,16 +146,26 @@
 /* These widths are in rem, so large text counts as a narrow screen. */
 @container (max-width: 20rem) {
   /* Names matter more than their avatars. */
-  .claimer:not(:only-child)::before {
+  .claimer::before {
     display: none;
   }
-  .claimer:not(:last-child)::after {
-    content: ',';
+  .item-claims {
+    width: calc(100% + 32px);
+  }
+  .item-options::before {
+    bottom: 24px;
   }
 }
 @container (max-width: 15rem) {
-  .item-line {
+  .item-line,
+  .item-claims {
     flex-direction: column;
+  }
+  .item-claimers {
+    @apply flex h-[1.25rem];
+  }
+  .item-remark {
+    @apply ml-0 pl-0;
   }
   .item-line bdi {
     width: auto;

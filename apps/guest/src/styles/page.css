@@ -2,6 +2,8 @@
 @import './reset.css';
 @import './avatar.css';
 @import './itemCard.css';
+@import './itemControls.css';
+@import './sheet.css';
 
 @tailwind base;
 @tailwind components;
@@ -12,9 +14,6 @@
     /* A row reached by keyboard stays clear of the total footer. */
     scroll-margin-bottom: 9rem;
   }
-  html:has(dialog[open]) {
-    overflow: hidden;
-  }
   body {
     @apply bg-page font-sans text-body text-ink antialiased;
     overflow-wrap: anywhere;
@@ -24,7 +23,7 @@
     outline: 3px solid rgb(var(--accent));
     outline-offset: 2px;
   }
-  [data-waiting] {
+  [data-waiting]:not([data-mark]) {
     opacity: 0.5;
   }
   [tabindex='-1']:focus-visible {
@@ -42,11 +41,25 @@
   .section-label {
     @apply text-caption font-semibold uppercase tracking-widest text-muted;
   }
-  .clear-of-home-bar {
-    padding-bottom: max(16px, env(safe-area-inset-bottom));
+  /* It never wraps, so a narrow screen caps its size, and a long one is smaller. */
+  .large-amount {
+    @apply whitespace-nowrap font-semibold leading-tight;
+    font-size: min(2rem, 10vw);
   }
-  .lifted {
+  .large-amount[data-long] {
+    font-size: min(1.5rem, 6.5vw);
+  }
+  .total-bar {
+    @apply rounded-t-panel bg-card px-6 pt-4;
+    padding-bottom: max(16px, env(safe-area-inset-bottom));
     box-shadow: 0 0 24px rgb(var(--scrim) / 0.14);
+  }
+  .footer-notes > * {
+    @apply mx-3 mb-2;
+    box-shadow: 0 0 12px 4px rgb(var(--panel));
+  }
+  .progress-text {
+    @apply max-w-full truncate text-caption;
   }
   .claimed-bar {
     @apply block h-1.5 w-full appearance-none overflow-hidden rounded-full bg-ink/10;
@@ -68,19 +81,6 @@
   .person-line :focus-visible {
     outline-offset: -3px;
   }
-  .rising {
-    animation: rise 0.2s ease-out;
-  }
-}
-
-dialog::backdrop {
-  background: rgb(var(--scrim, 0 0 0) / 0.55);
-}
-
-@keyframes rise {
-  from {
-    transform: translateY(24px);
-  }
 }
 
 @media (prefers-reduced-motion: reduce) {
@@ -99,6 +99,9 @@ dialog::backdrop {
 @container (max-width: 15rem) {
   .stacks-when-tight {
     flex-direction: column;
+  }
+  .progress-text {
+    @apply h-[2rem] whitespace-normal;
   }
   .hides-when-tight {
     display: none;

@@ -19,11 +19,13 @@ interface Subject {
 
 /** The guest build's `render.mjs`. */
 interface Renderer {
-  renderPage(data: Subject & { locale: string }): Record<'language' | 'head' | 'page', string> & { taps: object };
+  renderPage(
+    data: Subject & { locale: string },
+  ): Record<'language' | 'head' | 'page' | 'noScript', string> & { taps: object };
 }
 
 const RELOAD_AFTER_SECONDS = 5;
-const PLACEHOLDERS = /<!--(language|head|page|taps|data)-->/g;
+const PLACEHOLDERS = /<!--(\w+)-->/g;
 /** A language with its script and region: every tag of this form is one that `Intl` accepts. */
 const FIRST_LANGUAGE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
 
@@ -90,7 +92,10 @@ export const guestPage: Routes = async (app, { services }) => {
     const remembered = rememberedViewer(request);
     const viewerId = stored.bill.participants.find(({ id }) => id === remembered)?.id ?? null;
     const shareUrl = services.shareUrl(stored.bill.shareCode);
-    return sendPage(request, reply, { bill: { ...stored.bill, viewerId, notice: null, shareUrl }, displaced: !!remembered && !viewerId });
+    return sendPage(request, reply, {
+      bill: { ...stored.bill, viewerId, notice: null, shareUrl },
+      displaced: !!remembered && !viewerId,
+    });
   });
   app.get('/b', (request, reply) => sendPage(request, reply.code(404), { bill: null }));
 };

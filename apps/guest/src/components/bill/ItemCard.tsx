@@ -1,36 +1,54 @@
-import type { ItemRow } from '@receipt-splitting/client';
+import type { LiveBill } from '@receipt-splitting/client';
+import type { ItemRow, RowAlert } from '@receipt-splitting/client/table';
+import { Fragment, type VNode } from 'preact';
+import { useWords } from '../../hooks/useWords';
 import { memo } from '../common/memo';
+import { ChoiceButton, Stepper } from '../common/Stepper';
+import { RowAlertCover } from './RowAlertCover';
 
 interface Props {
   row: ItemRow;
+  alert: RowAlert | undefined;
   slow: boolean;
+  unsaved: boolean;
   offline: boolean;
-  onTap: (row: ItemRow) => void;
+  live: LiveBill;
   onOpen: (itemId: string) => void;
 }
 
-/** The disc at the row's start, which `itemCard.css` draws. Someone who only looks has none. */
-function markOf({ row, slow, offline }: Props): string | undefined {
-  if (!row.subjectId) return undefined;
-  if (slow) return 'slow';
-  if (row.mine) return 'mine';
-  if (row.editable && !row.taken) return offline ? 'paused' : 'free';
-  return row.chips.length > 0 ? 'taken' : 'nobody';
+function claimersOf({ chips, more, vacancy }: ItemRow): VNode {
+  return (
+    <span class="item-claimers">
+      {vacancy}
+      {chips.map(({ id, stem, suffix, initials, colorIndex }) => (
+        <Fragment key={id}>
+          <span class="claimer" data-initials={initials} data-color={colorIndex}>
+            {stem}
+          </span>
+          {suffix && <span class="claimer-suffix">{suffix}</span>}
+        </Fragment>
+      ))}
+      {/* A keyboard reaches the same sheet through the row's options. */}
+      {more && <span data-opens>{more}</span>}
+    </span>
+  );
 }
 
-/** The one thing worth saying beside the claimers. */
-function remarkOn(row: ItemRow): string | null {
-  if (row.overcounted || (row.unclaimed && row.chips.length > 0)) return row.status;
-  if (row.myAmount) return `${row.myAmount} yours`;
-  if (row.mine && row.quantity > 1) return `All ${row.quantity} yours`;
-  return row.shared ? 'Shared' : null;
-}
-
-/** Claims change only the second line, whose height is fixed, so no row ever moves. */
-export const ItemCard = memo((props: Props) => {
-  const { row, slow, offline, onTap, onOpen } = props;
-  const disabled = !row.editable || slow || offline;
+/** Claims change only lines whose height is fixed, so no row ever moves. */
+export const ItemCard = memo(function Card(props: Props) {
+  const { row, alert, slow, unsaved, offline, live, onOpen } = props;
+  const words = useWords();
+  const acting = { held: slow || offline, onRun: live.run };
+  const tap = !acting.held && row.tap;
+  const controls = row.units?.controls;
+  const notSaved = unsaved && words.say('table.row.notSaved');
   const aboutId = `about-${row.id}`;
+
+  function press({ target }: MouseEvent): void {
+    if ((target as Element).hasAttribute('data-opens')) onOpen(row.id);
+    else if (tap) void live.run(tap);
+  }
+
   return (
     <li class="item">
       <button
@@ -38,40 +56,53 @@ export const ItemCard = memo((props: Props) => {
         role="checkbox"
         class="item-toggle"
         data-item={row.id}
-        data-mark={markOf(props)}
+        data-mark={slow ? 'slow' : (row.mark ?? undefined)}
         aria-label={row.name}
         aria-describedby={aboutId}
         aria-checked={row.mine}
-        aria-disabled={disabled}
+        aria-disabled={!tap}
         aria-busy={slow}
-        onClick={() => disabled || onTap(row)}
+        onClick={press}
       >
         <span class="item-line">
           <bdi>{row.title}</bdi>
           <b>{row.price}</b>
         </span>
-        <span class="item-line item-claims">
-          <span class="item-claimers">
-            {row.chips.map(({ id, label, initials, colorIndex }) => (
-              <span key={id} class="claimer" data-initials={initials} data-color={colorIndex}>
-                {label}
-              </span>
-            ))}
-            {row.chips.length > 0 ? row.more : row.status}
+        {row.note && <span class="item-note">{row.note}</span>}
+        <span class="item-claims">
+          {claimersOf(row)}
+          <span class={unsaved || row.overcounted ? 'item-remark item-warning' : 'item-remark'}>
+            {notSaved || row.remark}
           </span>
-          <span class="item-remark">{remarkOn(row)}</span>
         </span>
+        {row.units && <span class="item-band">{!controls && row.units.hint}</span>}
       </button>
       <span id={aboutId} hidden>
-        {(row.quantity > 1 ? `Quantity ${row.quantity}. ` : '') + row.description}
+        {notSaved ? `${notSaved}. ${row.description}` : row.description}
       </span>
-      {(row.editable || row.chips.length > 0) && (
-        <button
-          type="button"
-          class="item-options"
-          aria-label={`Options for ${row.name}`}
-          onClick={() => onOpen(row.id)}
+      {controls && (
+        <div class="item-controls">
+          <Stepper stepper={controls.stepper} {...acting} />
+          <ChoiceButton choice={controls.all} {...acting} />
+          <ChoiceButton choice={controls.shared} {...acting} />
+        </div>
+      )}
+      {alert ? (
+        <RowAlertCover
+          title={row.title}
+          alert={alert}
+          {...acting}
+          onDismiss={() => live.dismiss(row.id)}
         />
+      ) : (
+        (row.tap || row.chips.length > 0) && (
+          <button
+            type="button"
+            class="item-options"
+            aria-label={words.say('table.row.options', { name: row.name })}
+            onClick={() => onOpen(row.id)}
+          />
+        )
       )}
     </li>
   );

@@ -1,52 +1,57 @@
+import type { LiveBill, LiveState } from '@receipt-splitting/client';
 import {
   createRowFilter,
-  ITEM_FILTERS,
-  offersFilters,
+  filtersFor,
   progressOf,
   type ItemFilter,
   type ItemRow,
-  type LiveState,
-} from '@receipt-splitting/client';
+  type RowAlert,
+} from '@receipt-splitting/client/table';
 import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
+import { useWords } from '../../hooks/useWords';
 import { Segments } from '../common/Segments';
 import { ItemCard } from './ItemCard';
 
 interface Props {
   bill: BillView;
   rows: ItemRow[];
+  alerts: Map<string, RowAlert>;
   state: LiveState;
-  locale: string;
-  onTap: (row: ItemRow) => void;
+  live: LiveBill;
   onOpen: (itemId: string) => void;
 }
 
-export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): VNode {
+export function ItemList({ bill, rows, alerts, state, live, onOpen }: Props): VNode {
+  const words = useWords();
   const [applyFilter] = useState(createRowFilter);
   const [chosen, setChosen] = useState<ItemFilter>('all');
-  const filterable = !!bill.viewerId && offersFilters(rows.length);
-  const filter = filterable ? chosen : 'all';
-  const shown = applyFilter(rows, filter);
-  const progress = progressOf(bill, locale);
+  const filters = bill.viewerId ? filtersFor(rows.length, words) : [];
+  const filter = filters.find(({ value }) => value === chosen);
+  const shown = applyFilter(rows, filter?.value ?? 'all');
+  const progress = progressOf(bill, words);
 
   return (
     <section class="item-list">
       <div class="mb-3 px-1">
         <div class="stacks-when-tight flex items-baseline justify-between gap-x-3">
           <h2 class="shrink-0 text-small font-semibold">
-            {bill.status === 'open' ? 'Tap what you had' : 'Items'}
+            {words.say(rows[0]?.tap ? 'table.tapHint' : 'guest.bill.items')}
           </h2>
-          <p
-            class={`max-w-full truncate text-caption ${progress.done ? 'text-accent' : 'text-muted'}`}
-          >
+          <p class={`progress-text ${progress.done ? 'text-accent' : 'text-muted'}`}>
             {progress.text}
           </p>
         </div>
         <progress aria-hidden="true" value={progress.fraction} class="claimed-bar mt-2" />
       </div>
-      {filterable && (
-        <Segments label="Show" options={ITEM_FILTERS} value={filter} onChange={setChosen} />
+      {filter && (
+        <Segments
+          label={words.say('table.filter.label')}
+          options={filters}
+          value={chosen}
+          onChange={setChosen}
+        />
       )}
       {shown.length > 0 ? (
         <ul class="-mb-2 mt-3">
@@ -54,16 +59,18 @@ export function ItemList({ bill, rows, state, locale, onTap, onOpen }: Props): V
             <ItemCard
               key={row.id}
               row={row}
+              alert={row.tap ? alerts.get(row.id) : undefined}
               slow={state.slowItemIds.has(row.id)}
+              unsaved={state.unsavedItemIds.has(row.id)}
               offline={state.offline}
-              onTap={onTap}
+              live={live}
               onOpen={onOpen}
             />
           ))}
         </ul>
       ) : (
         <p class="mt-3 rounded-card border border-dashed border-divider px-6 py-10 text-center text-small text-muted">
-          {ITEM_FILTERS.find(({ value }) => value === filter)?.empty}
+          {filter?.empty}
         </p>
       )}
     </section>

@@ -1,11 +1,11 @@
 import type { VNode } from 'preact';
+import { useWords } from '../../hooks/useWords';
 import { Note } from '../common/Note';
 
-export function OfflineBanner({ offline }: { offline: boolean }): VNode | null {
-  if (!offline) return null;
+export function OfflineBanner(): VNode {
   return (
-    <div role="alert" class="rounded-card border border-warning/40">
-      <Note tone="warning">You’re offline. Claiming is paused until the connection returns.</Note>
-    </div>
+    <Note role="alert" tone="warning">
+      {useWords().say('guest.offline')}
+    </Note>
   );
 }

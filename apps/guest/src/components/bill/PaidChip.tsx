@@ -1,16 +1,12 @@
-import type { PersonRow } from '@receipt-splitting/client';
 import type { VNode } from 'preact';
+import { useWords } from '../../hooks/useWords';
 import { Icon } from '../common/Icon';
 
-/** "Paid", or what is left over if the bill changed after the host marked it. */
-export function PaidChip({ person }: { person: PersonRow }): VNode | null {
-  if (!person.paid) return null;
+export function PaidChip(): VNode {
   return (
-    <span
-      class={`inline-flex items-center gap-1 rounded-card px-2.5 py-0.5 text-caption font-semibold ${person.balance ? 'bg-warning-tint text-warning' : 'bg-tint text-accent'}`}
-    >
-      {!person.balance && <Icon name="check" class="size-3" />}
-      {person.balance ?? 'Paid'}
+    <span class="inline-flex items-center gap-1 rounded-card bg-tint px-2.5 py-0.5 text-caption font-semibold text-accent">
+      <Icon name="check" class="size-3" />
+      {useWords().say('table.person.paid')}
     </span>
   );
 }

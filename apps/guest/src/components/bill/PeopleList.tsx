@@ -1,7 +1,8 @@
-import { headCount, paidText, peopleRows, type PersonRow } from '@receipt-splitting/client';
+import { paidText, personRows, type PersonRow } from '@receipt-splitting/client/table';
 import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useWords } from '../../hooks/useWords';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { memo } from '../common/memo';
@@ -19,7 +20,7 @@ export function HeadCountButton({ count }: { count: number }): VNode {
   return (
     <button
       type="button"
-      aria-label={headCount(count)}
+      aria-label={useWords().say('table.headCount', { count })}
       onClick={goToPeople}
       class="pressable flex h-11 w-16 shrink-0 items-center justify-center gap-1.5 rounded-full bg-scrim/20 text-[14px] font-semibold outline-on-brand"
     >
@@ -29,55 +30,49 @@ export function HeadCountButton({ count }: { count: number }): VNode {
   );
 }
 
-function roleOf(person: PersonRow): string {
-  const roles = [
-    person.isViewer && 'You',
-    person.isHost && 'Host',
-    !person.hasClaim && 'Nothing claimed',
-  ];
-  return roles.filter(Boolean).join(' · ');
-}
-
-const PersonLine = memo((person: PersonRow & Pick<Props, 'onOpen'>) => (
-  <li class="person-line">
-    <button
-      type="button"
-      aria-haspopup="dialog"
-      onClick={() => person.onOpen(person.id)}
-      class="flex w-full items-center gap-3 rounded-card p-3 text-left active:bg-ink/5"
-    >
-      <Avatar person={person} size="row" />
-      <span class="flex flex-1 flex-wrap items-center gap-x-3">
-        <span class="flex-1 basis-[5rem]">
-          {person.name}
-          <span class="block text-caption text-muted">{roleOf(person)}</span>
+const PersonLine = memo(function Line(person: PersonRow & Pick<Props, 'onOpen'>) {
+  const words = useWords();
+  return (
+    <li class="person-line">
+      <button
+        type="button"
+        aria-haspopup="dialog"
+        onClick={() => person.onOpen(person.id)}
+        class="flex w-full items-center gap-3 rounded-card p-3 text-left active:bg-ink/5"
+      >
+        <Avatar person={person} size="row" />
+        <span class="flex flex-1 flex-wrap items-center gap-x-3">
+          <span class="flex-1 basis-[5rem]">
+            {person.isViewer ? words.say('table.you', { name: person.name }) : person.name}
+            <span class="block text-caption text-muted">{person.note}</span>
+          </span>
+          <span class="flex flex-col items-end font-semibold text-accent">
+            {person.amount}
+            {person.standing === 'paid' && <PaidChip />}
+          </span>
         </span>
-        <span class="flex flex-col items-end font-semibold text-accent">
-          {person.amount}
-          <PaidChip person={person} />
-        </span>
-      </span>
-      <Icon name="chevron" class="size-4 text-muted" />
-    </button>
-  </li>
-));
+        <Icon name="chevron" class="size-4 text-muted" />
+      </button>
+    </li>
+  );
+});
 
 interface Props {
   bill: BillView;
-  locale: string;
   onOpen: (participantId: string) => void;
 }
 
-const People = memo(({ bill, locale, onOpen }: Props) => {
-  const people = peopleRows(bill, locale);
-  const settling = bill.status === 'locked' || people.some((person) => person.paid);
+const People = memo(function List({ bill, onOpen }: Props) {
+  const words = useWords();
+  const people = personRows(bill, words);
+  const settling = bill.status === 'locked' || people.some((person) => person.paidCents > 0);
   return (
     <section class="my-2">
       <div class="mb-3 flex flex-wrap items-baseline justify-between px-1">
         <h2 id={HEADING_ID} tabIndex={-1} class="scroll-mt-4 text-small font-semibold">
-          Who owes what
+          {words.say('guest.bill.people')}
         </h2>
-        {settling && <p class="text-caption text-muted">{paidText(bill)}</p>}
+        {settling && <p class="text-caption text-muted">{paidText(bill, words)}</p>}
       </div>
       <ul class="divide-y divide-divider rounded-card border border-divider bg-card">
         {people.map((person) => (

@@ -1,4 +1,4 @@
-import type { Person } from '@receipt-splitting/client';
+import type { Person } from '@receipt-splitting/client/table';
 import type { VNode } from 'preact';
 
 const SIZES = { chip: '', row: '[--avatar-size:44px]', large: '[--avatar-size:64px]' };

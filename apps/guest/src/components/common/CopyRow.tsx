@@ -1,5 +1,6 @@
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
+import { useWords } from '../../hooks/useWords';
 import { copyText } from '../../platform/clipboard';
 import { Icon } from './Icon';
 
@@ -11,9 +12,11 @@ interface Props {
   /** What goes to the clipboard: an amount goes without its currency sign. */
   text: string;
   buttonLabel: string;
+  isAmount?: boolean;
 }
 
-export function CopyRow({ label, shown, text, buttonLabel }: Props): VNode {
+export function CopyRow({ label, shown, text, buttonLabel, isAmount }: Props): VNode {
+  const words = useWords();
   const holder = useRef<HTMLElement>(null);
   const [outcome, setOutcome] = useState<'copied' | 'selected' | null>(null);
   const copied = outcome === 'copied';
@@ -32,7 +35,11 @@ export function CopyRow({ label, shown, text, buttonLabel }: Props): VNode {
     <div class="flex flex-wrap items-center gap-x-3 py-2.5">
       <p class="flex-1 basis-[7rem]">
         <span class="block text-caption text-muted">{label}</span>
-        <bdi ref={holder} class="select-all font-semibold">
+        <bdi
+          ref={holder}
+          class={`select-all ${isAmount ? 'large-amount text-accent' : 'font-semibold'}`}
+          data-long={shown.length > 10 || undefined}
+        >
           {shown}
         </bdi>
       </p>
@@ -43,14 +50,14 @@ export function CopyRow({ label, shown, text, buttonLabel }: Props): VNode {
         class="pressable flex min-h-11 items-center gap-1.5 rounded-full bg-tint px-4 text-small font-semibold text-accent"
       >
         <Icon name={copied ? 'check' : 'copy'} class="size-4" />
-        {copied ? 'Copied' : 'Copy'}
+        {words.say(copied ? 'guest.copy.done' : 'guest.copy.action')}
       </button>
       <span
         role="status"
         class={outcome === 'selected' ? 'w-full text-caption text-muted' : 'sr-only'}
       >
-        {copied && `${label} copied`}
-        {outcome === 'selected' && 'Selected. Touch and hold it to copy.'}
+        {copied && words.say('guest.copy.done')}
+        {outcome === 'selected' && words.say('guest.copy.selected')}
       </span>
     </div>
   );

@@ -13,10 +13,13 @@ interface Props {
 /** The green header with the panel rising under it. */
 export function Frame({ title, subtitle, action, footer, children }: Props): VNode {
   return (
-    <div class="mx-auto flex min-h-screen max-w-lg flex-col bg-panel supports-[height:1dvh]:min-h-dvh">
+    <div
+      id="frame"
+      class="mx-auto flex min-h-screen max-w-lg flex-col bg-panel supports-[height:1dvh]:min-h-dvh"
+    >
       <header class="flex items-center gap-3 bg-brand px-5 pb-12 pt-5 text-on-brand">
         <div class="min-w-0 flex-1">
-          <h1 tabIndex={-1} class="text-title font-semibold">
+          <h1 tabIndex={-1} class="line-clamp-2 text-title font-semibold">
             <bdi>{title}</bdi>
           </h1>
           {subtitle && <p class="text-small">{subtitle}</p>}

@@ -5,24 +5,16 @@ interface Props {
   label: string;
   icon: IconName;
   onPress: () => void;
-  disabled?: boolean;
   class?: string;
 }
 
-export function IconButton({
-  label,
-  icon,
-  onPress,
-  disabled,
-  class: classes = 'text-muted',
-}: Props): VNode {
+export function IconButton({ label, icon, onPress, class: classes = 'text-muted' }: Props): VNode {
   return (
     <button
       type="button"
       aria-label={label}
-      aria-disabled={disabled}
-      onClick={() => disabled || onPress()}
-      class={`pressable grid size-11 shrink-0 place-items-center rounded-xl ${disabled ? 'opacity-40' : ''} ${classes}`}
+      onClick={onPress}
+      class={`pressable grid size-11 shrink-0 place-items-center rounded-xl ${classes}`}
     >
       <Icon name={icon} />
     </button>

@@ -1,8 +1,11 @@
 import type { VNode } from 'preact';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const VARIANTS = {
   primary: 'min-h-14 bg-brand px-6 text-on-brand',
+  danger: 'min-h-14 border border-danger px-6 text-danger',
+  outline: 'min-h-14 border border-field px-6',
+  quiet: 'min-h-11 bg-ink/5 px-4 text-small',
   compact: 'min-h-11 bg-brand px-5 text-small text-on-brand',
 };
 
@@ -11,7 +14,6 @@ interface Props {
   /** Without it, the button submits its form. */
   onPress?: () => void;
   variant?: keyof typeof VARIANTS;
-  icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
 }
@@ -20,20 +22,18 @@ export function PillButton({
   label,
   onPress,
   variant = 'primary',
-  icon,
   loading,
   disabled,
 }: Props): VNode {
   const inactive = loading || disabled;
-  const shownIcon = loading ? 'spinner' : icon;
   return (
     <button
       type={onPress ? 'button' : 'submit'}
       aria-disabled={inactive}
       onClick={(event) => (inactive ? event.preventDefault() : onPress?.())}
-      class={`pressable flex items-center justify-center gap-2 rounded-full py-1 font-semibold ${VARIANTS[variant]} ${disabled ? 'opacity-50' : ''}`}
+      class={`pressable flex items-center justify-center gap-2 rounded-panel py-1 font-semibold ${VARIANTS[variant]} ${disabled ? 'opacity-50' : ''}`}
     >
-      {shownIcon && <Icon name={shownIcon} />}
+      {loading && <Icon name="spinner" />}
       {label}
     </button>
   );
