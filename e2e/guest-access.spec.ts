@@ -1,8 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
-
-const item = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button, doubleTap, item } from './support/smallBill';
 
 const LONG_NAME =
   'Slow-roasted pork shoulder with pickled onions, habanero salsa and corn tortillas'.slice(0, 80);
@@ -38,6 +36,7 @@ async function seatFriends(bill) {
 async function visitEveryState(page, bill, inspect) {
   const reach = async (state, sign) => {
     await expect(sign).toBeVisible();
+    await expect(page.locator('.tap-shield')).toHaveCount(0);
     await test.step(state, () => inspect(state));
     await page.screenshot({ path: test.info().outputPath(`${state}.png`) });
   };
@@ -47,14 +46,19 @@ async function visitEveryState(page, bill, inspect) {
   await reach('first-visit', field);
   await field.press('Enter');
   await reach('name-missing', page.getByRole('alert'));
+  await button(page, 'Are you Leo?').click();
+  await reach('are-you', page.getByRole('dialog'));
+  await button(page, 'No, I’m someone else').click();
   await field.fill('Sam');
   await field.press('Enter');
   await item(page, 'Nachos').click();
   await item(page, 'Baja fish tacos').click();
   await reach('claiming', item(page, 'Nachos'));
   await item(page, 'Margarita').click();
-  await reach('counting', page.getByRole('group', { name: 'How many did you have?' }));
-  await button(page, 'Dismiss').click();
+  await reach('counting', button(page, 'We shared it'));
+  await doubleTap(button(page, 'Count of Margarita: one more'));
+  await reach('none-left', button(page, 'Take 3 anyway'));
+  await button(page, 'Take 3 anyway').click();
   await item(page, 'Carne asada').click();
   await reach('refused', button(page, 'Share it'));
   await button(page, 'Dismiss').click();
@@ -63,13 +67,19 @@ async function visitEveryState(page, bill, inspect) {
   await button(page, 'Close').click();
   await button(page, 'Breakdown').click();
   await reach('breakdown', page.getByRole('dialog'));
+  await button(page, 'Change name').click();
+  await reach('rename', button(page, 'Save name'));
   await button(page, 'Close').click();
+  await button(page, 'Breakdown').click();
+  await button(page, 'Leave this bill').click();
+  await reach('leave', button(page, 'Stay'));
+  await button(page, 'Stay').click();
 
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/claims/*', (route) => held.then(() => route.continue()));
   await item(page, LONG_NAME).click();
-  await reach('slow', page.locator('[aria-busy=true]'));
+  await reach('not-saved-yet', item(page, LONG_NAME).getByText('Not saved yet'));
   release();
   await expect(item(page, LONG_NAME)).toBeEnabled();
 
@@ -78,16 +88,26 @@ async function visitEveryState(page, bill, inspect) {
   await page.context().setOffline(false);
   await expect(page.getByText('You’re offline')).toBeHidden();
 
-  const sam = `/participants/${(await bill.read()).participants.at(-1).id}`;
-  await bill.call('PUT', '/status', { status: 'locked' });
-  await page.evaluate(() => scrollTo(0, 0));
+  const first = `/participants/${(await bill.read()).participants.at(-1).id}`;
+  await bill.call('POST', '/participants', { id: 'twin', displayName: 'Samuel' });
+  await bill.call('DELETE', `${first}?moveClaimsTo=twin`);
+  await bill.call('PUT', '/participants/Ana/treated', {});
+  await bill.call('PUT', '/status', { status: 'open', splitUnclaimed: true });
+  await reach('merged-and-switches', page.getByText('The table splits what'));
+  await button(page, 'Dismiss').click();
+  const sam = '/participants/twin';
+  await bill.call('PUT', '/status', { status: 'locked', splitUnclaimed: true });
   await reach('locked', page.getByText('This bill is locked'));
   await bill.call('PUT', `${sam}/paid`, { paid: true });
   await button(page, '5 people').click();
   await reach('paid', page.getByRole('status').getByText('Paid'));
   await bill.call('PUT', '/status', { status: 'open' });
+  await bill.call('PUT', `${sam}/paid`, { paid: false });
   await bill.call('DELETE', sam);
   await reach('removed', field);
+  await bill.call('PATCH', '', { joiningClosed: true });
+  await reach('joining-closed', page.getByText('closed this bill'));
+  await bill.call('PATCH', '', { joiningClosed: false });
 
   await bill.call('PUT', '/status', { status: 'locked' });
   await page.addInitScript(() => {
@@ -174,7 +194,7 @@ test('the whole job works by keyboard, and the total is announced', async ({
   };
 
   await page.goto(bill.url);
-  await expect(page.getByLabel('Your name')).toBeFocused();
+  await tabTo(page.getByLabel('Your name'));
   await keyboard.type('Sam\n');
   await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
   await tabTo(item(page, 'Baja fish tacos'));

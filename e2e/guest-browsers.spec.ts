@@ -186,3 +186,26 @@ test('the page is unindexed and talks only to its server', async ({ seedBill, ne
   expect(policy).toContain("frame-ancestors 'none'");
   expect(policy).not.toMatch(/unsafe-|\*|https?:/);
 });
+
+test('a link that stops at /b/ is a page', async ({ server, newPhone }) => {
+  const page = await newPhone();
+  expect((await page.goto(`${server.url}/b/`))!.status()).toBe(404);
+  await expect(page.getByRole('alert')).toContainText('The link may be incomplete');
+});
+
+test('the breakdown opens without what Safari 15.0 lacks', async ({ seedBill, newPhone }) => {
+  const page = await newPhone();
+  await page.addInitScript(`
+    delete HTMLDialogElement.prototype.showModal;
+    for (const name of ['at', 'findLast', 'findLastIndex', 'toSorted', 'toReversed'])
+      delete Array.prototype[name];
+    delete String.prototype.at;
+    delete Object.hasOwn;
+    delete window.structuredClone;`);
+  const script = page.waitForResponse('**/b/assets/*.js').then((answer) => answer.text());
+  await page.goto((await seedBill(DINNER)).url);
+  expect(await script).not.toMatch(/\(\?<[=!]/);
+  await joinAndClaim(page);
+  await page.getByRole('button', { name: 'Breakdown' }).click();
+  await expect(page.getByRole('dialog')).toContainText('$13.20');
+});

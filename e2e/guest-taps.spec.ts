@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures';
 import {
   blockSockets,
+  button,
+  doubleTap,
   expectStored,
   hostClaims,
   item,
@@ -12,13 +14,15 @@ import {
 
 const CLAIMS = '**/claims/*';
 
-/** Keeps claims from reaching the server until the returned function is called. */
-async function holdClaims(page: Page): Promise<() => void> {
+/** Keeps these requests from leaving until the returned function is called. */
+async function hold(page: Page, pattern: string): Promise<() => void> {
   let release!: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(CLAIMS, (route) => released.then(() => route.continue()));
+  await page.route(pattern, (route) => released.then(() => route.continue()));
   return release;
 }
+
+const holdClaims = (page: Page): Promise<() => void> => hold(page, CLAIMS);
 
 test('a tap shows at once, and a slow one spins with its row disabled', async ({ phone, bill }) => {
   await join(phone, bill);
@@ -56,34 +60,75 @@ test('a name sent before the script has started is not lost', async ({ phone, bi
   expect((await bill.read()).participants[1]!.displayName).toBe('Sam');
 });
 
-test('taps before the script has started count once each', async ({ phone, bill }) => {
-  await join(phone, bill);
-  await phone.reload();
-  await item(phone, 'Nachos').dblclick();
-  await item(phone, 'Burger').click();
-  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '0.5');
-  await expectStored(bill, []);
+/** Keeps the page's script from arriving until the returned function is called. */
+const holdScript = (page: Page): Promise<() => void> => hold(page, '**/b/assets/*.js');
 
-  await phone.clock.runFor(100);
-  await expect(total(phone)).toContainText('$33.00');
-  await expect(item(phone, 'Nachos')).toHaveCSS('opacity', '1');
-  await expect.poll(async () => (await bill.read()).claims).toHaveLength(2);
+test('a tap before the script has arrived is stored without it, once', async ({
+  openGuest,
+  bill,
+}) => {
+  const sam = await openGuest(bill, 'Sam');
+  const release = await holdScript(sam);
+  await sam.reload({ waitUntil: 'domcontentloaded' });
+  await doubleTap(item(sam, 'Nachos'));
+  await item(sam, 'Burger').click();
+  await expectStored(bill, ['Sam: Nachos', 'Sam: Burger']);
+
+  release();
+  await expect(total(sam)).toContainText('$33.00');
+  await item(sam, 'Nachos').click();
+  await expectStored(bill, ['Sam: Burger']);
 });
 
-test('a tap that loses a race rolls back with the reason', async ({ phone, bill }) => {
+test('an early tap that is lost is repeated, and one that is refused says so', async ({
+  openGuest,
+  bill,
+}) => {
+  const sam = await openGuest(bill, 'Sam');
+  const release = await holdScript(sam);
+  await sam.reload({ waitUntil: 'domcontentloaded' });
+  await sam.route(CLAIMS, (route) => route.abort(), { times: 1 });
+  await item(sam, 'Nachos').click();
+  await hostClaims(bill, 'Burger');
+  await item(sam, 'Burger').click();
+
+  release();
+  await expect(sam.getByRole('alert')).toContainText('Burger Already claimed by Maya');
+  await expectStored(bill, ['Maya: Burger', 'Sam: Nachos']);
+});
+
+test('a script that fails to arrive is fetched again', async ({ openGuest, bill }) => {
+  const sam = await openGuest(bill, 'Sam');
+  await sam.route('**/b/assets/*.js', (route) => route.abort());
+  await sam.reload();
+  await button(sam, 'Breakdown').click();
+  await expect(sam.getByRole('dialog')).toContainText('Nothing claimed');
+});
+
+test('taps that lose a race each say why on their row, while it is true', async ({
+  phone,
+  bill,
+}) => {
   await blockSockets(phone);
   await join(phone, bill);
   const release = await holdClaims(phone);
-  await item(phone, 'Nachos').click();
-  await expect(total(phone)).toContainText('$13.20');
+  for (const name of ['Nachos', 'Burger']) {
+    await item(phone, name).click();
+    await hostClaims(bill, name);
+  }
+  await expect(total(phone)).toContainText('$33.00');
 
-  await hostClaims(bill, 'Nachos');
   release();
-  await expect(phone.getByRole('alert')).toContainText('Already claimed by Maya');
-  await expect(item(phone, 'Nachos')).not.toBeChecked();
+  await expect(phone.getByRole('alert')).toHaveText([
+    /Nachos Already claimed by Maya/,
+    /Burger Already claimed by Maya/,
+  ]);
   await expect(total(phone)).toContainText('$0.00');
 
-  await phone.getByRole('button', { name: 'Share it' }).click();
+  await bill.call('DELETE', `/items/${bill.items[1]!.id}/claims/${bill.hostId}`);
+  await phone.clock.runFor(10_000);
+  await expect(phone.getByRole('alert')).toHaveText([/Nachos/]);
+  await button(phone, 'Share it').click();
   await expect(total(phone)).toContainText('$6.60');
   await expectStored(bill, ['Maya: Nachos', 'Sam: Nachos']);
 });
@@ -105,8 +150,8 @@ test('taps faster than the network end as the last one left them', async ({ phon
   const release = await holdClaims(phone);
   let answers = 0;
   phone.on('response', (response) => (answers += Number(response.url().includes('/claims/'))));
-  await item(phone, 'Nachos').dblclick();
-  await item(phone, 'Burger').click({ clickCount: 3 });
+  for (const name of ['Nachos', 'Burger', 'Nachos', 'Burger', 'Burger'])
+    await item(phone, name).click();
   release();
 
   await expect.poll(() => answers).toBe(5);

@@ -1,10 +1,5 @@
 import { expect, test } from './support/fixtures';
-
-const item = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const total = (page) => page.getByRole('status').filter({ hasText: 'Your total' });
-const idOf = async (bill, name) =>
-  (await bill.read()).participants.find((person) => person.displayName === name).id;
+import { button, doubleTap, idOf, item, total } from './support/smallBill';
 
 async function openBreakdown(page) {
   await button(page, 'Breakdown').click();
@@ -182,7 +177,7 @@ test('a guest says how many they had, and takes portions of a platter', async ({
   });
   const [sam, ana] = [await openGuest(bill, 'Sam'), await openGuest(bill, 'Ana')];
   await item(sam, 'Margarita').click();
-  await sam.getByRole('group', { name: 'How many did you have?' }).getByText('3').click();
+  await doubleTap(button(sam, 'Count of Margarita: one more'));
   await expect(total(sam)).toContainText('$36.00');
   await expect(item(ana, 'Margarita')).toContainText('3 of 4 taken');
   await expect(ana.getByText('$42.00 unclaimed')).toBeVisible();
@@ -192,7 +187,7 @@ test('a guest says how many they had, and takes portions of a platter', async ({
   await expect(item(sam, 'Platter')).toContainText('Ana');
   await item(sam, 'Platter').click();
   await button(ana, 'Options for Platter').click();
-  await ana.getByRole('group', { name: 'Portions' }).getByLabel('More').click();
+  await ana.getByRole('group', { name: 'Portions' }).getByLabel('one more').click();
   await expect(total(sam)).toContainText('$46.00');
 });
 
@@ -201,6 +196,7 @@ for (const width of [320, 390]) {
     const items = Array.from({ length: 10 }, (_, index) => ({
       name: `Dish ${index}`,
       priceCents: 12_000,
+      quantity: 1 + (index % 2),
     }));
     const bill = await seedBill({ items });
     const guest = await openGuest(bill, 'Sam', { viewport: { width, height: 700 } });
@@ -217,10 +213,15 @@ for (const width of [320, 390]) {
       await bill.call('POST', '/participants', { id, displayName: `Bartholomew Longname ${id}` });
     for (const { id } of bill.items)
       await bill.call('PUT', `/items/${id}/claimers`, { participantIds });
+    await bill.call('PUT', '/participants/person-0/treated', {});
+    await bill.call('PUT', '/status', { status: 'open', splitUnclaimed: true });
+    await expect(guest.getByText('The table splits what')).toBeVisible();
     await expect(item(guest, 'Dish 9')).toContainText('+9');
     expect(await places()).toEqual(before);
 
-    await item(guest, 'Dish 1').click();
+    await item(guest, 'Dish 1').getByText('Dish 1').click();
+    await expect(button(guest, 'We shared it')).toBeVisible();
+    expect(await places()).toEqual(before);
     await button(guest, 'Mine').click();
     await expect(guest.getByRole('checkbox')).toHaveCount(1);
     await button(guest, 'Unclaimed').click();

@@ -6,7 +6,7 @@ import { listen, newGuest, runSql, seedBill, startServer, tempDir } from './supp
 
 const BUILDS = {
   'guest/index.html': '<!--page--><!--data-->',
-  'guest/render.mjs': 'export const renderPage = () => "";',
+  'guest/render.mjs': 'export const renderPage = () => ({ taps: {} });',
   'guest/assets/font.woff2': 'font',
   'app/index.html': '<div id="root"></div>',
   'app/main.js': 'start()',

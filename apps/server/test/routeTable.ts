@@ -81,6 +81,7 @@ const TABLE = [
   ['GET /*', { params: { '*': 'main.js' }, open: everyone(200) }],
   ['GET /b/assets/*', { params: { '*': 'font.woff2' }, open: everyone(200) }],
   // A page load carries no token, so the page reads none.
+  ['GET /b', { open: everyone(404) }],
   ['GET /b/:shareCode', { open: everyone(200) }],
 
   ['GET /api/openapi.json', { open: everyone(200) }],

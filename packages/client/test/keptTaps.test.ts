@@ -207,3 +207,10 @@ test('each item keeps its own refusal, until the next command on it', async () =
   live.dismiss('nachos');
   expect(refusals(live)).toEqual([]);
 });
+
+test('a refusal outlasts the answer to the tap before it', async () => {
+  const { live } = await startTable();
+  for (const portions of [4, 5]) void live.run(claim('drinks', 'sam', { portions, ifLeft: true }));
+  await pass(100);
+  expect(refusals(live)).toEqual([['drinks', 'conflict']]);
+});

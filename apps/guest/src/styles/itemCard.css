@@ -62,14 +62,14 @@
 .claimer:not(:first-child) {
   @apply ml-2;
 }
-/* "+2" is small to the eye, and 44 wide to a thumb. */
+/* "+2" is small to the eye, and 44 wide to a thumb. It leaves the name's line to the tap that claims. */
 [data-opens] {
   @apply relative ml-1.5 cursor-pointer rounded-full bg-ink/10 px-1.5 font-semibold text-ink;
 }
 [data-opens]::before {
   content: '';
   position: absolute;
-  inset: -12px -10px;
+  inset: 0 -10px -12px;
 }
 .claimer::before {
   @apply mr-1 align-top;

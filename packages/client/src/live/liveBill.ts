@@ -5,7 +5,7 @@ import { createAlarm } from '../timers';
 import { createDelivery, DONE, failed, type Judge, type Write } from './delivery';
 import { createTapStore, isTap, keepTap, subjectOf } from './keptTaps';
 import { createSync } from './sync';
-import type { KeptTap, LiveBill, LiveBillOptions, LiveState, Outcome, RefusedTap } from './types';
+import type { KeptTap, LiveBill, LiveBillOptions, LiveState, Outcome } from './types';
 
 const SLOW_AFTER_MS = 600;
 const OVERDUE_AFTER_MS = 3000;
@@ -96,12 +96,10 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
     listeners.forEach((listener) => listener());
   }
 
-  function forgetRefusals(isOver: (refused: RefusedTap) => boolean): void {
-    if (refusedTaps.some(isOver)) refusedTaps = refusedTaps.filter((refused) => !isOver(refused));
+  function forgetRefusalOn(itemId: string | undefined): void {
+    const others = refusedTaps.filter(({ command }) => itemOf(command) !== itemId);
+    if (others.length < refusedTaps.length) refusedTaps = others;
   }
-
-  const forgetRefusalOn = (itemId: string | undefined): void =>
-    forgetRefusals(({ command }) => itemOf(command) === itemId);
 
   function noteRefusal(command: BillCommand, error: ApiError): void {
     forgetRefusalOn(itemOf(command));
@@ -137,8 +135,8 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
         clock.clear();
         writes = writes.filter((other) => other !== write);
         if (tap) store.remove(tap);
-        if (!outcome.ok) noteRefusal(command, outcome.error);
-        else forgetRefusals((refused) => subjectOf(refused.command) === subjectOf(command));
+        const isLastWord = !writes.some((later) => subjectOf(later.command) === subjectOf(command));
+        if (!outcome.ok && isLastWord) noteRefusal(command, outcome.error);
         resolve(outcome);
         publish();
       },
