@@ -63,7 +63,6 @@ test('a tap on a line that is fully counted asks first, and moves no row', async
   });
   await hostClaims(bill, 'Nachos');
   const sam = await openGuest(bill, 'Sam', { viewport: { width: 320, height: 800 } });
-  await sam.locator('body.font-brand').waitFor();
   const place = await item(sam, 'Burger').boundingBox();
   await item(sam, 'Margarita').click();
   await expect(sam.getByRole('alert')).toContainText('There were only 4, taken by Maya ×4');

@@ -34,7 +34,7 @@ export default {
     people: 'Who owes what',
     locked: 'This bill is locked. Totals are final.',
     lockedToVisitor: 'This bill is locked. Tap a name to see what they owe.',
-    notSaved: 'Not saved: {{items}}',
+    checkTaps: 'Check your tap on {{items}}',
     notSavedYet: 'Not saved yet: {{items}}',
     withOthers: '{{amount}} with the people you pay for',
   },

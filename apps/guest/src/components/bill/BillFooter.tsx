@@ -53,7 +53,8 @@ function TotalBar({ bill, rows, alerts, state, onOpen }: Props): VNode | null {
     return names.length > 0 && words.say(key, { items: words.list(names) });
   };
   const warning =
-    naming('guest.bill.notSavedYet', state.unsavedItemIds) || naming('guest.bill.notSaved', alerts);
+    naming('guest.bill.notSavedYet', state.unsavedItemIds) ||
+    naming('guest.bill.checkTaps', alerts);
   const party =
     viewer.standing === 'covered'
       ? viewer.note
