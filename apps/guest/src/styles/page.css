@@ -58,6 +58,11 @@
     @apply mx-3 mb-2;
     box-shadow: 0 0 12px 4px rgb(var(--panel));
   }
+  /* Large text must leave some of the bill in view. */
+  .footer-notes p {
+    font-size: min(0.875rem, 6vw);
+    line-height: 1.4;
+  }
   .progress-text {
     @apply max-w-full truncate text-caption;
   }

@@ -63,7 +63,7 @@ function TotalBar({ bill, rows, alerts, state, onOpen }: Props): VNode | null {
 
   return (
     <div class="total-bar">
-      {total.switches.length > 0 && (
+      {bill.status === 'open' && total.switches.length > 0 && (
         <p role="status" class="mb-2 text-caption text-accent">
           {total.switches.join(' ')}
         </p>

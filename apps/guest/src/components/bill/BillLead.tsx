@@ -20,7 +20,7 @@ export function BillLead({ bill, alerts, live, onJoin }: Props): VNode {
   const { viewerId, joiningClosed } = bill;
   const payment = paymentOf(bill, viewerId, words);
   const notice = !viewerId && noticeOf(bill, words);
-  const switches = viewerId ? [] : switchesOf(bill, words);
+  const switches = switchesOf(bill, words);
   return (
     <div class="flex flex-col gap-2">
       {notice && (
