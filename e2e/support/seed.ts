@@ -22,7 +22,7 @@ export interface SeededBill {
   read(): Promise<BillView>;
 }
 
-async function request<Answer>(
+export async function request<Answer>(
   method: string,
   url: string,
   body?: unknown,

@@ -2,6 +2,7 @@ import { ApiError } from '@receipt-splitting/client';
 import { applyEvents, decide, newBill, reckon } from '@receipt-splitting/core';
 import { act } from '@testing-library/react-native';
 import { api } from '@/api/client';
+import { answerRequests } from './render';
 
 export const shareCode = 'Abc123Xyz0';
 const NOW = '2026-01-01T19:00:00.000Z';
@@ -47,6 +48,7 @@ export function serveTable({ items = ITEMS, viewerId = 'alex' as string | null }
   apply({ type: 'setStatus', status: 'open' });
   apply({ type: 'addPerson', id: 'sam', displayName: 'Sam' });
 
+  answerRequests(({ path }) => (path.endsWith('/photos') ? [200, { photos: [] }] : [404, {}]));
   jest.spyOn(api, 'getBill').mockImplementation(async () => view());
   jest.spyOn(api, 'send').mockImplementation(async (_code, command) => apply(command, viewerId));
   jest.spyOn(api, 'join').mockImplementation(async () => {

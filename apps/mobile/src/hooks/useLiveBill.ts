@@ -1,10 +1,13 @@
 import { createLiveBill, type LiveBill, type LiveState } from '@receipt-splitting/client';
+import { likelyEntryId } from '@receipt-splitting/client/table';
+import type { BillView } from '@receipt-splitting/core';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { billKeys } from '@/api/bills';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { useConnection } from '@/store/connection';
+import { outboxOf } from '@/store/outbox';
 import { seenBill } from '@/store/seenBills';
 import { useSession } from '@/store/session';
 import { afterPaint } from './bill/afterPaint';
@@ -21,6 +24,12 @@ const held = new Map<string, Held>();
 
 const accountId = (): string => useSession.getState().user?.id ?? '';
 
+/** Whoever has left or was removed comes back only by asking, and one whom the host added is asked. */
+function joinsUnasked(bill: BillView): boolean {
+  const name = useSession.getState().user?.displayName ?? '';
+  return !bill.viewerId && !bill.notice && !bill.joiningClosed && !likelyEntryId(bill, name);
+}
+
 /** Ties a live bill to the app: its foreground state, its connection and the signed-in account. */
 function connect(live: LiveBill, shareCode: string): () => void {
   let wasOffline = live.getState().offline;
@@ -33,8 +42,7 @@ function connect(live: LiveBill, shareCode: string): () => void {
       askedToJoin = false;
       useConnection.getState().setOffline(offline);
     }
-    // Someone whom the host removed comes back only by asking to.
-    if (bill && !bill.viewerId && !bill.notice && !offline && !askedToJoin) {
+    if (bill && !offline && !askedToJoin && joinsUnasked(bill)) {
       askedToJoin = true;
       void live.join();
     }
@@ -64,17 +72,22 @@ function createHeld(shareCode: string): Held {
     yieldToScreen: afterPaint,
     shareCode,
     initial: seenBill(accountId(), shareCode),
+    outbox: outboxOf(accountId(), shareCode),
     openSocket,
     timers: globalThis,
     signedIn: true,
   });
   const run: LiveBill['run'] = async (command) => {
+    // A tap is repeated until it is answered, even after its screen has been left.
+    const release = hold(shareCode, entry);
     const outcome = await live.run(command);
-    // A write that outlasts its screen may land after the dashboard has refetched.
+    release();
+    // Its answer may then come after the dashboard has refetched.
     if (!held.has(shareCode)) void queryClient.invalidateQueries({ queryKey: billKeys.all });
     return outcome;
   };
-  return { live: { ...live, run }, holders: 0 };
+  const entry: Held = { live: { ...live, run }, holders: 0 };
+  return entry;
 }
 
 function heldFor(shareCode: string): Held {
@@ -83,15 +96,24 @@ function heldFor(shareCode: string): Held {
   return entry;
 }
 
+function drop(shareCode: string, entry: Held): void {
+  entry.disconnect?.();
+  entry.disconnect = undefined;
+  if (held.get(shareCode) === entry) held.delete(shareCode);
+}
+
 function hold(shareCode: string, entry: Held): () => void {
   held.set(shareCode, entry);
   if (entry.holders++ === 0) entry.disconnect = connect(entry.live, shareCode);
   return () => {
-    if (--entry.holders > 0) return;
-    entry.disconnect?.();
-    held.delete(shareCode);
+    if (--entry.holders === 0) drop(shareCode, entry);
   };
 }
+
+// A bill that a tap still holds must not pass to the next account.
+useSession.subscribe(({ user }, before) => {
+  if (user?.id !== before.user?.id) held.forEach((entry, shareCode) => drop(shareCode, entry));
+});
 
 /** All screens that show one bill share one copy of it and one socket, closed with the last. */
 export function useHeldBill(shareCode: string): LiveBill {

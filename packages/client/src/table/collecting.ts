@@ -4,6 +4,7 @@ import type { BillCommand } from '../api/routes';
 import { moneyOf } from './money';
 import { paymentOf } from './payment';
 import { personRows, type PersonRow } from './personRows';
+import { leftCentsOf } from './progress';
 import { switchesOf } from './total';
 
 /** What heads the host's locked bill: "$62.07 to collect", "$12.00 to pay back" or "Settled". */
@@ -13,7 +14,7 @@ export function collectionOf(
 ): { headline: string; detail: string | null } {
   const money = moneyOf(bill, words);
   const backCents = -sum(bill.balances.map(({ dueCents }) => Math.min(dueCents, 0)));
-  const nobodysCents = bill.toCollectCents - sum(bill.balances.map((b) => Math.max(b.dueCents, 0)));
+  const nobodysCents = leftCentsOf(bill);
   const [headline = words.say('host.settled'), ...details] = [
     bill.toCollectCents > 0 && words.say('host.toCollect', { amount: money(bill.toCollectCents) }),
     nobodysCents > 0 && words.say('host.ofThatUnassigned', { amount: money(nobodysCents) }),
@@ -53,7 +54,7 @@ function howToPay(
 /** Who owes what, as plain text for the group chat. */
 export function summaryText(bill: BillView, words: Words): string {
   const money = moneyOf(bill, words);
-  const { totalCents: leftCents } = bill.unassigned;
+  const leftCents = leftCentsOf(bill);
   const people = personRows(bill, words)
     .filter(({ withdrawn, standing }) => !withdrawn && standing !== 'nothing')
     .map(({ name, amount, note, standing, isHost }) => {

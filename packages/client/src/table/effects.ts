@@ -1,9 +1,10 @@
-import { applyEvents, decide, splitBill, type BillView } from '@receipt-splitting/core';
+import { applyEvents, decide, reckon, type BillView } from '@receipt-splitting/core';
 import type { Words } from '@receipt-splitting/words';
 import type { BillCommand } from '../api/routes';
 import type { AmountLine } from './breakdown';
 import { moneyOf } from './money';
 import { peopleOf } from './people';
+import { leftCentsOf } from './progress';
 
 /** Every total that the viewer's command would move, and by how much. None if it would be refused. */
 export function effectsOf(bill: BillView, command: BillCommand, words: Words): AmountLine[] {
@@ -18,17 +19,13 @@ export function effectsOf(bill: BillView, command: BillCommand, words: Words): A
     return from === to ? [] : [{ key, label, detail, amount }];
   };
   const people = peopleOf(bill, words);
-  const { shares, unassigned } = splitBill(applyEvents(bill, decision.events));
-  const after = new Map(shares.map((share) => [share.participantId, share.totalCents]));
+  const changed = applyEvents(bill, decision.events);
+  const next = { ...changed, ...reckon(changed) };
+  const after = new Map(next.shares.map((share) => [share.participantId, share.totalCents]));
   return [
     ...bill.shares.flatMap(({ participantId: id, totalCents }) =>
       change(id, people.get(id)!.name, totalCents, after.get(id) ?? 0),
     ),
-    ...change(
-      '',
-      words.say('table.row.unclaimed'),
-      bill.unassigned.totalCents,
-      unassigned.totalCents,
-    ),
+    ...change('', words.say('table.row.unclaimed'), leftCentsOf(bill), leftCentsOf(next)),
   ];
 }

@@ -13,5 +13,5 @@ export { moneyOf } from './money';
 export { paymentOf, type Payment } from './payment';
 export { headCount, hostOf, initials, peopleOf, type Person } from './people';
 export { paidText, personRow, personRows, type PersonRow } from './personRows';
-export { progressOf, type Progress } from './progress';
+export { leftCentsOf, progressOf, type Progress } from './progress';
 export { awaitsTip, switchesOf, totalFor, type Total } from './total';

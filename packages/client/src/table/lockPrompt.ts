@@ -6,6 +6,7 @@ import { effectsOf } from './effects';
 import { createItemRows } from './itemRows';
 import { moneyOf } from './money';
 import { personRows } from './personRows';
+import { leftCentsOf } from './progress';
 
 type Lock = Extract<BillCommand, { type: 'setStatus' }>;
 
@@ -27,7 +28,7 @@ export function lockPrompt(bill: BillView, words: Words): LockPrompt {
   const { version, splitUnclaimed } = bill;
   const lock: Lock = { type: 'setStatus', status: 'locked', splitUnclaimed, version };
   const split = { ...lock, splitUnclaimed: true };
-  const leftCents = bill.unassigned.totalCents;
+  const leftCents = leftCentsOf(bill);
   const effects = leftCents > 0 ? effectsOf(bill, split, words) : [];
   const count = linesOf(bill).table.length;
   const idle = personRows(bill, words).filter(({ hasClaim }) => !hasClaim);

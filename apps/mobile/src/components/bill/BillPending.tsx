@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MagnifyingGlassIcon, SignalSlashIcon } from 'react-native-heroicons/outline';
 import { Frame, Spinner, StateNotice } from '@/components/common';
+import { errorText } from '@/i18n';
 
 interface BillPendingProps {
   live: LiveBill;
@@ -29,7 +30,7 @@ export function BillPending({ live, onLeave }: BillPendingProps): ReactElement {
         <StateNotice
           icon={SignalSlashIcon}
           title={t('pending.failed')}
-          message={state.error?.message}
+          message={state.error ? errorText(state.error) : undefined}
           actionLabel={t('common:retry')}
           onAction={live.wake}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Glyph, Txt, type IconType } from '@/components/common';
+import { Glyph, Txt, useSinglePress, type IconType } from '@/components/common';
 import { usePalette } from '@/hooks/usePalette';
 
 interface MenuRowProps {
@@ -21,13 +21,14 @@ export function MenuRow({
   disabled,
 }: MenuRowProps): ReactElement {
   const palette = usePalette();
+  const press = useSinglePress(onPress, label);
   return (
     <Pressable
       role="button"
       aria-label={label}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       className={`min-h-12 flex-row items-center gap-4 py-1 active:opacity-60 ${disabled ? 'opacity-50' : ''}`}
     >
       <Glyph icon={icon} color={danger ? palette.danger : palette.accent} />

@@ -1,4 +1,4 @@
-import { initials } from '@receipt-splitting/client';
+import { initials } from '@receipt-splitting/client/table';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 

@@ -7,6 +7,7 @@ import { useBillList, type BillRole } from '@/api/bills';
 import { PillButton, Spinner, StateNotice, Txt } from '@/components/common';
 import { usePalette } from '@/hooks/usePalette';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { errorText } from '@/i18n';
 import { useConnection } from '@/store/connection';
 import { BillRow } from './BillRow';
 import { FloatingAdd } from './FloatingAdd';
@@ -38,27 +39,28 @@ export function BillList({ billRole, onOpen, onNew }: BillListProps): ReactEleme
     if (list.hasNextPage && !list.isFetchingNextPage && !list.isError) void list.fetchNextPage();
   };
 
-  const notice = list.error ? (
-    <StateNotice
-      icon={ExclamationTriangleIcon}
-      title={t('dashboard.loadFailed')}
-      message={list.error.message}
-      actionLabel={t('retry')}
-      onAction={retry}
-    />
-  ) : (
-    <StateNotice
-      icon={DocumentTextIcon}
-      title={t('dashboard.empty')}
-      message={t(`dashboard.emptyHint.${billRole}`)}
-      actionLabel={t('dashboard.newBill')}
-      onAction={onNew}
-    />
-  );
+  const notice =
+    list.error && !list.data ? (
+      <StateNotice
+        icon={ExclamationTriangleIcon}
+        title={t('dashboard.loadFailed')}
+        message={errorText(list.error)}
+        actionLabel={t('retry')}
+        onAction={retry}
+      />
+    ) : (
+      <StateNotice
+        icon={DocumentTextIcon}
+        title={t('dashboard.empty')}
+        message={t(`dashboard.emptyHint.${billRole}`)}
+        actionLabel={t('dashboard.newBill')}
+        onAction={onNew}
+      />
+    );
 
   return (
     <View className="flex-1">
-      {list.isError && bills.length > 0 && !offline && (
+      {list.isError && list.data && !offline && (
         <View className="flex-row items-center justify-between px-6">
           <Txt role="alert" variant="small" tone="danger" className="shrink">
             {t('dashboard.refreshFailed')}
@@ -74,7 +76,9 @@ export function BillList({ billRole, onOpen, onNew }: BillListProps): ReactEleme
       <FlatList
         data={bills}
         keyExtractor={(bill) => bill.shareCode}
-        renderItem={({ item }) => <BillRow bill={item} onOpen={onOpen} />}
+        renderItem={({ item }) => (
+          <BillRow bill={item} hosted={billRole === 'hosted'} onOpen={onOpen} />
+        )}
         contentContainerClassName="grow px-4 pb-24"
         ListEmptyComponent={notice}
         ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}

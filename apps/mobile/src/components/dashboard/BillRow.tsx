@@ -13,10 +13,6 @@ const STAGES = {
   settled: { icon: CheckIcon, tone: 'muted' },
 } as const;
 
-function stageOf({ status, paidCount, payerCount }: BillSummary): keyof typeof STAGES {
-  return status === 'locked' && payerCount > 0 && paidCount === payerCount ? 'settled' : status;
-}
-
 function shortDate(iso: string, locale: string): string {
   const date = new Date(iso);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
@@ -25,24 +21,43 @@ function shortDate(iso: string, locale: string): string {
 
 interface BillRowProps {
   bill: BillSummary;
+  hosted: boolean;
   onOpen: (bill: BillSummary) => void;
 }
 
-export function BillRow({ bill, onOpen }: BillRowProps): ReactElement {
-  const { t } = useTranslation();
+export function BillRow({ bill, hosted, onOpen }: BillRowProps): ReactElement {
+  const { t } = useTranslation(['common', 'table', 'host']);
   const locale = useLocale();
-  const stage = stageOf(bill);
-  const { paidCount, payerCount } = bill;
-  const status = t(`dashboard.status.${stage}`);
+  const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
+  const { paidCount, payerCount, toCollectCents, shareCents, owedCents, dueCents } = bill;
+  const stage = bill.settled ? 'settled' : bill.status;
+  const stageName = t(`dashboard.status.${stage}`);
+  const showsShare = !hosted && shareCents + owedCents > 0;
+
+  function standing(): string {
+    if (hosted && stage === 'locked' && toCollectCents > 0) {
+      return t('host:toCollect', { amount: money(toCollectCents) });
+    }
+    if (hosted && stage === 'locked' && toCollectCents === 0) return t('dashboard.toPayBack');
+    if (!showsShare || bill.settled) return stageName;
+    if (dueCents === 0) return t(owedCents > 0 ? 'dashboard.youPaid' : 'dashboard.paidForYou');
+    const amount = money(Math.abs(dueCents));
+    if (dueCents < 0) return t('table:person.owedBack', { amount });
+    return stage === 'open' ? stageName : t('dashboard.toPay', { amount });
+  }
+
+  const status = standing();
   const tally =
-    payerCount > 0 ? t('dashboard.paid', { paidCount, payerCount }) : t('dashboard.nobodyOwes');
+    payerCount > 0 ? t('table:paidTally', { paidCount, payerCount }) : t('dashboard.nobodyOwes');
   const progress = stage === 'draft' ? t('dashboard.resume') : tally;
-  const date = shortDate(bill.createdAt, locale);
-  const total = formatAmount(bill.totalCents, bill.currency, locale);
+  const day = shortDate(bill.createdAt, locale);
+  const date = status === stageName ? day : `${stageName} · ${day}`;
+  const total = money(showsShare ? shareCents : bill.totalCents);
+  const whole = showsShare && t('dashboard.ofTotal', { amount: money(bill.totalCents) });
   return (
     <Pressable
       role="button"
-      aria-label={[bill.title, date, status, progress, total].join(', ')}
+      aria-label={[bill.title, date, status, progress, total, whole].filter(Boolean).join(', ')}
       onPress={() => onOpen(bill)}
       className="flex-row items-center gap-4 border-b border-divider py-3.5 active:opacity-70"
     >
@@ -56,7 +71,7 @@ export function BillRow({ bill, onOpen }: BillRowProps): ReactElement {
             {date}
           </Txt>
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row gap-2">
           <View className="flex-1 flex-row flex-wrap gap-x-2">
             <Txt variant="small" weight="medium" tone={STAGES[stage].tone}>
               {status}
@@ -65,7 +80,14 @@ export function BillRow({ bill, onOpen }: BillRowProps): ReactElement {
               {progress}
             </Txt>
           </View>
-          <Txt weight="bold">{total}</Txt>
+          <View className="items-end">
+            <Txt weight="bold">{total}</Txt>
+            {whole && (
+              <Txt variant="caption" tone="muted">
+                {whole}
+              </Txt>
+            )}
+          </View>
         </View>
       </View>
     </Pressable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { TagIcon } from 'react-native-heroicons/outline';
 import { useStore } from 'zustand';
-import { Tick } from '@/components/bill/Tick';
+import { Mark } from '@/components/bill/Mark';
 import { PillButton, Segments, Sheet, TextField, Txt } from '@/components/common';
 import { adjustmentKey, type AdjustmentValues } from '@/forms/contents';
 import type { EditForm } from '@/forms/editForm';
@@ -84,7 +84,7 @@ export function AdjustmentSheet({ form, id, onClose }: AdjustmentSheetProps): Re
             <Txt variant="small" tone="muted">
               {money(item.priceCents)}
             </Txt>
-            <Tick on={chosen.includes(item)} />
+            <Mark kind={chosen.includes(item) ? 'mine' : 'free'} />
           </Pressable>
         ))}
       </View>

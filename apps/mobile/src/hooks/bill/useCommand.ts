@@ -1,9 +1,10 @@
-import type { BillCommand, LiveBill } from '@receipt-splitting/client';
+import type { ApiError, BillCommand, LiveBill } from '@receipt-splitting/client';
 import { useState } from 'react';
+import { useErrorText } from '@/hooks/useErrorText';
 
 export interface CommandState {
-  /** Runs the commands in order, stops at a refusal, and says whether all went through. */
-  send: (...commands: BillCommand[]) => Promise<boolean>;
+  /** Says whether the command went through. */
+  send: (command: BillCommand) => Promise<boolean>;
   /** The command under way. */
   pending: BillCommand | null;
   error: string | undefined;
@@ -12,22 +13,17 @@ export interface CommandState {
 /** For forms and sheets, which wait for the server and show a refusal in place. */
 export function useCommand(live: LiveBill, onDone?: () => void): CommandState {
   const [pending, setPending] = useState<BillCommand | null>(null);
-  const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<ApiError>();
+  const error = useErrorText(failure);
 
-  async function send(...commands: BillCommand[]): Promise<boolean> {
-    setError(undefined);
-    for (const command of commands) {
-      setPending(command);
-      const outcome = await live.run(command);
-      if (!outcome.ok) {
-        setPending(null);
-        setError(outcome.error.message);
-        return false;
-      }
-    }
+  async function send(command: BillCommand): Promise<boolean> {
+    setFailure(undefined);
+    setPending(command);
+    const outcome = await live.run(command);
     setPending(null);
-    onDone?.();
-    return true;
+    if (outcome.ok) onDone?.();
+    else setFailure(outcome.error);
+    return outcome.ok;
   }
 
   return { send, pending, error };

@@ -1,7 +1,7 @@
 import { createContext, useContext, useRef, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
-import { keep } from '@/store/keep';
-import type { Table, TableView } from '@/store/table';
+import { reuseIfEqual } from './reuseIfEqual';
+import type { Table, TableView } from './tableStore';
 
 export const TableContext = createContext<Table | null>(null);
 
@@ -14,7 +14,7 @@ export function useTable(): Table {
 function useSlice<Slice>(store: StoreApi<TableView>, select: (view: TableView) => Slice): Slice {
   const last = useRef<Slice>(undefined);
   return useSyncExternalStore(store.subscribe, () => {
-    last.current = keep(last.current, select(store.getState()));
+    last.current = reuseIfEqual(last.current, select(store.getState()));
     return last.current;
   });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { BillOutdated } from '@/components/bill/BillOutdated';
 import { BillPending } from '@/components/bill/BillPending';
-import { LiveTable } from '@/components/bill/LiveTable';
+import { LiveTable } from '@/components/bill/table/LiveTable';
 import { useHeldBill } from '@/hooks/useLiveBill';
 import type { SignedInProps } from '@/navigation/types';
 
@@ -9,33 +10,24 @@ export function BillLiveScreen({ navigation, route }: SignedInProps<'BillLive'>)
   const live = useHeldBill(shareCode);
   // Only the status: each part of the table follows its own slice of the bill.
   const status = useSyncExternalStore(live.subscribe, () => live.getState().bill?.status);
+  const outdated = useSyncExternalStore(live.subscribe, () => live.getState().outdated);
   const draft = status === 'draft';
 
   useEffect(() => {
     if (draft) navigation.replace('EditItems', { shareCode });
   }, [draft, navigation, shareCode]);
 
-  // The editor saves past the live bill, which would otherwise wait for its socket or next poll.
-  useEffect(() => {
-    let left = false;
-    const stopBlur = navigation.addListener('blur', () => (left = true));
-    const stopFocus = navigation.addListener('focus', () => left && live.wake());
-    return () => {
-      stopBlur();
-      stopFocus();
-    };
-  }, [navigation, live]);
-
   const leave = (): void => navigation.popTo('Tabs');
 
   if (!status || draft) return <BillPending live={live} onLeave={leave} />;
+  if (outdated) return <BillOutdated live={live} onLeave={leave} />;
   return (
     <LiveTable
       key={shareCode}
       live={live}
       onLeave={leave}
       onShare={() => navigation.navigate('Share', { shareCode })}
-      onEdit={() => navigation.navigate('EditItems', { shareCode })}
+      onEdit={(focus) => navigation.navigate('EditItems', { shareCode, focus })}
       onOpenPerson={(participantId) =>
         navigation.navigate('Breakdown', { shareCode, participantId })
       }

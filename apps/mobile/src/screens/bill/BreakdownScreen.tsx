@@ -1,70 +1,80 @@
-import { breakdownOf } from '@receipt-splitting/client';
+import { breakdownOf } from '@receipt-splitting/client/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { UserMinusIcon } from 'react-native-heroicons/outline';
+import { PrinterIcon, UserMinusIcon } from 'react-native-heroicons/outline';
 import { viewerHosts } from '@/api/bills';
+import { BillOutdated } from '@/components/bill/BillOutdated';
 import { BillPending } from '@/components/bill/BillPending';
-import { PayTo } from '@/components/bill/PayTo';
-import { PersonActions } from '@/components/bill/PersonActions';
-import { PersonTotal } from '@/components/bill/PersonTotal';
-import { Frame, PillButton, StateNotice } from '@/components/common';
+import { PaymentDue } from '@/components/bill/paying/PaymentDue';
+import { breakdownPage } from '@/components/bill/people/breakdownPage';
+import { PersonActions } from '@/components/bill/people/PersonActions';
+import { PersonTotal } from '@/components/bill/people/PersonTotal';
+import { Card, Frame, IconButton, PillButton, StateNotice } from '@/components/common';
+import { printPage } from '@/hooks/bill/printPage';
 import { useLiveBill } from '@/hooks/useLiveBill';
-import { useLocale } from '@/hooks/useLocale';
+import { useWords } from '@/hooks/useWords';
 import type { SignedInProps } from '@/navigation/types';
+import { showToast } from '@/store/toast';
 
 export function BreakdownScreen({ navigation, route }: SignedInProps<'Breakdown'>): ReactElement {
   const { shareCode, participantId } = route.params;
-  const { t } = useTranslation('bill');
-  const locale = useLocale();
+  const { t } = useTranslation(['bill', 'breakdown']);
+  const words = useWords();
   const { live, state } = useLiveBill(shareCode);
   const { bill } = state;
+  const leave = (): void => navigation.popTo('Tabs');
+  if (!bill) return <BillPending live={live} onLeave={leave} />;
+  if (state.outdated) return <BillOutdated live={live} onLeave={leave} />;
 
-  if (!bill) return <BillPending live={live} onLeave={() => navigation.popTo('Tabs')} />;
-
-  const breakdown = breakdownOf(bill, participantId, locale);
-  const managing = bill.status === 'open' && viewerHosts(bill);
+  const breakdown = breakdownOf(bill, participantId, words);
   const toBill = (): void => navigation.popTo('BillLive', { shareCode });
-  const footer = bill.payHandle ? (
-    <PayTo handle={bill.payHandle} />
-  ) : (
-    managing && (
-      <PillButton
-        variant="outline"
-        label={t('breakdown.addHandle')}
-        onPress={() => navigation.navigate('Share', { shareCode })}
-      />
-    )
-  );
-
-  return (
-    <Frame
-      title={t('breakdown.title')}
-      subtitle={bill.title}
-      onBack={toBill}
-      footer={breakdown && footer}
-    >
-      {breakdown ? (
-        <ScrollView contentContainerClassName="gap-4 p-6">
-          <PersonTotal breakdown={breakdown} />
-          {managing && (
-            <PersonActions
-              bill={bill}
-              person={breakdown.person}
-              live={live}
-              offline={state.offline}
-              onRemoved={toBill}
-            />
-          )}
-        </ScrollView>
-      ) : (
+  const frame = { title: t('breakdown:title'), subtitle: bill.title, onBack: toBill };
+  if (!breakdown) {
+    return (
+      <Frame {...frame}>
         <StateNotice
           icon={UserMinusIcon}
           title={t('breakdown.gone')}
           actionLabel={t('breakdown.toBill')}
           onAction={toBill}
         />
-      )}
+      </Frame>
+    );
+  }
+
+  const { person, payment } = breakdown;
+  const print = (): void =>
+    void printPage(breakdownPage(bill.title, breakdown, words)).catch(() =>
+      showToast(words.say('refusal.unexpected')),
+    );
+  return (
+    <Frame
+      {...frame}
+      actions={<IconButton icon={PrinterIcon} label={t('breakdown:print')} onPress={print} />}
+    >
+      <ScrollView contentContainerClassName="gap-4 p-6">
+        <PersonTotal breakdown={breakdown} />
+        {payment && person.standing !== 'nothing' && (
+          <Card>
+            <PaymentDue payment={payment} />
+          </Card>
+        )}
+        {!bill.payHandle && bill.status === 'open' && viewerHosts(bill) && (
+          <PillButton
+            variant="outline"
+            label={t('breakdown.addHandle')}
+            onPress={() => navigation.navigate('Share', { shareCode })}
+          />
+        )}
+        <PersonActions
+          bill={bill}
+          person={person}
+          live={live}
+          offline={state.offline}
+          onRemoved={toBill}
+        />
+      </ScrollView>
     </Frame>
   );
 }

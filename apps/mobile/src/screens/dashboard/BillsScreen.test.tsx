@@ -13,6 +13,11 @@ const bill = (fields) => ({
   totalCents: 3900,
   paidCount: 1,
   payerCount: 2,
+  toCollectCents: 1300,
+  settled: false,
+  shareCents: 1300,
+  owedCents: 1300,
+  dueCents: 1300,
   ...fields,
 });
 const page = (bills, nextCursor = null) => [200, { bills, nextCursor }];
@@ -30,8 +35,21 @@ test('a row shows the date, status, tally and total, and opens the bill', async 
   answerRequests(() => page([bill()]));
   renderScreen(BillsScreen);
   await screen.findByText('1/2 paid');
-  press('Taco night, Mar 14, 2020, Locked, 1/2 paid, $39.00');
+  press('Taco night, Locked · Mar 14, 2020, $13.00 to collect, 1/2 paid, $39.00');
   expect(await screen.findByText('At BillLive aaaaaaaaaa')).toBeOnTheScreen();
+});
+
+test.each([
+  [{}, '$13.00 to pay'],
+  [{ dueCents: 0 }, 'Paid'],
+  [{ dueCents: -200 }, '$2.00 to get back'],
+  [{ dueCents: 0, owedCents: 0 }, 'Paid for you'],
+])('a joined row shows one’s own share beside the total: %j', async (fields, standing) => {
+  answerRequests(({ query }) => page(query.get('role') === 'joined' ? [bill(fields)] : []));
+  renderScreen(BillsScreen);
+  fireEvent.press(screen.getByRole('radio', { name: 'Joined' }));
+  await screen.findByText(standing);
+  expect(screen.getByRole('button', { name: /\$13\.00, of \$39\.00$/ })).toBeOnTheScreen();
 });
 
 test('a draft resumes in the editor', async () => {
