@@ -149,6 +149,8 @@ test('an odd browser language still gives amounts and dates', async ({ seedBill,
 base('no script of the app uses what Safari 15.4 lacks', async () => {
   const TOO_NEW =
     /\(\?<[=!]|\.(toSorted|toReversed|toSpliced|isWellFormed)\(|\b(AbortSignal\.(any|timeout)|(Object|Map)\.groupBy|Promise\.withResolvers|Array\.fromAsync)\(/g;
+  // Safari has had `\p{…}` since 11.1. esbuild counts only engines with the newest Unicode.
+  const supported = { 'regexp-unicode-property-escapes': true };
   const scripts = textFiles(join(DIST, 'app')).filter((path) => /(_expo.*|sw)\.js$/.test(path));
   expect(scripts.length).toBeGreaterThan(2);
   for (const path of scripts) {
@@ -157,7 +159,7 @@ base('no script of the app uses what Safari 15.4 lacks', async () => {
     expect(found).toEqual([]);
     // esbuild rewrites the syntax that its target lacks, so the two must come out the same.
     const [old, current] = await Promise.all(
-      ['safari15.4', 'esnext'].map((target) => transform(source, { target })),
+      ['safari15.4', 'esnext'].map((target) => transform(source, { target, supported })),
     );
     expect(old!.code === current!.code, path).toBe(true);
   }

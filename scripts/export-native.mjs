@@ -6,4 +6,5 @@ const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--n
 run(
   `npx expo export --platform ios --platform android --output-dir dist/native ${bytecode}`,
   'apps/mobile',
+  { API_URL: process.env.API_URL ?? 'https://example.com' },
 );

@@ -7,9 +7,13 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const COMPRESSIBLE = /\.(js|css|json|txt|ttf|wasm|onnx|ort|bin)$/;
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+/** The best quality is a tenth smaller, and takes seconds for each megabyte. */
+const quality = (bytes) => (bytes.length < 2_000_000 ? 11 : 9);
 const ENCODINGS = {
-  br: (bytes) => promisify(brotliCompress)(bytes, BROTLI),
+  br: (bytes) =>
+    promisify(brotliCompress)(bytes, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: quality(bytes) },
+    }),
   gz: promisify(gzip),
 };
 

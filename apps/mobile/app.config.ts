@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const CAMERA_REASON = 'Photograph a receipt to read its items.';
 
@@ -9,7 +10,8 @@ const {
   GOOGLE_SERVICES_JSON,
   GOOGLE_SERVICES_PLIST,
 } = process.env;
-// Share links and passkeys tie the app to its server's host, which must be on HTTPS.
+// Share links and passkeys tie the app to its server's host, which must be on HTTPS. A build without
+// one asks for no entitlement, so a free Apple team can sign it.
 const host = API_URL?.match(/^https:\/\/([^/:]+)/)?.[1];
 const crashReports = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 
@@ -20,11 +22,23 @@ if (GOOGLE_IOS_CLIENT_ID) {
   optionalPlugins.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
 }
 if (crashReports) {
-  optionalPlugins.push('@react-native-firebase/app', '@react-native-firebase/crashlytics', [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'dynamic' } },
-  ]);
+  // As pods, like Google Sign-In. As Swift packages, the libraries that they share are linked twice.
+  optionalPlugins.push(
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+  );
 }
+const FIREBASE_LINKING = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
+
+/** A free Apple team cannot sign this entitlement, which Expo adds wherever its module is installed. */
+const withoutAppleSignIn: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (modified) => {
+    delete modified.modResults['com.apple.developer.applesignin'];
+    return modified;
+  });
 
 const config: ExpoConfig = {
   name: 'Receipt Splitting',
@@ -36,12 +50,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    usesAppleSignIn: true,
-    associatedDomains: host ? [`applinks:${host}`, `webcredentials:${host}`] : [],
+    usesAppleSignIn: Boolean(host),
+    associatedDomains: host ? [`applinks:${host}`, `webcredentials:${host}`] : undefined,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
   },
   android: {
     package: APP_ID,
+    // Expo's template asks to draw over other apps. Only a debug build's own manifest needs that.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: GOOGLE_SERVICES_JSON,
     intentFilters: host
       ? [
@@ -55,10 +71,13 @@ const config: ExpoConfig = {
       : [],
   },
   experiments: { reactCompiler: true },
-  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
+  web: { bundler: 'metro', output: 'single' },
   plugins: [
     ...optionalPlugins,
-    'expo-apple-authentication',
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(crashReports && FIREBASE_LINKING) } },
+    ],
     'expo-web-browser',
     'expo-font',
     [
@@ -88,4 +107,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: API_URL, googleIosClientId: GOOGLE_IOS_CLIENT_ID, crashReports },
 };
 
-export default config;
+export default host ? config : withoutAppleSignIn(config);

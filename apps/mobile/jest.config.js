@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   'standard-navigation',
   'nativewind',
   '@gorhom',
+  '@formatjs',
 ];
 
 const project = (platform) => ({

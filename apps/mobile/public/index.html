@@ -7,7 +7,16 @@
     <meta name="theme-color" content="#2D6A4F" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
+    <script>
+      // A browser takes a while over its first use of these. Here that overlaps the download.
+      try {
+        (1e4).toLocaleString();
+        new Date().toLocaleDateString();
+        localStorage.getItem('');
+      } catch {}
+    </script>
     <style>
       html,
       body,

@@ -1,6 +1,7 @@
 import { ApiError, type Credentials } from '@receipt-splitting/client';
 import type { SignInOptions } from '@receipt-splitting/core';
 import { applicationId } from 'expo-application';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { appleCredentials } from './apple';
 import type { Arrival } from './arrival';
@@ -19,6 +20,7 @@ export function clientIdOf(provider: TokenProvider, options: SignInOptions): str
   const ios = Platform.OS === 'ios';
   if (provider === 'google' && ios && !iosClientId()) return undefined;
   if (provider !== 'apple') return options[provider]?.clientId;
+  if (ios && Constants.expoConfig?.ios?.usesAppleSignIn === false) return undefined;
   return (ios ? options.apple && applicationId : options.apple?.servicesId) ?? undefined;
 }
 

@@ -6,8 +6,18 @@ type NativeSocket = new (
   url: string,
   protocols: undefined,
   options: { headers: Record<string, string> },
-) => LiveSocket;
+) => WebSocket;
 
 export function openSocket(url: string): LiveSocket {
-  return new (WebSocket as unknown as NativeSocket)(url, undefined, { headers: authHeaders() });
+  const socket = new (WebSocket as unknown as NativeSocket)(url, undefined, {
+    headers: authHeaders(),
+  });
+  return {
+    addEventListener: socket.addEventListener.bind(socket),
+    close() {
+      // Android ignores a close while it is connecting, and the socket then opens all the same.
+      socket.addEventListener('open', () => socket.close());
+      socket.close();
+    },
+  };
 }
