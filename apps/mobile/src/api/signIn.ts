@@ -12,11 +12,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import i18next from 'i18next';
 import { servesDomain } from '@/signIn/authenticator';
 import { SignInFailure, type Provider, type TokenProvider } from '@/signIn/failure';
 import { signInWithPasskey, signUpWithPasskey } from '@/signIn/passkeys';
 import { clientIdOf, providerCredentials } from '@/signIn/providers';
 import { beginSession } from '@/store/session';
+import { showToast } from '@/store/toast';
 import { api, createId } from './client';
 
 /** How often each of two devices looks whether the other has done its part. */
@@ -83,6 +85,10 @@ export function useSignInRequest(code: string | null): UseQueryResult<SignInRequ
 async function ask(code: string): Promise<SignInRequest> {
   secret ??= createId();
   const request = await api.askToSignIn({ code, secret });
-  if (request.approved) beginSession(await api.signIn({ provider: 'code', code, secret }));
+  if (!request.approved) return request;
+  const session = await api.signIn({ provider: 'code', code, secret });
+  beginSession(session);
+  if (session.user.provider === 'passkey')
+    showToast(i18next.t('code.addPasskeyHere', { ns: 'account' }));
   return request;
 }

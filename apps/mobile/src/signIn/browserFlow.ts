@@ -10,6 +10,6 @@ export function returnedParams(
   provider: Provider,
 ): Record<string, string> {
   if (result.type === 'success') return result.params;
-  if (result.type === 'error') throw failureOfAnswer(result.params.error, provider);
+  if (result.type === 'error') throw failureOfAnswer(provider, result.params.error);
   throw new SignInFailure(result.type === 'locked' ? 'failed' : 'cancelled', provider);
 }

@@ -27,7 +27,8 @@ export function isWorthRetrying(error: Error): boolean {
 }
 
 /** What a provider means by the `error` that it sends back through a browser. */
-export function failureOfAnswer(error: string | undefined, provider: Provider): SignInFailure {
-  const declined = /access_denied|user_cancelled/.test(error ?? '');
-  return new SignInFailure(declined ? 'cancelled' : 'failed', provider);
+export function failureOfAnswer(provider: Provider, error = ''): SignInFailure {
+  if (/access_denied|user_cancelled/.test(error)) return new SignInFailure('cancelled', provider);
+  const wronglyRegistered = /^(invalid|unauthorized|unsupported)_/.test(error);
+  return new SignInFailure(wronglyRegistered ? 'notConfigured' : 'failed', provider);
 }

@@ -186,6 +186,13 @@ describe('Microsoft', () => {
     await expectEnded('Microsoft', how);
   });
 
+  test('an app that is registered wrongly is not offered again', async () => {
+    openAuthSessionAsync.mockImplementationOnce(browserReturns({ error: 'unauthorized_client' }));
+    await signInWith('Microsoft');
+    await screen.findByText('Microsoft sign-in isn’t set up on this server.');
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   test('a code that is refused ends the attempt', async () => {
     openAuthSessionAsync.mockImplementationOnce(browserReturns({ code: 'used' }));
     await signInWith('Microsoft', { token: [400, { error: 'invalid_grant' }] });

@@ -81,7 +81,7 @@ export function takeArrival(): Arrival | null {
     provider,
     credentials() {
       // An answer that this browser did not ask for would sign it in to someone else's account.
-      if (answer.state !== state || !answer.id_token) throw failureOfAnswer(answer.error, provider);
+      if (answer.state !== state || !answer.id_token) throw failureOfAnswer(provider, answer.error);
       const extras = provider === 'apple' && appleExtras(answer);
       return { provider, idToken: answer.id_token, nonce, ...extras };
     },

@@ -1,13 +1,7 @@
 // Apple requires an app to revoke its access when an account is deleted.
 import { importPKCS8, SignJWT } from 'jose';
 import type { AppleSettings } from '../providerSettings';
-import {
-  causeOf,
-  notConfigured,
-  ProviderFault,
-  providerUnreachable,
-  signInFailed,
-} from './refusals';
+import { causeOf, ProviderFault, providerUnreachable, signInFailed } from './refusals';
 
 export interface AppleGrant {
   clientId: string;
@@ -43,7 +37,7 @@ async function callApple(
   if (response.status >= 500 || !answer.error) throw unreachable(`status ${response.status}`);
   if (answer.error === 'invalid_grant') return null;
   throw new ProviderFault(
-    notConfigured('apple'),
+    signInFailed('providerNotSetUp', { provider: 'Apple' }),
     `Apple answered ${answer.error} for ${clientId}. Check APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY`,
   );
 }

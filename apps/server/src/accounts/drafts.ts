@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { User } from '@receipt-splitting/core';
 import type { Db } from '../db/tables';
 
@@ -17,6 +18,7 @@ export async function updateDrafts(trx: Db, before: User, after: User): Promise<
     .updateTable('bills')
     .set((eb) => ({
       version: eb('version', '+', 1),
+      stamp: randomUUID(),
       pay_handle: eb
         .case()
         .when(eb.or([eb('pay_handle', 'is', null), eb('pay_handle', '=', before.defaultPayHandle)]))

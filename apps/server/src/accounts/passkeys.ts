@@ -11,6 +11,7 @@ import {
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import type { Db } from '../db/tables';
+import type { Refused } from '../http/errors';
 import type { Foundation } from '../http/foundation';
 import type { Settings } from '../settings';
 import { issueChallenge, spendChallenge } from './challenges';
@@ -38,7 +39,11 @@ function expectations(settings: Settings): { expectedRPID: string; expectedOrigi
 }
 
 /** A ceremony at another address, or in a build that is not listed, can only be a setting's fault. */
-function refuseForeignOrigin(credential: unknown, expectedOrigin: string[]): void {
+function refuseForeignOrigin(
+  credential: unknown,
+  expectedOrigin: string[],
+  refusal: Refused,
+): void {
   let origin: unknown;
   try {
     ({ origin } = decodeClientDataJSON(
@@ -51,7 +56,7 @@ function refuseForeignOrigin(credential: unknown, expectedOrigin: string[]): voi
   const detail = origin.startsWith('android:')
     ? 'A passkey came from an Android build whose certificate is not in ANDROID_CERTIFICATES'
     : 'A passkey came from an address other than PUBLIC_URL';
-  throw new ProviderFault(notConfigured('passkey'), detail);
+  throw new ProviderFault(refusal, detail);
 }
 
 const findPasskey = (db: Db, id: string) =>
@@ -95,7 +100,11 @@ export async function registerPasskey(
   const refused = invalid('credential', 'passkeyRefused');
   const known = invalid('credential', 'passkeyAlreadyAdded');
   const expected = expectations(settings);
-  refuseForeignOrigin(credential, expected.expectedOrigin);
+  refuseForeignOrigin(
+    credential,
+    expected.expectedOrigin,
+    invalid('credential', 'passkeysNotSetUp'),
+  );
   // The repeat of a call whose answer was lost learns here that the account exists.
   if (await findPasskey(db, credential.id)) throw known;
   const purpose = await spendChallenge(db, challenge).catch(() => null);
@@ -136,7 +145,7 @@ export async function signInWithPasskey(
 ): Promise<Session> {
   const expected = expectations(settings);
   await spendChallenge(db, challenge);
-  refuseForeignOrigin(credential, expected.expectedOrigin);
+  refuseForeignOrigin(credential, expected.expectedOrigin, signInFailed('passkeysNotSetUp'));
   const stored = await findPasskey(db, credential.id);
   if (!stored) throw signInFailed('passkeyUnknown');
   const checked = await verifyAuthenticationResponse({

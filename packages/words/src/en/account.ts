@@ -43,6 +43,7 @@ export default {
     number: 'Number shown on that device',
     approve: 'Sign it in',
     approved: 'Your other device is signing in',
+    addPasskeyHere: 'Add a passkey in Settings, so that this device can sign in by itself.',
     over: 'This code has been used or has expired.',
     renew: 'Show a new code',
   },

@@ -1,19 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { User } from '@receipt-splitting/core';
-import { displayNameSchema, payHandleSchema } from '@receipt-splitting/core/schemas';
+import { checkText, LIMITS, type User } from '@receipt-splitting/core';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useSaveAccount } from '@/api/account';
 import { Card, PillButton, TextField } from '@/components/common';
+import { errorText } from '@/i18n';
 import { useConnection } from '@/store/connection';
 import { showToast } from '@/store/toast';
 import { ErrorLine } from './ErrorLine';
 
-const formSchema = z.object({ displayName: displayNameSchema, defaultPayHandle: payHandleSchema });
+function faultIn(typed: string, maxLength: number): string | undefined {
+  const reading = checkText(typed, maxLength);
+  return reading.ok ? undefined : errorText(reading);
+}
 
-const fieldsOf = (user: User): z.input<typeof formSchema> => ({
+const NAME_RULES = { validate: (typed: string) => faultIn(typed, LIMITS.displayName) };
+const HANDLE_RULES = {
+  validate: (typed: string) => (typed.trim() ? faultIn(typed, LIMITS.payHandle) : undefined),
+};
+
+const fieldsOf = (user: User) => ({
   displayName: user.displayName,
   defaultPayHandle: user.defaultPayHandle ?? '',
 });
@@ -23,7 +29,6 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
   const offline = useConnection((state) => state.offline);
   const save = useSaveAccount();
   const { control, handleSubmit, formState, setFocus, reset } = useForm({
-    resolver: zodResolver(formSchema),
     values: fieldsOf(user),
     resetOptions: { keepDirtyValues: true },
   });
@@ -46,6 +51,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
       <Controller
         control={control}
         name="displayName"
+        rules={NAME_RULES}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
@@ -63,6 +69,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
       <Controller
         control={control}
         name="defaultPayHandle"
+        rules={HANDLE_RULES}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
@@ -70,7 +77,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
             placeholder={t('settings.payHandleExample')}
             hint={t('settings.payHandleHint')}
             error={fieldState.error?.message}
-            value={field.value ?? ''}
+            value={field.value}
             onChangeText={field.onChange}
             onSubmitEditing={() => void submit()}
             autoCapitalize="none"

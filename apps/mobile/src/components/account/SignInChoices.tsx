@@ -40,6 +40,7 @@ export function SignInChoices(): ReactElement {
   // While the server cannot be asked, every way is offered.
   const works = (provider: Provider): boolean => !options || isAvailable(provider, options);
   const unavailable = PROVIDERS.filter((provider) => !works(provider));
+  const onlyPasskeys = !options?.local && unavailable.length === PROVIDERS.length - 1;
   const busy = (method: SignInAttempt['method']) => isPending && variables.method === method;
   const errorOf = (method: SignInAttempt['method']) =>
     variables?.method === method ? error : null;
@@ -80,10 +81,10 @@ export function SignInChoices(): ReactElement {
       )}
       <ErrorLine error={errorOf('local')} />
       {PROVIDERS.filter(works).map(button)}
-      <View>
+      <View className="gap-1">
         {works('passkey') && options?.signUp !== false && (
           <PillButton
-            variant="plain"
+            variant={onlyPasskeys ? 'primary' : 'plain'}
             label={t('newAccount')}
             disabled={isPending}
             onPress={() => {
