@@ -54,7 +54,7 @@ async function addressOf(server) {
 }
 
 async function checkServer(address) {
-  const headers = {};
+  let headers = {};
   async function call(path, method = 'GET', body) {
     const json = body && !(body instanceof FormData);
     const response = await fetch(address + path, {
@@ -73,12 +73,18 @@ async function checkServer(address) {
   const { shareCode } = await json('/api/bills', 'POST', details);
   const bill = `/api/bills/${shareCode}`;
   const items = [{ id: 'soup', name: 'Soup', quantity: 1, priceCents: 900 }];
-  await call(`${bill}/contents`, 'PUT', { items, taxCents: 0, tipCents: 0, tipMode: 'even' });
+  await call(`${bill}/contents`, 'PUT', { items, taxCents: 90, tipCents: 180, tipMode: 'even' });
   await call(`${bill}/status`, 'PUT', { status: 'open' });
   const photo = new FormData();
   photo.append('photo', new Blob([readFileSync(join(root, 'docs/images/app.png'))]));
   await call(`${bill}/photo`, 'POST', photo);
   assert.equal((await json('/api/openapi.json')).info.version, version);
+
+  headers = { 'x-guest-token': 'a'.repeat(32) };
+  const { viewerId } = await json(`${bill}/membership`, 'PUT', { displayName: 'Sam' });
+  await call(`${bill}/items/soup/claims/${viewerId}`, 'PUT');
+  const { shares } = await json(bill);
+  assert.equal(shares.find(({ participantId }) => participantId === viewerId).totalCents, 1170);
 
   const guestPage = await (await call(`/b/${shareCode}`)).text();
   assert.match(guestPage, /Packaged dinner/);
@@ -104,7 +110,7 @@ try {
     server.kill();
   }
   assert.deepEqual(await exited, [0, null]);
-  console.log('The installed package serves the API, the app and the guest page.');
+  console.log('The installed package splits a bill, and serves the app and the guest page.');
 } finally {
   rmSync(folder, { recursive: true, force: true });
 }

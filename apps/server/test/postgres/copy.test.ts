@@ -37,7 +37,7 @@ test('every row of every table arrives, and the bill carries on', async () => {
   await runSql(
     { dataDir },
     `with n (i) as (select 1 union all select i + 1 from n where i < 1200)
-     insert into spent_tokens select i, '2999' from n`,
+     insert into spent_tokens (hash, expires_at) select i, '2999' from n`,
   );
   const databaseUrl = await newDatabaseUrl();
   expect(await copy(dataDir, databaseUrl)).toMatchObject({ code: 0, stderr: '' });
