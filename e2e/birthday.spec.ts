@@ -1,11 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { test, expect } from './support/fixtures';
+import { total } from './support/smallBill';
+import { item, person, press, seat } from './support/table';
 
 const ITEMS = [
   { name: 'Margaritas', priceCents: 4800, quantity: 4 },
   { name: 'Nachos', priceCents: 1200 },
   { name: 'Platter', priceCents: 3000 },
-  { name: 'Bread', priceCents: 1100 },
+  { name: 'Bread', priceCents: 1320 },
   { name: 'Steak', priceCents: 4400 },
   { name: 'Risotto', priceCents: 2100 },
   // Mistyped: the receipt says $9.00, and the host corrects it at the table.
@@ -15,11 +17,11 @@ const ITEMS = [
   { name: 'Tacos', priceCents: 1500 },
   { name: 'Cake', priceCents: 3300 },
 ];
-const SUBTOTAL = 26_700;
+const SUBTOTAL = 26_920;
 /** With $23.70 tax, a 20% tip and $10.00 service, less a $20.00 discount. */
-const RECEIPT_TOTAL = 33_410;
+const RECEIPT_TOTAL = 33_674;
 /** Everyone but Sam pays an eleventh of the bread, Sam's steak and the cake. */
-const COMMON = 100 + 400 + 300;
+const COMMON = 120 + 400 + 300;
 const ITEMS_CENTS: Record<string, number> = {
   Maya: COMMON + 2600,
   Sam: 0,
@@ -37,12 +39,6 @@ const ITEMS_CENTS: Record<string, number> = {
 
 const dollars = (cents: number): string => `$${(cents / 100).toFixed(2)}`;
 const centsIn = (text: string): number => Number(/\$(\d+)\.(\d\d)/.exec(text)!.slice(1).join(''));
-const item = (page: Page, name: string): Locator =>
-  page.getByRole('checkbox', { name, exact: true });
-const total = (page: Page): Locator => page.getByRole('status').filter({ hasText: 'Your total' });
-const press = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
-
 /** Acts, then waits until the server has accepted the write that follows. */
 async function saved(page: Page, action: () => Promise<void>): Promise<void> {
   const answer = page.waitForResponse((response) => response.request().method() !== 'GET');
@@ -88,7 +84,7 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
 
   await test.step('Priya had 2 of the 4 margaritas', async () => {
     await claim(phone('Priya'), 'Margaritas');
-    await submit(phone('Priya'), '2');
+    await submit(phone('Priya'), 'Count of Margaritas: one more');
     await expect(item(phone('Omar'), 'Margaritas')).toContainText('2 of 4 taken');
     await claim(phone('Omar'), 'Margaritas');
     await expect(item(phone('Leo 🎉'), 'Margaritas')).toContainText('3 of 4 taken');
@@ -105,10 +101,10 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     await claim(phone('نور'), 'Platter');
     await shareAfterRefusal(ana, 'Platter');
     await press(ana, 'Options for Platter');
-    await submit(ana, 'More');
+    await submit(ana, 'Portions: one more');
     await press(ana, 'Close');
     await expect(item(ana, 'Platter')).toContainText('$20.00 yours');
-    await expect(ana.getByText('May change if more people join a shared item')).toBeVisible();
+    await expect(ana.getByText('May still change with a shared item')).toBeVisible();
   });
 
   await test.step('the host claims for Grandma, who has no phone', async () => {
@@ -127,22 +123,22 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     await press(host, 'Remove or merge');
     await host.getByRole('radio', { name: 'Priya', exact: true }).click();
     await submit(host, 'Merge into Priya');
-    await expect(duplicate.getByText('The host removed you')).toBeVisible();
-    await expect(duplicate.getByLabel('Your name')).toBeVisible();
+    await expect(duplicate.getByText('Your items are under Priya.')).toBeVisible();
+    await expect(item(duplicate, 'Margaritas')).toBeChecked();
     await expect(item(phone('Priya'), 'Tacos')).toBeChecked();
   });
 
   await test.step('everyone shares the bread, and treats Sam', async () => {
-    await press(host, 'Who had Bread?');
+    await press(host, 'Options for Bread');
     await item(host, 'Everyone').click();
     await submit(host, 'Save');
-    await expect(item(phone('Omar'), 'Bread')).toContainText(/\+(9|10)/);
+    await expect(item(phone('Omar'), 'Bread')).toContainText('$1.10 yours');
 
     await press(host, /^Sam, /);
     await press(host, 'Treat Sam');
-    await submit(host, 'Share their items');
+    await submit(host, 'Treat');
     await expect(total(phone('Sam'))).toContainText('$0.00');
-    await expect(item(phone('Omar'), 'Steak')).toContainText('$4.00 yours');
+    await expect(item(phone('Sam'), 'Steak')).toBeChecked();
     await press(host, 'Back');
   });
 
@@ -158,7 +154,7 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     await submit(host, 'Save');
     for (const page of phones.values()) {
       await expect(page.getByRole('banner')).toContainText(dollars(RECEIPT_TOTAL));
-      await expect(page.getByText('$33.00 unclaimed')).toBeVisible();
+      await expect(page.getByText(/^\$41\.2\d unclaimed$/)).toBeVisible();
     }
     await press(phone('Zoë'), 'Unclaimed');
     await expect(phone('Zoë').getByRole('checkbox')).toHaveText([/Cake/]);
@@ -171,17 +167,17 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     const paid = centsIn(await omar.innerText());
 
     await press(host, 'Lock bill');
-    await expect(host.getByText('$33.00 is still unclaimed')).toBeVisible();
+    await expect(host.getByText(/^\$41\.2\d is still unclaimed$/)).toBeVisible();
     await expect(host.getByRole('button', { name: 'Leave it unassigned' })).toBeVisible();
-    await press(host, 'Go back');
-    await press(host, 'Lock bill');
     await submit(host, 'Split it among 11 people');
 
     const { participants, shares } = await bill.read();
     const owed = shares[participants.findIndex((p) => p.displayName === 'Omar')]!.totalCents;
-    await expect(omar).toContainText(`${dollars(owed - paid)} still due`);
+    await expect(phone('Omar').getByRole('region', { name: 'Pay Maya' })).toContainText(
+      dollars(owed - paid),
+    );
     await expect(host.getByText(`${dollars(owed - paid)} still due`)).toBeVisible();
-    await expect(host.getByText('Locked · 0/11 paid')).toBeVisible();
+    await expect(host.getByText('0/11 paid').last()).toBeVisible();
   });
 
   await test.step('a sceptic checks the breakdown by eye', async () => {
@@ -189,12 +185,12 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     await expect(phone('Leo 🎉').getByRole('dialog').getByRole('listitem')).toHaveText([
       /^1 of 4 Margaritas.*\$12\.00$/,
       /^⅓ of Nachos.*\$4\.00$/,
-      /^1\/11 of Bread.*\$1\.00$/,
-      /^1\/11 of Steak.*\$4\.00$/,
-      /^1\/11 of Cake.*\$3\.00$/,
-      /^Items 9% of the bill \$24\.00$/,
+      /^1\/12 of Bread.*\$1\.10$/,
+      /^Your part of Sam’s treat.*\$4\.10$/,
+      /^Your part of what nobody claimed.*\$3\.00$/,
+      /^Items \$24\.20$/,
       /^Tax 9% of \$23\.70 \$2\.1[34]$/,
-      /^Tip 9% of \$53\.40 \$4\.80$/,
+      /^Tip 9% of \$53\.84 \$4\.84$/,
       /^Service charge 9% of \$10\.00 \$0\.(89|90)$/,
       /^Discount 9% of \$20\.00 −\$1\.(79|80)$/,
     ]);
@@ -222,3 +218,51 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
     expect(shares.map((share) => share.itemsCents)).toEqual(Object.values(ITEMS_CENTS));
   });
 });
+
+const PARTY = {
+  items: [
+    { name: 'Lobster', priceCents: 4800 },
+    { name: 'Burger', priceCents: 1800 },
+    { name: 'Margarita', quantity: 4, priceCents: 4800 },
+    { name: 'Curry', priceCents: 1600 },
+    { name: 'Paella', priceCents: 4000 },
+  ],
+  taxCents: 1700,
+  tipCents: 3400,
+};
+
+for (const when of ['first', 'last'] as const) {
+  test(`a treat given ${when} comes to the same, and can be taken back`, async ({
+    seedBill,
+    openGuest,
+    openHost,
+  }) => {
+    const bill = await seedBill(PARTY);
+    const host = await openHost(bill);
+    const [bea, ana] = [await openGuest(bill, 'Bea'), await openGuest(bill, 'Ana')];
+    async function switchTreat(action: string, confirm: string): Promise<void> {
+      await person(host, 'Bea').click();
+      await press(host, action, confirm, 'Back');
+    }
+
+    if (when === 'first') await switchTreat('Treat Bea', 'Treat');
+    for (const dish of ['Lobster', 'Margarita']) await claim(bea, dish);
+    for (const dish of ['Burger', 'Margarita']) await claim(ana, dish);
+    await seat(bill, { Maya: { Margarita: 2 }, Dev: { Curry: null } });
+    await press(host, 'Options for Paella');
+    await item(host, 'Everyone').click();
+    await submit(host, 'Save');
+    if (when === 'last') await switchTreat('Treat Bea', 'Treat');
+
+    // Bea's $70.00 goes three ways, and tax and tip add 30%.
+    await expect(total(bea)).toContainText('$0.00');
+    await expect(bea.getByText('You’re being treated')).toBeVisible();
+    await expect(item(bea, 'Lobster')).toBeChecked();
+    await expect(total(ana)).toContainText('$82.33');
+    await expect(person(host, 'Dev')).toContainText(/\$64\.1[23]/);
+
+    await switchTreat('Stop treating Bea', 'Stop treating');
+    await expect(total(bea)).toContainText('$91.00');
+    await expect(total(ana)).toContainText('$52.00');
+  });
+}

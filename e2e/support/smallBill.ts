@@ -20,10 +20,8 @@ export const test = base.extend<{ bill: SeededBill; phone: Page }>({
   },
 });
 
-export const item = (page: Page, name: string): Locator =>
-  page.getByRole('checkbox', { name, exact: true });
-export const button = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name, exact: true });
+export { button, item } from './table';
+
 export const total = (page: Page): Locator =>
   page.getByRole('status').filter({ hasText: 'Your total' });
 

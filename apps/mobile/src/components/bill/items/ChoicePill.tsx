@@ -20,10 +20,10 @@ export function ChoicePill({ choice, held }: { choice: Choice; held: boolean }):
         guardTaps();
         tap(command);
       }}
-      className={`min-h-11 min-w-11 shrink justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 min-w-11 shrink justify-center ${chosen === undefined ? '' : 'grow'} active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`min-h-9 justify-center rounded-full border px-3 max-[349px]:px-2 ${filled ? 'border-brand bg-brand' : 'border-divider bg-card'}`}
+        className={`min-h-10 justify-center border ${chosen === undefined ? 'rounded-full' : 'rounded-xl'} px-3 max-[349px]:px-2 ${filled ? 'border-brand bg-brand' : 'border-divider bg-card'}`}
       >
         <Txt
           variant="caption"

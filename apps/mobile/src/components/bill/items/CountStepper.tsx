@@ -26,7 +26,7 @@ function Step({
       onPress={() => tap(choice.command)}
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
-      <View className="h-9 w-9 items-center justify-center rounded-lg border border-divider bg-card">
+      <View className="h-10 w-10 items-center justify-center rounded-xl border border-divider bg-card">
         <Glyph icon={icon} color={palette.ink} size={18} />
       </View>
     </Pressable>

@@ -21,7 +21,7 @@ export function UnitsBand({ units, held, onClaim }: UnitsBandProps): ReactElemen
         tabIndex={-1}
         disabled={held}
         onPress={onClaim}
-        className="mx-3 min-h-12 justify-center border-t border-divider pl-10"
+        className="mx-3 min-h-12 justify-center pb-1 pl-10"
       >
         <Txt variant="caption" tone="muted" numberOfLines={2}>
           {hint}
@@ -30,8 +30,8 @@ export function UnitsBand({ units, held, onClaim }: UnitsBandProps): ReactElemen
     );
   }
   return (
-    <View className="mx-3 min-h-12 flex-row items-center gap-1.5 border-t border-accent/20">
-      <View className="-ml-1 mr-auto">
+    <View className="mx-3 min-h-12 flex-row items-center gap-1.5 pb-1">
+      <View className="-ml-0.5">
         <CountStepper stepper={controls.stepper} held={held} />
       </View>
       <ChoicePill choice={controls.all} held={held} />
