@@ -55,7 +55,7 @@ test('a retyped row keeps its claims or drops them, as the host says', async ({
   await expect(host.getByText('Salmon becomes Lobster. It was claimed by Ben.')).toBeVisible();
   await host
     .getByRole('radiogroup', { name: 'Lobster' })
-    .getByRole('radio', { name: /Another dish/ })
+    .getByRole('radio', { name: 'Drop claims' })
     .click();
   await button(host, 'Save anyway').click();
   await backOnBill(host, bill);

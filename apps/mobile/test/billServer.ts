@@ -27,7 +27,7 @@ export function serveBill(fields = {}) {
     failing: new Set(),
     createdIds: [],
     earlier: [],
-    photoStatus: 200,
+    photoAnswer: [200, { photos: [] }],
   };
   const view = () => ({
     ...server.bill,
@@ -38,7 +38,7 @@ export function serveBill(fields = {}) {
 
   answerRequests(({ method, path, body }) => {
     const last = path.split('/').pop();
-    if (last === 'photos') return [server.photoStatus, { photos: [] }];
+    if (last === 'photos') return server.photoAnswer;
     if (last === 'bills' && method === 'GET') {
       return [200, { bills: server.earlier, nextCursor: null }];
     }

@@ -56,8 +56,10 @@ export function addReceipt(
     label: adjustment.label ?? '',
   }));
 
+  // Marked rows say for themselves that there is something to check.
+  const guessed = joined.guessed && !rows.some((row) => row.doubtful);
   const fields: Partial<ContentsValues> = {
-    scan: joined.totalCents === null ? 'noTotal' : joined.guessed ? 'guessed' : 'read',
+    scan: joined.totalCents === null ? 'noTotal' : guessed ? 'guessed' : 'read',
   };
   for (const [field, cents] of CHARGES) {
     if (joined[cents] !== atHand[cents]) fields[field] = chargeText(joined[cents], notation);

@@ -1,7 +1,7 @@
 import { currencySign, formatAmount, subtotalOf } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TagIcon } from 'react-native-heroicons/outline';
 import { useStore } from 'zustand';
 import { Mark } from '@/components/bill/Mark';
@@ -12,6 +12,7 @@ import { addAdjustment, applyToWholeBill, patchAdjustment, removeAdjustment } fr
 import { priceText } from '@/forms/notation';
 import { phraseText } from '@/forms/phraseText';
 import { useLocale } from '@/hooks/useLocale';
+import { ItemPicker } from './ItemPicker';
 
 const KINDS = ['discount', 'tax', 'service'] as const;
 
@@ -38,12 +39,6 @@ export function AdjustmentSheet({ form, id, onClose }: AdjustmentSheetProps): Re
   const patch = (fields: Partial<AdjustmentValues>) => form.change(patchAdjustment(id, fields));
   const untouched = !typed.amount.trim() && !typed.label.trim();
 
-  function toggle(itemId: string): void {
-    const ids = chosen.map((item) => item.id);
-    patch({
-      itemIds: ids.includes(itemId) ? ids.filter((one) => one !== itemId) : [...ids, itemId],
-    });
-  }
   function remove(): void {
     const name = typed!.label.trim() || t(`fields.${typed!.kind}`);
     const message = { sentence: 'editor.items.removed', values: { name } } as const;
@@ -65,29 +60,12 @@ export function AdjustmentSheet({ form, id, onClose }: AdjustmentSheetProps): Re
         onChange={(kind) => patch({ kind })}
         options={KINDS.map((value) => ({ value, label: t(`adjustment.kinds.${value}`) }))}
       />
-      <View role="group" aria-label={t('adjustment.items')} className="gap-1.5">
-        <Txt aria-hidden variant="small" weight="medium">
-          {t(contents.items.length > 0 ? 'adjustment.items' : 'adjustment.noItems')}
-        </Txt>
-        {contents.items.map((item) => (
-          <Pressable
-            key={item.id}
-            role="checkbox"
-            aria-label={item.name}
-            aria-checked={chosen.includes(item)}
-            onPress={() => toggle(item.id)}
-            className={`min-h-12 flex-row items-center gap-3 rounded-card border px-3 py-1 active:opacity-60 ${chosen.includes(item) ? 'border-accent bg-tint' : 'border-divider'}`}
-          >
-            <Txt weight="medium" className="min-w-0 flex-1">
-              {item.name}
-            </Txt>
-            <Txt variant="small" tone="muted">
-              {money(item.priceCents)}
-            </Txt>
-            <Mark kind={chosen.includes(item) ? 'mine' : 'free'} />
-          </Pressable>
-        ))}
-      </View>
+      <ItemPicker
+        items={contents.items}
+        chosenIds={chosen.map((item) => item.id)}
+        money={money}
+        onChange={(itemIds) => patch({ itemIds })}
+      />
       <View className="flex-row flex-wrap gap-3">
         <TextField
           label={t('adjustment.amount')}

@@ -11,7 +11,7 @@ const KEYS = [
   { name: 'times', sign: '×', press: (text: string) => `${text}×` },
   {
     name: 'minus',
-    sign: '±',
+    sign: '+/−',
     press: (text: string) => (text.startsWith('-') ? text.slice(1) : `-${text}`),
   },
 ] as const;
@@ -37,7 +37,7 @@ export function AmountKeys({ editor: { form, focus } }: { editor: Editor }): Rea
             className="h-11 w-14 items-end justify-center active:opacity-60"
           >
             <View className="h-8 w-12 items-center justify-center rounded-lg bg-tint">
-              <Txt weight="bold" tone="accent">
+              <Txt weight="medium" tone="accent">
                 {sign}
               </Txt>
             </View>

@@ -67,14 +67,14 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
   );
 
   return (
-    <View className={`gap-1 pl-3 ${columns.stacked ? 'pb-4' : 'pb-2'}`}>
+    <View className={`gap-1 pl-4 ${columns.stacked ? 'pb-4' : 'pb-2'}`}>
       <View className="flex-row items-center">
         <View className={`flex-1 flex-row gap-1 ${columns.stacked ? 'flex-wrap' : ''}`}>
           {input('name', last ? t('items.nameHint') : undefined, columns.name)}
           {input('quantity', '1', `text-center ${columns.quantity}`)}
           {input('price', zero, `text-right ${columns.price}`)}
           {spare ? (
-            <View className="-mx-1 w-11" />
+            <View className="-mr-1 w-11" />
           ) : (
             <Pressable
               role="button"
@@ -89,7 +89,7 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
           )}
         </View>
         {spare ? (
-          <View className="ml-1 w-11" />
+          <View className="w-11" />
         ) : (
           <IconButton
             label={t('items.remove', { row })}

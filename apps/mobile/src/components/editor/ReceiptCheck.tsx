@@ -5,9 +5,11 @@ import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { StatusChip } from '@/components/common';
+import { setFields } from '@/forms/edits';
 import { mismatchOf } from '@/forms/readContents';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { useLocale } from '@/hooks/useLocale';
+import { InlineNotice } from './InlineNotice';
 
 /** How the typed bill stands against the scanned receipt. A tap goes to what needs looking at. */
 export function ReceiptCheck({ editor: { form, focus } }: { editor: Editor }): ReactElement | null {
@@ -29,7 +31,15 @@ export function ReceiptCheck({ editor: { form, focus } }: { editor: Editor }): R
     doubtfulRows > 0 && t('scanned.checkRows', { count: doubtfulRows }),
   ].filter((doubt) => doubt !== false);
   if (doubts.length === 0) {
-    if (scan === 'guessed') return <StatusChip tone="warning" label={t('scanned.guessed')} />;
+    if (scan === 'guessed') {
+      return (
+        <InlineNotice
+          message={t('scanned.guessed')}
+          actionLabel={t('scanned.checked')}
+          onAction={() => form.change(setFields({ scan: 'read' }))}
+        />
+      );
+    }
     return kind ? <StatusChip tone="accent" label={t('totals.plusTip')} /> : null;
   }
 

@@ -8,6 +8,7 @@ import type { EditForm } from '@/forms/editForm';
 import { phraseText } from '@/forms/phraseText';
 import type { Editor } from '@/hooks/editor/useEditor';
 import type { Saving } from '@/hooks/editor/useSaving';
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useLocale } from '@/hooks/useLocale';
 import { errorText } from '@/i18n';
 import { useConnection } from '@/store/connection';
@@ -67,6 +68,7 @@ export function SaveBar({ editor, saving }: SaveBarProps): ReactElement {
   const { t } = useTranslation('editor');
   const { form, fromDraft } = editor;
   const offline = useConnection((state) => state.offline);
+  const keyboardShown = useKeyboardShown();
   const undo = useStore(form.view, ({ undos }) => undos[undos.length - 1]);
 
   return (
@@ -81,7 +83,7 @@ export function SaveBar({ editor, saving }: SaveBarProps): ReactElement {
         />
       )}
       <Trouble editor={editor} saving={saving} />
-      <ReceiptCheck editor={editor} />
+      {!keyboardShown && <ReceiptCheck editor={editor} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
         <View accessible className="grow">
           <Txt variant="caption" tone="muted">

@@ -249,7 +249,7 @@ test('typing outlasts an expired session, for the same account alone', async () 
 
 test('a refused token on the photo ends the session, like any other call', async () => {
   const server = serveBill(OPEN);
-  server.photoStatus = 401;
+  server.photoAnswer = [401, { code: 'unauthorized' }];
   await open();
   await waitFor(() => expect(useSession.getState().ending).toBe('expired'));
 });
