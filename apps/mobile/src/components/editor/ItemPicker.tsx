@@ -2,7 +2,7 @@ import type { ItemInput } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Tick } from '@/components/bill/Tick';
+import { Mark } from '@/components/bill/Mark';
 import { Txt } from '@/components/common';
 
 /** Half a row more than fits, to show that the list goes on. */
@@ -52,7 +52,7 @@ export function ItemPicker({ items, chosenIds, money, onChange }: ItemPickerProp
                 <Txt variant="small" tone="muted">
                   {money(priceCents)}
                 </Txt>
-                <Tick on={on} />
+                <Mark kind={on ? 'mine' : 'free'} />
               </Pressable>
             );
           })}
