@@ -8,6 +8,7 @@ const APPS = [
   ...['server', 'guest', 'mobile'].map((app) => `@receipt-splitting/${app}`),
   '**/apps/**',
 ];
+const ABOVE_API = ['@/hooks/*', '@/components/*', '@/screens/*'];
 const VALIDATION = ['zod', '@receipt-splitting/core/schemas'];
 
 /** Imports point one way: apps → client → core → words. */
@@ -49,5 +50,8 @@ export default typescript.config(
     ['packages/client/src/**'],
     [...APPS, ...VALIDATION, 'i18next', 'react', 'preact', 'node:*'],
   ),
+  // In the app: screens → components → hooks → api → store.
+  forbidImports(['apps/mobile/src/store/**'], ['@/api/*', ...ABOVE_API]),
+  forbidImports(['apps/mobile/src/api/**'], ABOVE_API),
   forbidImports(['apps/guest/src/**'], [...APPS, ...VALIDATION]),
 );

@@ -44,7 +44,7 @@ const config: ExpoConfig = {
   name: 'Receipt Splitting',
   slug: 'receipt-splitting',
   scheme: 'receipt-splitting',
-  version: '0.2.0',
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -35,6 +35,7 @@ const signIn = async (displayName) =>
   bearer(
     await call({}, 'POST', '/sessions', { provider: 'local', subject: displayName, displayName }),
   );
+const newGuest = () => ({ 'x-guest-token': randomBytes(16).toString('hex') });
 const line = (id, name, quantity, priceCents) => ({ id, name, quantity, priceCents });
 
 const passkey = newPasskey();
@@ -43,10 +44,12 @@ const callers = {
   host: await signIn('Zoë'),
   member: bearer(await call({}, 'POST', '/passkeys', registration(passkey, challenge))),
   deleted: await signIn('Lee'),
-  guest: { 'x-guest-token': randomBytes(16).toString('hex') },
+  guest: newGuest(),
+  merged: newGuest(),
+  removed: newGuest(),
   anonymous: {},
 };
-const { host, member, deleted, guest } = callers;
+const { host, member, deleted, guest, merged, removed } = callers;
 await call(host, 'PATCH', '/me', { defaultPayHandle: '@zoë-pays' });
 
 async function draft(id, title, currency, contents) {
@@ -104,11 +107,37 @@ const bills = {
     tipCents: 1000,
     tipMode: 'proportional',
   }),
+  party: await draft('party', 'Geburtstag', 'CHF', {
+    items: [line('a', 'Bier', 5, 3250), line('b', 'Fondue', 1, 8401), line('c', 'Torte', 1, 1200)],
+    adjustments: [
+      { id: 'comp', kind: 'discount', cents: 1200, itemIds: ['c'], label: 'Aufs Haus' },
+      { id: 'duty', kind: 'tax', cents: 333, itemIds: ['a', 'b'] },
+    ],
+    taxCents: 0,
+    tipCents: 900,
+    tipMode: 'proportional',
+  }),
 };
 await dine(bills.open);
 await dine(bills.split);
 await call(host, 'PUT', `${bills.split}/status`, { status: 'locked', splitUnclaimed: true });
 const diners = await dine(bills.locked);
+
+const party = await dine(bills.party);
+const joinParty = async (who) =>
+  (await call(who, 'PUT', `${bills.party}/membership`, { displayName: 'さくら' })).viewerId;
+await call(
+  host,
+  'DELETE',
+  `${bills.party}/participants/${await joinParty(merged)}?moveClaimsTo=${party.guest}`,
+);
+await call(host, 'DELETE', `${bills.party}/participants/${await joinParty(removed)}`);
+await call(host, 'PUT', `${bills.party}/participants/no-phone/treated`, {});
+await call(member, 'PUT', `${bills.party}/participants/${party.guest}/payer`, {
+  payerId: party.member,
+});
+await call(host, 'PUT', `${bills.party}/status`, { status: 'open', splitUnclaimed: true });
+await call(host, 'PATCH', bills.party, { joiningClosed: true });
 
 const photo = sharp({ create: { width: 24, height: 32, channels: 3, background: 'ivory' } });
 const form = new FormData();
@@ -122,6 +151,8 @@ const reads = {
   host: ['/me', '/bills?role=hosted', ...Object.values(bills), `${bills.locked}/photo`],
   member: ['/me', '/bills?role=joined', bills.locked],
   guest: [bills.open],
+  merged: [bills.party],
+  removed: [bills.party],
   deleted: ['/me'],
   anonymous: [bills.draft],
 };
