@@ -30,7 +30,6 @@ function OpenSheet({ title, onClose, icon, scrolls = true, children }: SheetProp
   return (
     <SheetModal label={title} onClose={onClose}>
       <View
-        className="bg-card"
         style={{
           maxHeight: height * (keyboardShown ? 0.45 : 0.85),
           paddingBottom: keyboardShown ? 0 : insets.bottom,

@@ -68,7 +68,9 @@ export function SheetModal({ label, onClose, children }: SheetModalProps): React
             handleComponent={Handle}
             onClose={onClose}
           >
-            <BottomSheetView>{children}</BottomSheetView>
+            <BottomSheetView>
+              <View className="bg-card">{children}</View>
+            </BottomSheetView>
           </BottomSheet>
           <ToastOutlet />
         </GestureHandlerRootView>
