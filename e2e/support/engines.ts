@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Builder, By, type WebDriver, type WebElement } from 'selenium-webdriver';
+import { Builder, type WebDriver, type WebElement } from 'selenium-webdriver';
 import { PHONE } from './chromium';
 import { test as base, expect } from './fixtures';
 import { freePort } from './server';
@@ -121,7 +121,7 @@ function pageOf(driver: WebDriver): EnginePage {
     },
     type: async (name, ...keys) => (await control(name)).sendKeys(...keys),
     expectText: (text) =>
-      expect.poll(() => driver.findElement(By.css('body')).getText()).toContain(text),
+      expect.poll(() => driver.executeScript('return document.body.innerText')).toContain(text),
     screenshot: async (path) => writeFileSync(path, await driver.takeScreenshot(), 'base64'),
   };
 }

@@ -38,7 +38,7 @@ export async function join(page: Page, bill: SeededBill): Promise<void> {
 
 /** Two taps in one place, whatever lies there by the second. */
 export async function doubleTap(target: Locator): Promise<void> {
-  await target.click({ trial: true });
+  await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
   await target.page().mouse.dblclick(x + width / 2, y + height / 2);
 }

@@ -214,3 +214,23 @@ test('a refusal outlasts the answer to the tap before it', async () => {
   await pass(100);
   expect(refusals(live)).toEqual([['drinks', 'conflict']]);
 });
+
+test('a lost race is reported together with the bill that explains it', async () => {
+  const { live, write, claimers, state } = await startTable({}, { sockets: 'silent' });
+  write(claim('steak', 'kim'));
+  const seen = new Set();
+  live.subscribe(() => state().refusedTaps.length && seen.add(claimers('steak').join()));
+  void live.run(steak);
+  await pass(100);
+  expect([...seen]).toEqual(['kim']);
+});
+
+test('a tap that lost a race to someone who then let go is stored', async () => {
+  const { live, write, server } = await startTable({}, { sockets: 'silent' });
+  write(claim('steak', 'kim'));
+  void live.run(steak);
+  await pass(15);
+  write({ ...noSteak, participantId: 'kim' });
+  await pass(100);
+  expect(server.bill.claims).toMatchObject([{ participantId: 'sam' }]);
+});

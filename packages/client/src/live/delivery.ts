@@ -22,8 +22,8 @@ export interface Write {
   personId: string | undefined;
   slow: boolean;
   overdue: boolean;
-  /** Taken from the outbox, so it may have been sent before. */
-  restored: boolean;
+  /** Taken from the outbox, or refused once: it is held against the bill before it is sent. */
+  doubted: boolean;
   /** Sent, and the server's bill did not yet say what it asks for. */
   awaited: boolean;
   settled: boolean;
@@ -124,17 +124,28 @@ export function createDelivery(
     if (error) write.settle(failed(error));
   }
 
-  async function deliverTap(write: Write, tap: KeptTap): Promise<Outcome> {
-    const hasWaited = (): boolean => write.overdue || write.restored;
-    const outcome = await persist(async () => {
-      if (hasWaited()) await reconsider(write, tap);
+  function sendTap(write: Write, tap: KeptTap): Promise<Outcome> {
+    return persist(async () => {
+      if (write.overdue || write.doubted) await reconsider(write, tap);
       if (write.settled) return;
       write.awaited = !isDone(tap.command);
       await send(tap.command);
     }, write.markOverdue);
-    const caughtUp = outcome.ok || catchUpAfter(outcome.error);
+  }
+
+  async function deliverTap(write: Write, tap: KeptTap): Promise<Outcome> {
+    const outcome = await sendTap(write, tap);
+    if (outcome.ok) return outcome;
+    const { bill } = sync.read();
+    if (outcome.error.status === 409 && bill && !predict(bill, tap.command)) {
+      // A row shows a lost race only while the bill bears it out. The winner may also have let go.
+      await Promise.all([sync.whenFresh(), sync.refetch()]);
+      write.doubted = true;
+      return sendTap(write, tap);
+    }
+    const caughtUp = catchUpAfter(outcome.error);
     // An earlier copy may have got through, and the fresh bill then settles the tap as stored.
-    if (hasWaited()) await caughtUp;
+    if (write.overdue || write.doubted) await caughtUp;
     return outcome;
   }
 

@@ -121,7 +121,7 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
       personId: !itemId && 'participantId' in command ? command.participantId : undefined,
       slow: false,
       overdue: false,
-      restored: false,
+      doubted: false,
       awaited: false,
       settled: false,
       outcome: new Promise((done) => (resolve = done)),
@@ -162,7 +162,7 @@ export function followBill(options: LiveBillOptions, rules: Judge): LiveBill {
     const fresh = sync.whenFresh();
     for (const tap of taps) {
       const write = enqueue(tap.command, tap, fresh);
-      write.restored = true;
+      write.doubted = true;
       write.overdue = Date.now() - tap.at >= OVERDUE_AFTER_MS;
     }
     publish();

@@ -48,7 +48,16 @@ export function BillSheet({
     const row = rows.find((one) => one.id === id);
     const held = offline || state.slowItemIds.has(id);
     return row
-      ? sheet(row.name, <ItemDetails row={row} alert={alerts.get(id)} held={held} live={live} />)
+      ? sheet(
+          row.name,
+          <ItemDetails
+            row={row}
+            alert={alerts.get(id)}
+            held={held}
+            unsaved={state.unsavedItemIds.has(id)}
+            live={live}
+          />,
+        )
       : null;
   }
   if (kind === 'person') {

@@ -12,13 +12,15 @@ interface Props {
   alert: RowAlert | undefined;
   /** Offline, or waiting for a slow call. */
   held: boolean;
+  unsaved: boolean;
   live: LiveBill;
 }
 
 /** The sheet grows upwards, so whatever may change lies above the controls. */
-export function ItemDetails({ row, alert, held, live }: Props): VNode {
+export function ItemDetails({ row, alert, held, unsaved, live }: Props): VNode {
   const words = useWords();
   const { toggleShared, portions } = row;
+  const remark = unsaved ? words.say('table.row.notSaved') : row.remark;
   const claimers = row.allChips();
   return (
     <div class="flex flex-col gap-4 pb-2">
@@ -27,7 +29,7 @@ export function ItemDetails({ row, alert, held, live }: Props): VNode {
           <bdi>{row.title}</bdi>
         </h2>
         <p class="text-small text-muted">
-          {[row.price, row.note, row.vacancy, row.remark].filter(Boolean).join(' · ')}
+          {[row.price, row.note, row.vacancy, remark].filter(Boolean).join(' · ')}
         </p>
       </div>
       {claimers.length > 0 && (
