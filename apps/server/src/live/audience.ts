@@ -8,12 +8,17 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_UNANSWERED_PINGS = 2;
 /** Rooms have their heartbeats in shifts: all at once would hold claims up for a second. */
 export const HEARTBEAT_SHIFTS = 60;
+/** How far a replica that takes over may have lagged. */
+const MAX_LAG_MS = 5 * 60_000;
+const SERVICE_RESTART = 1012;
 
 interface Room {
   /** Each socket with the number of pings that it has not answered. */
   sockets: Map<WebSocket, number>;
   /** The highest version that the room has been told. */
   version: number;
+  /** When it was last told of a write. */
+  heardAt?: number;
   shift: number;
 }
 
@@ -70,12 +75,18 @@ export class Audience implements RoomListener {
     const room = this.#rooms.get(shareCode);
     if (!room) return;
     room.version = Math.max(room.version, message.version);
+    room.heardAt = performance.now();
     deliver(room.sockets.keys(), message);
   }
 
   catchUp(): Promise<void> {
     // A database that failed over may be behind what the rooms were told.
-    for (const room of this.#rooms.values()) room.version = 0;
+    for (const room of this.#rooms.values()) {
+      room.version = 0;
+      // It may also have used a lost write's version again, which only a refetch shows.
+      if (room.heardAt === undefined || performance.now() - room.heardAt > MAX_LAG_MS) continue;
+      for (const socket of room.sockets.keys()) socket.close(SERVICE_RESTART);
+    }
     return this.#tellVersions([...this.#rooms]);
   }
 

@@ -139,6 +139,21 @@ test('a version that is written again, unheard, is not served from the cache', a
   expect((await bill.read()).claims).toMatchObject([{ itemId: 'b' }]);
 });
 
+test('nor does it stay on a screen whose server missed the failover', async () => {
+  const writer = await startServer();
+  const relay = await relayTo(writer.databaseUrl);
+  const server = await startServer({ DATABASE_URL: relay.url }, NO_HEARTBEAT);
+  const bill = await seedBill(writer);
+  const { live } = await follow(server, bill, await bill.join('Sam'));
+  await rename(writer, bill, 'Lost');
+  await eventually(() => expect(live.getState().bill.title).toBe('Lost'));
+
+  relay.silence();
+  await runSql(writer, 'update bills set version = version - 1');
+  await rename(writer, bill, 'Kept');
+  await eventually(() => expect(live.getState().bill.title).toBe('Kept'));
+});
+
 test('a write that fails as it commits is neither heard nor cached', async () => {
   const server = await startServer({}, NO_HEARTBEAT);
   const other = await startServer({ DATA_DIR: server.dataDir });
