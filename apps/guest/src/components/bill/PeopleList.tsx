@@ -9,6 +9,7 @@ import { memo } from '../common/memo';
 import { PaidChip } from './PaidChip';
 
 const HEADING_ID = 'people';
+const ROWS_IN_VIEW = 8;
 
 function goToPeople(): void {
   const heading = document.getElementById(HEADING_ID);
@@ -84,6 +85,9 @@ const People = memo(function List({ bill, onOpen }: Props) {
 });
 
 /** One tap can move everyone's amount, and the list is mostly off the screen, so it follows after. */
-export function PeopleList(props: Props): VNode {
-  return <People {...props} bill={useAfterPaint(props.bill)} />;
+export function PeopleList({ bill, onOpen }: Props): VNode | null {
+  // Below a long list it is no part of the first screen, whose layout it would slow by a quarter.
+  const isFarDown = !!bill.viewerId && bill.items.length > ROWS_IN_VIEW;
+  const shown = useAfterPaint(bill, isFarDown ? null : bill);
+  return shown && <People bill={shown} onOpen={onOpen} />;
 }
