@@ -14,15 +14,23 @@ const UNTRANSPILED = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  // With React Compiler, as the app is built, so that a value it wrongly keeps fails a test.
   transform: {
+    // Libraries have no class names or worklets that a test runs, and compile sooner without them.
+    '/node_modules/.*\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+    // With React Compiler, as the app is built, so that a value it wrongly keeps fails a test.
     '\\.[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
     ],
   },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
