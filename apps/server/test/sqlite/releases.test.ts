@@ -13,10 +13,10 @@ const RELEASES = readdirSync(FOLDER).flatMap((name) => /^(.*)\.sqlite$/.exec(nam
 /** A recorded answer, but for what the changelog says has changed. */
 function carriedOver(body, answers) {
   const recorded = (shareCode) => answers.find((a) => a.body?.shareCode === shareCode).body;
-  // Those releases listed a mark as paid even when the person had come to owe more.
+  // Before 0.3.0, a list could keep counting someone who had come to owe more than they paid.
   const paidInFull = ({ participants, shares }) =>
     participants.filter((p, seat) => p.paid && p.paidCents >= shares[seat].totalCents).length;
-  if (body.bills) {
+  if (body.bills?.some((row) => !('settled' in row))) {
     const recount = (row) => row.paidCount && paidInFull(recorded(row.shareCode));
     return { ...body, bills: body.bills.map((row) => ({ ...row, paidCount: recount(row) })) };
   }
