@@ -8,8 +8,8 @@ import { openModel, ort } from './runtime';
 /** Filled in by the build. */
 declare const ASSETS: Assets;
 
-/** Each takes a core and about 100 MB. */
-const MAX_LINE_WORKERS = 3;
+/** Each takes a core, and memory for a runtime and a model of its own. */
+const MAX_LINE_WORKERS = 4;
 /** Lines are looked for in a copy of this area, so that a long receipt keeps its detail. */
 const SEARCH_PIXELS = 960 * 720;
 /** A thumbnail's print is found more surely when it is a little larger. */

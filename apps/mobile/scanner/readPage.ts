@@ -10,7 +10,17 @@ const PARTIAL_SHARE = 0.3;
 const SURE = 0.85;
 
 /** To tell which way is up, the starts of a few lines are read both ways, a round at a time. */
-const SAMPLE = { width: 256, perRound: 3, atMost: 12, clearLead: 1.5, minClarity: 0.4 };
+const SAMPLE = {
+  width: 256,
+  perRound: 4,
+  atMost: 12,
+  /** A mean clarity that print reaches only when it is upright. */
+  onlyUpright: 0.85,
+  /** The lead in summed clarity that settles it otherwise. */
+  clearLead: 1.5,
+  /** Below this mean, neither way up is print. */
+  minClarity: 0.4,
+};
 /** In line heights: the length of two or three rows. */
 const FEW_LINES = 25;
 
@@ -51,8 +61,9 @@ async function survey(models: Models, photo: ImageBitmap): Promise<Survey> {
   while (count < samples.length && Math.abs(asIs - flipped) < SAMPLE.clearLead) {
     const sample = samples.slice(count, count + SAMPLE.perRound);
     asIs += await clarityAt(sample, 0);
-    flipped += await clarityAt(sample, 180);
     count += sample.length;
+    if (asIs > SAMPLE.onlyUpright * count) break;
+    flipped += await clarityAt(sample, 180);
   }
   const clarity = Math.max(asIs, flipped) / Math.max(1, count);
   return {
