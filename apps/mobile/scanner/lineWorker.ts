@@ -46,7 +46,7 @@ function decode(odds: Float32Array): LineText {
 }
 
 const lineReader = {
-  async open(runtime: ArrayBuffer, model: ArrayBuffer, characters: string): Promise<void> {
+  async open(runtime: WebAssembly.Module, model: ArrayBuffer, characters: string): Promise<void> {
     alphabet = ['', ...characters.trimEnd().split('\n'), ' '];
     session = await openModel(runtime, model);
   },

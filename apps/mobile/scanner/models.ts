@@ -64,9 +64,14 @@ export async function loadModels(onDownload: (share: number) => void): Promise<M
   const wanted = [ASSETS.runtime, ASSETS.detection, ASSETS.recognition, ASSETS.characters];
   const total = wanted.reduce((sum, { size }) => sum + size, 0);
   let received = 0;
-  const [runtime, detection, recognition, characters] = (await Promise.all(
-    wanted.map((asset) => download(asset, (count) => onDownload((received += count) / total))),
-  )) as [ArrayBuffer, ArrayBuffer, ArrayBuffer, ArrayBuffer];
+  const get = (asset: Asset): Promise<ArrayBuffer> =>
+    download(asset, (count) => onDownload((received += count) / total));
+  const [runtime, detection, recognition, characters] = await Promise.all([
+    get(ASSETS.runtime).then((bytes) => WebAssembly.compile(bytes)),
+    get(ASSETS.detection),
+    get(ASSETS.recognition),
+    get(ASSETS.characters),
+  ]);
 
   const length = Math.min(MAX_LINE_WORKERS, navigator.hardwareConcurrency);
   const alphabet = new TextDecoder().decode(characters);

@@ -28,6 +28,9 @@ function bundle(entry: string, define: Record<string, string> = {}): Uint8Array 
     minify: true,
     format: 'esm',
     target: 'safari16.4',
+    // The runtime's loader is ours, and holds branches for Node that a browser never takes.
+    conditions: ['onnxruntime-web-use-extern-wasm'],
+    external: ['module', 'worker_threads', 'node:*'],
     write: false,
   });
   return outputFiles[0]!.contents;
@@ -35,14 +38,15 @@ function bundle(entry: string, define: Record<string, string> = {}): Uint8Array 
 
 mkdirSync(folder, { recursive: true });
 const runtime = readFileSync(locate('onnxruntime-web/ort-wasm-simd-threaded.wasm'));
+const LOADER = JSON.stringify(emit('loader', 'js', bundle('../loader.ts')).name);
 const assets: Assets = {
   runtime: emit('runtime', 'wasm', runtime),
   detection: emit('detection', 'onnx', slim(fromModels('ch_PP-OCRv4_det_infer.onnx'))),
   recognition: emit('recognition', 'onnx', slim(fromModels('ch_PP-OCRv4_rec_infer.onnx'))),
   characters: emit('characters', 'txt', fromModels('ppocr_keys_v1.txt')),
-  lineWorker: emit('lines', 'js', bundle('../lineWorker.ts')),
+  lineWorker: emit('lines', 'js', bundle('../lineWorker.ts', { LOADER })),
 };
 writeFileSync(
   join(folder, WORKER_NAME),
-  bundle('../worker.ts', { ASSETS: JSON.stringify(assets) }),
+  bundle('../worker.ts', { LOADER, ASSETS: JSON.stringify(assets) }),
 );
