@@ -1,6 +1,6 @@
 import type { LiveBill } from '@receipt-splitting/client';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { billKeys, viewerHosts } from '@/api/bills';
 import { createId } from '@/api/client';
 import { createEditForm, type EditForm } from '@/forms/editForm';
@@ -94,7 +94,8 @@ export function useEditor(shareCode: string, live: LiveBill): Editor | null | un
     return () => void (wanted = false);
   }, [live, loaded, locale, opened, shareCode]);
 
-  useEffect(() => {
+  // Ahead of the children's effects: one of them adds a scan, which the sync must see as a change.
+  useLayoutEffect(() => {
     const stop = editor?.sync.start();
     // The list shows a draft's title and total, which its last write may yet change.
     return () =>
