@@ -26,7 +26,10 @@ for (const engine of ['WebKit', 'Firefox'] as const) {
     // The recogniser's start can hold up the timer that lifts a new screen's guard on taps.
     await host.driver.wait(() => host.driver.executeScript(UNGUARDED));
     await host.tap('Choose a photo');
-    await host.driver.wait(async () => (await host.driver.getCurrentUrl()).endsWith('/edit'), 90_000);
+    await host.driver.wait(
+      async () => (await host.driver.getCurrentUrl()).endsWith('/edit'),
+      90_000,
+    );
     await host.expectText('$42.12');
   });
 }
