@@ -27,8 +27,8 @@ export default defineConfig({
       ssr.config.build.emptyOutDir = false;
       await builder.build(ssr);
       const built = (name) => resolve(ssr.config.root, ssr.config.build.outDir, name);
-      const { LANGUAGES } = await import(pathToFileURL(built('render.mjs')).href);
-      for (const { file } of LANGUAGES) writeFileSync(built(file.name), file.text);
+      const { WORDS_FILES } = await import(pathToFileURL(built('render.mjs')).href);
+      for (const { path, file } of WORDS_FILES) writeFileSync(built(path), JSON.stringify(file));
     },
   },
   environments: {
@@ -39,7 +39,10 @@ export default defineConfig({
       resolve: { noExternal: true },
       build: {
         target: 'node20',
-        rolldownOptions: { input: 'src/render.tsx', output: { entryFileNames: 'render.mjs' } },
+        rolldownOptions: {
+          input: 'src/render.tsx',
+          output: { entryFileNames: 'render.mjs', codeSplitting: false },
+        },
       },
     },
   },

@@ -1,7 +1,21 @@
+import type { Catalogue } from '@receipt-splitting/words';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
-const CAMERA_REASON = 'Photograph a receipt to read its items.';
+declare const __filename: string;
+
+// Expo compiles this file, but not what it imports.
+const fromWords = (path: string) =>
+  requireTypeScript(`@receipt-splitting/words/${path}`, __filename);
+const LANGUAGES: string[] = fromWords('languages').LANGUAGES;
+
+/** Why the app asks for the camera and for photos. Only iOS shows such reasons. */
+function permissionTexts(language: string): Record<string, string> {
+  const { camera, photos } = (fromWords(`languages/${language}`).default as Catalogue).common
+    .permission;
+  return { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos };
+}
 
 const {
   API_URL,
@@ -48,8 +62,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((code) => [code, { ios: permissionTexts(code) }])),
   ios: {
     bundleIdentifier: APP_ID,
+    infoPlist: permissionTexts('en'),
     usesAppleSignIn: Boolean(host),
     associatedDomains: host ? [`applinks:${host}`, `webcredentials:${host}`] : undefined,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
@@ -83,22 +99,14 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },
     ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Choose a photo of a receipt to read its items.',
-        cameraPermission: CAMERA_REASON,
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
       { image: './assets/icon.png', imageWidth: 160, backgroundColor: '#2D6A4F' },

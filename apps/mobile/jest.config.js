@@ -27,7 +27,10 @@ const project = (platform) => ({
     // With React Compiler, as the app is built, so that a value it wrongly keeps fails a test.
     '\\.[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      {
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     ],
   },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],

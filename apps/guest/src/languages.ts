@@ -1,30 +1,25 @@
 // Only the server's half of the page imports this. A browser fetches one language, as data.
 import type { Catalogue } from '@receipt-splitting/words';
-import en from '@receipt-splitting/words/en';
+import { LANGUAGES, loadCatalogue, nameOfLanguage } from '@receipt-splitting/words/languages';
+import type { WordsFile } from './pageData';
 
-const CATALOGUES: Record<string, Catalogue> = { en };
-
-interface Language {
-  code: string;
-  /** Only the sections that the page uses. */
-  catalogue: Partial<Catalogue>;
-  /** Named after its contents, so that it is cached for good. */
-  file: { name: string; text: string };
+function sectionsUsed({ refusal, table, pay, breakdown, guest }: Catalogue): Partial<Catalogue> {
+  return { refusal, table, pay, breakdown, guest };
 }
 
-async function languageOf([code, whole]: [string, Catalogue]): Promise<Language> {
-  const { refusal, table, pay, breakdown, guest } = whole;
-  const catalogue = { refusal, table, pay, breakdown, guest };
-  const text = JSON.stringify(catalogue);
-  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
-  const name = `assets/words-${code}-${new DataView(digest).getUint32(0).toString(36)}.json`;
-  return { code, catalogue, file: { name, text } };
-}
+const catalogues = (await Promise.all(LANGUAGES.map(loadCatalogue))).map(sectionsUsed);
+const names = LANGUAGES.map(nameOfLanguage);
+// Each file names the others, so all are named after the contents of all, and cached for good.
+const contents = new TextEncoder().encode(JSON.stringify([LANGUAGES, names, catalogues]));
+const stamp = new DataView(await crypto.subtle.digest('SHA-256', contents)).getUint32(0);
 
-export const LANGUAGES: Language[] = await Promise.all(Object.entries(CATALOGUES).map(languageOf));
+const languages = LANGUAGES.map((code, index) => ({
+  code,
+  name: names[index]!,
+  path: `assets/words-${code}-${stamp.toString(36)}.json`,
+}));
 
-/** The reader's language if there is a catalogue for it, and otherwise the first. */
-export function languageFor(locale: string): Language {
-  const [wanted] = locale.toLowerCase().split('-');
-  return LANGUAGES.find(({ code }) => code === wanted) ?? LANGUAGES[0]!;
-}
+export const WORDS_FILES = languages.map(({ code, path }, index) => {
+  const file: WordsFile = { catalogue: catalogues[index]!, languages };
+  return { code, path, file };
+});

@@ -1,12 +1,13 @@
 import type { LiveBill } from '@receipt-splitting/client';
 import type { UnsplitView } from '@receipt-splitting/core';
-import { createWords, type Catalogue, type Words } from '@receipt-splitting/words';
+import { createWords, type Words } from '@receipt-splitting/words';
 import { hydrate, render, type VNode } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
+import { LanguagesContext } from './components/common/LanguagePicker';
 import { GuestPage } from './GuestPage';
 import { useLiveState } from './hooks/useLiveState';
 import { WordsContext } from './hooks/useWords';
-import type { PageData } from './pageData';
+import type { LanguageLink, PageData, WordsFile } from './pageData';
 import { isSignedIn } from './platform/account';
 import { connect, followPageLifecycle, nextTask } from './platform/connection';
 import { loadIdentity } from './platform/identity';
@@ -18,9 +19,13 @@ interface Props {
   live: LiveBill;
   displaced: boolean;
   storageBlocked: boolean;
+  firstWords: Words;
+  languages: LanguageLink[];
 }
 
-function LivePage({ live, displaced, storageBlocked }: Props): VNode {
+function LivePage({ live, displaced, storageBlocked, firstWords, languages }: Props): VNode {
+  const [words, setWords] = useState(firstWords);
+  const [choices] = useState({ languages, setWords });
   const state = useLiveState(live);
   const [unsure, setUnsure] = useState(displaced);
   useEffect(
@@ -28,10 +33,19 @@ function LivePage({ live, displaced, storageBlocked }: Props): VNode {
     [displaced, live],
   );
   useEffect(() => void (state.outdated && reloadUnlessJustDone()), [state.outdated]);
-  return <GuestPage state={state} live={live} unsure={unsure} storageBlocked={storageBlocked} />;
+  return (
+    <WordsContext.Provider value={words}>
+      <LanguagesContext.Provider value={choices}>
+        <GuestPage state={state} live={live} unsure={unsure} storageBlocked={storageBlocked} />
+      </LanguagesContext.Provider>
+    </WordsContext.Provider>
+  );
 }
 
-async function takeOver(bill: UnsplitView, displaced: boolean, words: Words): Promise<void> {
+async function takeOver(
+  bill: UnsplitView,
+  props: Omit<Props, 'live' | 'storageBlocked'>,
+): Promise<void> {
   const page = document.getElementById('page')!;
   const identity = loadIdentity(bill.shareCode);
   // A browser that has lost its token is a new guest, whoever the server drew the page for.
@@ -41,9 +55,7 @@ async function takeOver(bill: UnsplitView, displaced: boolean, words: Words): Pr
   dispatchEvent(new Event('page-drawing'));
   if (stranger) page.replaceChildren();
   (stranger ? render : hydrate)(
-    <WordsContext.Provider value={words}>
-      <LivePage live={live} displaced={displaced} storageBlocked={!identity.durable} />
-    </WordsContext.Provider>,
+    <LivePage live={live} storageBlocked={!identity.durable} {...props} />,
     page,
   );
   followPageLifecycle(live);
@@ -52,7 +64,7 @@ async function takeOver(bill: UnsplitView, displaced: boolean, words: Words): Pr
 }
 
 /** `early/main.ts` calls this, with the words of the page's language. */
-export async function start(catalogue: Partial<Catalogue>): Promise<void> {
+export async function start({ catalogue, languages }: WordsFile): Promise<void> {
   void loadTypeface();
   const {
     bill,
@@ -63,5 +75,6 @@ export async function start(catalogue: Partial<Catalogue>): Promise<void> {
   // Someone who is already a guest here stays that guest.
   if (!bill.viewerId && !displaced && (await isSignedIn()))
     return location.replace(`/bills/${bill.shareCode}`);
-  await takeOver(bill, displaced, createWords(catalogue, locale, document.documentElement.lang));
+  const firstWords = createWords(catalogue, locale, document.documentElement.lang);
+  await takeOver(bill, { displaced, firstWords, languages });
 }

@@ -1,6 +1,6 @@
 import type { KeptTap, routeOf } from '@receipt-splitting/client';
 import type { UnsplitView } from '@receipt-splitting/core';
-import type { Failure } from '@receipt-splitting/words';
+import type { Catalogue, Failure } from '@receipt-splitting/words';
 
 /** What the server drew the page from. It comes with the page, so the browser starts from the same. */
 export interface PageData {
@@ -12,6 +12,19 @@ export interface PageData {
   problem?: Failure;
   /** The browser's language, for amounts and percents. */
   locale: string;
+}
+
+export interface LanguageLink {
+  code: string;
+  name: string;
+  /** Of its `WordsFile`. */
+  path: string;
+}
+
+/** One language's words for the page, and where to find the others. */
+export interface WordsFile {
+  catalogue: Partial<Catalogue>;
+  languages: LanguageLink[];
 }
 
 /** What a tap on each of the first rows would do, for a finger that is ahead of the script. */

@@ -2,15 +2,16 @@ import { keepTap, restingState, routeOf, type LiveBill } from '@receipt-splittin
 import { createItemRows } from '@receipt-splitting/client/table';
 import { decideAsDiner, reckon, type BillView } from '@receipt-splitting/core';
 import { createWords, errorText, type Words } from '@receipt-splitting/words';
+import { bestLanguage } from '@receipt-splitting/words/languages';
 import { renderToString } from 'preact-render-to-string';
 import { GuestPage } from './GuestPage';
 import { WordsContext } from './hooks/useWords';
 import icon from './icon.svg?inline';
-import { languageFor } from './languages';
+import { WORDS_FILES } from './languages';
 import type { EarlyTaps, PageData } from './pageData';
 import { MessageScreen } from './screens/MessageScreen';
 
-export { LANGUAGES } from './languages';
+export { WORDS_FILES } from './languages';
 
 /** More than a finger can reach before the script arrives. Any other row's tap waits for it. */
 const EARLY_ROWS = 24;
@@ -38,13 +39,20 @@ interface Rendering {
   taps: EarlyTaps | object;
 }
 
-/** The server's entry: the page's first screen as HTML, which `main.tsx` takes over. */
-export function renderPage({ bill: stored, displaced, problem, locale }: PageData): Rendering {
-  const { code, catalogue, file } = languageFor(locale);
-  const words = createWords(catalogue, locale, code);
+/**
+ * The server's entry: the page's first screen as HTML, which `main.tsx` takes over.
+ * `wanted` holds the reader's language tags, the best first.
+ */
+export function renderPage(
+  { bill: stored, displaced, problem, locale }: PageData,
+  wanted: string[],
+): Rendering {
+  const language = bestLanguage(wanted);
+  const { path, file } = WORDS_FILES.find(({ code }) => code === language)!;
+  const words = createWords(file.catalogue, locale, language);
   const bill = stored && { ...stored, ...reckon(stored) };
   return {
-    language: code,
+    language,
     head: renderToString(
       <>
         <title>{words.say('guest.title')}</title>
@@ -55,7 +63,7 @@ export function renderPage({ bill: stored, displaced, problem, locale }: PageDat
           as="fetch"
           crossorigin="anonymous"
           id="words"
-          href={import.meta.env.BASE_URL + file.name}
+          href={import.meta.env.BASE_URL + path}
         />
       </>,
     ),

@@ -13,6 +13,7 @@ import { ToastLayer } from '@/components/global/ToastLayer';
 import { useFontsReady } from '@/config/fonts';
 import { LocaleContext, usableLocale } from '@/hooks/useLocale';
 import '@/i18n';
+import { useLanguageReady } from '@/i18n/useLanguageReady';
 import { steerSignIns } from '@/navigation/linking';
 import { Navigation } from '@/navigation/Navigation';
 import { restoreSession } from '@/store/session';
@@ -22,9 +23,11 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root(): ReactElement | null {
   const fontsReady = useFontsReady();
-  const locale = usableLocale(useLocales());
+  const deviceLocales = useLocales();
+  const locale = usableLocale(deviceLocales);
+  const languageReady = useLanguageReady(deviceLocales);
   const [restored, setRestored] = useState(false);
-  const ready = restored && fontsReady;
+  const ready = restored && fontsReady && languageReady;
 
   useEffect(() => {
     void restoreSession()

@@ -10,9 +10,9 @@ const SCRIPT = `document.title = '<style>';${' '.repeat(2000)}`;
 const HASHED = `/static/main-${'0a'.repeat(16)}.js`;
 const STYLE = 'body{margin:0}';
 const FILES = {
-  'guest/index.html': `<script type="module">${SCRIPT}</script><style>${STYLE}</style><p><!--page--></p><script type="application/json" id="data"><!--data--></script>`,
+  'guest/index.html': `<html lang="<!--language-->"><script type="module">${SCRIPT}</script><style>${STYLE}</style><p><!--page--></p><script type="application/json" id="data"><!--data--></script>`,
   'guest/render.mjs':
-    'export const renderPage = ({ locale }) => ({ page: `drawn in ${locale}`, taps: {} })',
+    'export const renderPage = ({ locale }, wanted) => ({ page: `drawn in ${locale}`, language: wanted.join(), taps: {} })',
   'guest/assets/font.woff2': 'font',
   'app/index.html': '<div id="root"></div>',
   'app/static/main.js': 'start()',
@@ -87,6 +87,17 @@ test('the page is drawn in the browser’s first language', async () => {
     const page = await app.inject({ url: '/b/x', headers: { 'accept-language': accepted } });
     expect(page.body).toContain(`<p>drawn in ${locale}</p>`);
   }
+});
+
+test('the page is offered a guest’s own choice of language, then the browser’s by weight', async () => {
+  const { app } = await startWithPages();
+  const headers = {
+    'accept-language': 'en;q=0.5,nl-BE,de;q=0,fr;q=0.9',
+    cookie: 'a=b; language=hi',
+  };
+  const page = await app.inject({ url: '/b/x', headers });
+  expect(page.body).toContain('lang="hi,nl-BE,fr,en"');
+  expect(page.body).toContain('drawn in nl-BE');
 });
 
 test.each([

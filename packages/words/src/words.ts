@@ -4,12 +4,22 @@ import type { Catalogue, Key, Reason, Values } from './keys';
 export interface Words {
   /** The reader's own, for amounts and dates. Its language may not be the catalogue's. */
   locale: string;
+  /** The catalogue's. */
+  language: string;
   say(key: Key, values?: Values): string;
   /** "Ana, Ben and Pat", or with `disjunction`, "Ana, Ben or Pat". */
   list(parts: string[], type?: Intl.ListFormatType): string;
+  /** With the months in the language being read, and in the order of the reader's region. */
+  date(day: Date, options: Intl.DateTimeFormatOptions): string;
 }
 
 type Section = { [name: string]: Section | string | undefined };
+
+/** The reader's locale, put into a language: "en-GB" in German is "de-GB". */
+function localeIn(language: string, locale: string): string {
+  if (locale.split('-')[0] === language) return locale;
+  return language + (/^\w+(?:-\w{4})?(-[a-z]{2}|-\d{3})\b/i.exec(locale)?.[1] ?? '');
+}
 
 /** The catalogue needs only the sections that are used. */
 export function createWords(
@@ -32,12 +42,14 @@ export function createWords(
 
   return {
     locale,
+    language,
     say: (key, values = {}) =>
       (find(key) ?? pluralOf(key, Number(values.count)) ?? key).replace(
         /\{\{(\w+)\}\}/g,
         (_, name: string) => String(values[name]),
       ),
     list: (parts, type) => new Intl.ListFormat(language, { type }).format(parts),
+    date: (day, options) => day.toLocaleDateString(localeIn(language, locale), options),
   };
 }
 

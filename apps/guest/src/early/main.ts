@@ -11,7 +11,7 @@ function loadPage(attempt: number): void {
     import(/* @vite-ignore */ addressOf('script') + (attempt ? `?${attempt}` : '')),
     fetch(addressOf('words')).then((answer) => (answer.ok ? answer.json() : Promise.reject())),
   ]).then(
-    ([page, catalogue]) => (page as typeof import('../main')).start(catalogue),
+    ([page, words]) => (page as typeof import('../main')).start(words),
     () => setTimeout(loadPage, RETRY_MS, attempt + 1),
   );
 }

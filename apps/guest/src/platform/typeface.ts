@@ -11,8 +11,11 @@ function rowPlaces(): string {
  * first layout, and its files would share a slow network with the page.
  */
 export async function loadTypeface(): Promise<void> {
+  // The title is in the page's language, so only that language's script is fetched.
   await Promise.allSettled(
-    [400, 600].map((weight) => document.fonts.load(`${weight} 1em Poppins`)),
+    [400, 600].map((weight) =>
+      document.fonts.load(`${weight} 1em Poppins, PoppinsHindi`, document.title),
+    ),
   );
   const { classList } = document.body;
   const before = rowPlaces();

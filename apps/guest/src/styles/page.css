@@ -41,6 +41,9 @@
   .section-label {
     @apply text-caption font-semibold uppercase tracking-widest text-muted;
   }
+  .section-label:lang(hi) {
+    letter-spacing: 0;
+  }
   /* It never wraps, so a narrow screen caps its size, and a long one is smaller. */
   .large-amount {
     @apply whitespace-nowrap font-semibold leading-tight;

@@ -15,7 +15,8 @@ h1,
 h2,
 a,
 button,
-input {
+input,
+select {
   font: inherit;
   color: inherit;
   text-decoration: none;

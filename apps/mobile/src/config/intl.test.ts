@@ -1,20 +1,18 @@
 // Hermes has only these.
 const HERMES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+const full = Intl;
 globalThis.Intl = Object.fromEntries(HERMES.map((name) => [name, Intl[name]]));
 require('./intl');
+const { LANGUAGES, loadCatalogue } = require('@receipt-splitting/words/languages');
 
-test.each([
-  ['en', 'Ana and Ben', 'other'],
-  ['de', 'Ana und Ben', 'other'],
-  ['de-AT', 'Ana und Ben', 'other'],
-  ['es', 'Ana y Ben', 'other'],
-  ['fr', 'Ana et Ben', 'one'],
-  ['hi', 'Ana और Ben', 'one'],
-])('%s has its own lists and plurals', (language, list, zero) => {
-  expect(new Intl.ListFormat(language).format(['Ana', 'Ben'])).toBe(list);
-  expect([0, 1, 2].map((count) => new Intl.PluralRules(language).select(count))).toEqual([
-    zero,
-    'one',
-    'other',
-  ]);
+const sample = (intl, language) => ({
+  list: new intl.ListFormat(language).format(['Ana', 'Ben']),
+  plurals: [0, 1, 2].map((count) => new intl.PluralRules(language).select(count)),
+  currency: new intl.DisplayNames(language, { type: 'currency' }).of('CHF'),
+});
+
+test.each(LANGUAGES)('%s brings its own lists, plurals and currency names', async (language) => {
+  await loadCatalogue(language);
+  expect(Intl.ListFormat).not.toBe(full.ListFormat);
+  expect(sample(Intl, language)).toEqual(sample(full, language));
 });

@@ -1,9 +1,8 @@
-// Hermes lacks these. Its own Intl formats numbers and dates; ListFormat matches by Intl.Locale.
+// Hermes lacks these. Its own Intl formats numbers and dates; the polyfills match by Intl.Locale.
+// The data for any other language comes with that language's catalogue.
 import '@formatjs/intl-locale/polyfill.js';
+import '@formatjs/intl-displaynames/polyfill.js';
+import '@formatjs/intl-displaynames/locale-data/en.js';
 import '@formatjs/intl-listformat/polyfill.js';
 import '@formatjs/intl-listformat/locale-data/en.js';
-import '@formatjs/intl-listformat/locale-data/de.js';
-import '@formatjs/intl-listformat/locale-data/es.js';
-import '@formatjs/intl-listformat/locale-data/fr.js';
-import '@formatjs/intl-listformat/locale-data/hi.js';
 import 'intl-pluralrules';

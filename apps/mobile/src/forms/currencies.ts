@@ -1,8 +1,6 @@
 import { CURRENCY_CODES } from '@receipt-splitting/core';
-import currencyNames from '@/i18n/en/currencyNames.json';
 
 const CODES: readonly string[] = CURRENCY_CODES;
-const NAMES: Record<string, string | undefined> = currencyNames;
 const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'INR'];
 
 /** Regions whose currency's code does not start with the region's own, or is one of several. */
@@ -36,8 +34,12 @@ export function defaultCurrency({ currencyCode, regionCode }: DeviceLocale): str
   return listed?.[0] ?? CODES.find((code) => code.startsWith(regionCode)) ?? 'USD';
 }
 
-/** Names come from a table because Hermes has no `Intl.DisplayNames`. */
-export const currencyName = (code: string): string => NAMES[code] ?? code;
+const namers: Record<string, Intl.DisplayNames> = {};
+
+export function currencyName(code: string, language: string): string {
+  namers[language] ??= new Intl.DisplayNames(language, { type: 'currency' });
+  return namers[language].of(code) ?? code;
+}
 
 const fold = (text: string) =>
   text
@@ -46,10 +48,10 @@ const fold = (text: string) =>
     .toLowerCase();
 
 /** Matching codes: an exact code first, then the chosen currency and the common ones. */
-export function searchCurrencies(query: string, chosen: string): string[] {
+export function searchCurrencies(query: string, chosen: string, language: string): string[] {
   const wanted = fold(query.trim());
   const exact = CODES.filter((code) => fold(code) === wanted);
   return [...new Set([...exact, chosen, ...COMMON, ...CODES])].filter((code) =>
-    fold(`${code} ${currencyName(code)}`).includes(wanted),
+    fold(`${code} ${currencyName(code, language)}`).includes(wanted),
   );
 }

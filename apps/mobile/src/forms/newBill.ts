@@ -18,7 +18,7 @@ const DAY_STARTS_AT = 4;
 function titlesOn(when: Date, words: Words): string[] {
   const day = new Date(when);
   day.setHours(when.getHours() - DAY_STARTS_AT);
-  const date = day.toLocaleDateString(words.locale, { day: 'numeric', month: 'short' });
+  const date = words.date(day, { day: 'numeric', month: 'short' });
   return MEALS.map(([meal]) => words.say(`editor.newBill.${meal}`, { date }));
 }
 

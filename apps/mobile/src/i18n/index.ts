@@ -2,6 +2,7 @@ import { createWords, errorText as wordError, type Failure } from '@receipt-spli
 import en from '@receipt-splitting/words/en';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { useLanguage } from './language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,18 +13,21 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en },
   defaultNS: 'common',
   initAsync: false,
   interpolation: { escapeValue: false },
 });
 
-// For the parts that a list repeats, where mounting `useTranslation` costs a tenth of each row.
-// The language is set once, above, so they have no change to follow.
-export const billText = i18next.getFixedT(null, 'bill');
+// React Compiler keeps what the two below return. The tabs, which stay mounted through a change of
+// language, must draw with hooks instead. Every other screen mounts afresh: see `InLanguage`.
+
+/** For the rows of the editor, where mounting `useTranslation` costs a tenth of each. */
 export const editorText = i18next.getFixedT(null, 'editor');
 
 /** A refused call or reading, in the app's language. */
 export function errorText(failure: Failure): string {
-  return wordError(createWords(en, 'en'), failure);
+  const { catalogue, shown } = useLanguage.getState();
+  return wordError(createWords(catalogue, shown, shown), failure);
 }

@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardTaps } from '@/components/common';
+import { InLanguage } from '@/i18n/InLanguage';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { useSession } from '@/store/session';
 import { later } from './later';
@@ -22,6 +23,7 @@ const BreakdownScreen = later('BreakdownScreen');
 const SignedIn = createNativeStackNavigator<SignedInRoutes>();
 const SignedOut = createNativeStackNavigator<SignedOutRoutes>();
 const OWN_HEADER = { headerShown: false };
+const inLanguage = ({ children }: { children: ReactNode }) => <InLanguage>{children}</InLanguage>;
 
 /** Each stack has its own container. Only the signed-in one reads links: see `steerSignIns`. */
 export function Navigation(): ReactElement {
@@ -38,7 +40,7 @@ export function Navigation(): ReactElement {
     return (
       <NavigationContainer key="signed-out" {...shared}>
         <StatusBar style="auto" />
-        <SignedOut.Navigator screenOptions={OWN_HEADER}>
+        <SignedOut.Navigator screenOptions={OWN_HEADER} screenLayout={inLanguage}>
           <SignedOut.Screen name="SignIn" component={SignInScreen} />
         </SignedOut.Navigator>
       </NavigationContainer>
@@ -49,12 +51,14 @@ export function Navigation(): ReactElement {
       <StatusBar style="light" />
       <SignedIn.Navigator screenOptions={OWN_HEADER}>
         <SignedIn.Screen name="Tabs" component={Tabs} />
-        <SignedIn.Screen name="NewBill" component={NewBillScreen} />
-        <SignedIn.Screen name="Scan" component={ScanScreen} />
-        <SignedIn.Screen name="EditItems" component={EditItemsScreen} />
-        <SignedIn.Screen name="Share" component={ShareScreen} />
-        <SignedIn.Screen name="BillLive" component={BillLiveScreen} />
-        <SignedIn.Screen name="Breakdown" component={BreakdownScreen} />
+        <SignedIn.Group screenLayout={inLanguage}>
+          <SignedIn.Screen name="NewBill" component={NewBillScreen} />
+          <SignedIn.Screen name="Scan" component={ScanScreen} />
+          <SignedIn.Screen name="EditItems" component={EditItemsScreen} />
+          <SignedIn.Screen name="Share" component={ShareScreen} />
+          <SignedIn.Screen name="BillLive" component={BillLiveScreen} />
+          <SignedIn.Screen name="Breakdown" component={BreakdownScreen} />
+        </SignedIn.Group>
       </SignedIn.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import staticFiles from '@fastify/static';
 import type { UnsplitView } from '@receipt-splitting/core';
 import type { Failure } from '@receipt-splitting/words';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 import { lookUpBill } from '../bills/access';
 import { reportError } from '../http/errors';
 import type { Routes } from '../services';
@@ -21,21 +22,28 @@ interface Subject {
 interface Renderer {
   renderPage(
     data: Subject & { locale: string },
+    wantedLanguages: string[],
   ): Record<'language' | 'head' | 'page' | 'noScript', string> & { taps: object };
 }
 
 const RELOAD_AFTER_SECONDS = 5;
 const PLACEHOLDERS = /<!--(\w+)-->/g;
 /** A language with its script and region: every tag of this form is one that `Intl` accepts. */
-const FIRST_LANGUAGE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
+const LOCALE = /^[a-z]{2,3}(?:-[a-z]{4})?(?:-[a-z]{2}|-\d{3})?(?![a-z\d])/i;
 
-function localeOf({ headers }: FastifyRequest): string {
-  return FIRST_LANGUAGE.exec(headers['accept-language'] ?? '')?.[0] ?? 'en';
+/** `viewer` says whose screen to draw. It proves nothing, and shows nothing that the link does not. */
+function cookieOf({ headers }: FastifyRequest, name: 'viewer' | 'language'): string | undefined {
+  return new RegExp(`(?:^|; )${name}=([^;]+)`).exec(headers.cookie ?? '')?.[1];
 }
 
-/** Whose screen to draw. It proves nothing, and shows nothing that the link does not. */
-function rememberedViewer({ headers }: FastifyRequest): string | undefined {
-  return /(?:^|; )viewer=([^;]+)/.exec(headers.cookie ?? '')?.[1];
+/** Amounts follow the browser's first language. The words follow a guest's own choice before it. */
+function readerOf(request: FastifyRequest): { locale: string; wanted: string[] } {
+  const accepted = new Negotiator(request).languages();
+  const chosen = cookieOf(request, 'language');
+  return {
+    locale: LOCALE.exec(accepted[0] ?? '')?.[0] ?? 'en',
+    wanted: chosen ? [chosen, ...accepted] : accepted,
+  };
 }
 
 const embedded = (value: object): string => JSON.stringify(value).replaceAll('<', '\\u003c');
@@ -69,8 +77,9 @@ export const guestPage: Routes = async (app, { services }) => {
 
   function sendPage(request: FastifyRequest, reply: FastifyReply, subject: Subject): FastifyReply {
     if (!renderer) throw notBuilt('The guest page');
-    const data = { ...subject, locale: localeOf(request) };
-    const { taps, ...markup } = renderer.renderPage(data);
+    const { locale, wanted } = readerOf(request);
+    const data = { ...subject, locale };
+    const { taps, ...markup } = renderer.renderPage(data, wanted);
     const parts = { ...markup, taps: embedded(taps), data: embedded(data) };
     return reply
       .type('text/html; charset=utf-8')
@@ -89,7 +98,7 @@ export const guestPage: Routes = async (app, { services }) => {
   app.get('/b/:shareCode', { errorHandler }, async (request, reply) => {
     const stored = await lookUpBill(services, request);
     if (!stored) return sendPage(request, reply.code(404), { bill: null });
-    const remembered = rememberedViewer(request);
+    const remembered = cookieOf(request, 'viewer');
     const viewerId = stored.bill.participants.find(({ id }) => id === remembered)?.id ?? null;
     const shareUrl = services.shareUrl(stored.bill.shareCode);
     return sendPage(request, reply, {

@@ -1,5 +1,4 @@
 import type { Reason, Values } from '@receipt-splitting/words';
-import english from '@receipt-splitting/words/en/clientRefusals';
 
 interface Details {
   code: string;
@@ -10,7 +9,7 @@ interface Details {
   claimedBy?: string;
 }
 
-/** A refused or failed call. A screen words it by its reason; the message is English. */
+/** A refused or failed call. A screen words it by its reason; the message is the server's. */
 export class ApiError extends Error {
   /** The HTTP status, or 0 when the server did not answer. */
   readonly status: number;
@@ -32,8 +31,8 @@ export class ApiError extends Error {
   }
 }
 
-const ownError = (status: number, code: string, reason: keyof typeof english): ApiError =>
-  new ApiError(status, { code, reason, message: english[reason] });
+const ownError = (status: number, code: string, reason: Reason): ApiError =>
+  new ApiError(status, { code, reason });
 
 export const unreachable = (): ApiError => ownError(0, 'unreachable', 'unreachable');
 

@@ -169,12 +169,8 @@ function settlingLines({ bill, words, money, person }: Context): AmountLine[] {
   return [...shares, ...payments];
 }
 
-function dateOf(time: string, { locale }: Words): string {
-  return new Date(time).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+function dateOf(time: string, words: Words): string {
+  return words.date(new Date(time), { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
 /** One person's total, line by line. Null if they are not on the bill. */

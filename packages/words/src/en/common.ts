@@ -57,5 +57,12 @@ export default {
     save: 'Save changes',
     saved: 'Changes saved',
     signOut: 'Sign out',
+    language: 'Language',
+    deviceLanguage: 'Same as this device',
+    languageFailed: 'Couldn’t change the language. Check your connection and try again.',
+  },
+  permission: {
+    camera: 'Photograph a receipt to read its items.',
+    photos: 'Choose a photo of a receipt to read its items.',
   },
 } as const;

@@ -6,6 +6,10 @@ export default {
   close: 'Close',
   offline: 'You’re offline. Claiming is paused until the connection returns.',
   forgetful: 'This browser won’t remember you. Keep the page open until you’re done.',
+  language: {
+    label: 'Language',
+    failed: 'Couldn’t load that language. Check your connection, or reload the page.',
+  },
   message: {
     loading: 'Opening the bill',
     notFound: 'Bill not found',

@@ -1,5 +1,5 @@
 import { checkText, LIMITS, type User } from '@receipt-splitting/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveAccount } from '@/api/account';
@@ -28,10 +28,13 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const offline = useConnection((state) => state.offline);
   const save = useSaveAccount();
-  const { control, handleSubmit, formState, setFocus, reset } = useForm({
+  const { control, handleSubmit, formState, setFocus, reset, trigger } = useForm({
     values: fieldsOf(user),
     resetOptions: { keepDirtyValues: true },
   });
+  // A field's error is kept as text, so a new language, which brings a new `t`, words it again.
+  const { isSubmitted } = formState;
+  useEffect(() => void (isSubmitted && trigger()), [t, isSubmitted, trigger]);
   // Only what was edited here is sent: another device may have changed the other field.
   const { displayName: nameEdited, defaultPayHandle: handleEdited } = formState.dirtyFields;
   const submit = handleSubmit(({ displayName, defaultPayHandle }) =>

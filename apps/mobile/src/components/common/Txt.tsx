@@ -23,7 +23,7 @@ const VARIANTS = {
   body: { size: 'text-body', weight: 'regular', tone: 'ink' },
   small: { size: 'text-small', weight: 'regular', tone: 'ink' },
   caption: { size: 'text-caption', weight: 'regular', tone: 'ink' },
-  section: { size: 'text-caption uppercase tracking-widest', weight: 'bold', tone: 'muted' },
+  section: { size: 'text-caption uppercase', weight: 'bold', tone: 'muted' },
 } as const;
 
 export interface TxtProps extends TextProps {
@@ -38,6 +38,10 @@ function leftToRight(text: ReactNode): ReactNode {
   return typeof text === 'string' && /[\u2068\u200f]/.test(text) ? `\u200e${text}` : text;
 }
 
+/** Capitals are spaced out. A script without them, such as Devanagari, would fall apart. */
+const trackingOf = (text: ReactNode): string =>
+  typeof text === 'string' && text.toUpperCase() === text.toLowerCase() ? '' : 'tracking-widest';
+
 export function Txt({
   variant = 'body',
   tone,
@@ -47,9 +51,10 @@ export function Txt({
   ...rest
 }: TxtProps): ReactElement {
   const look = VARIANTS[variant];
+  const tracking = variant === 'section' ? trackingOf(children) : '';
   return (
     <Text
-      className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${TONES[tone ?? look.tone]} ${className}`}
+      className={`${look.size} ${tracking} ${WEIGHTS[weight ?? look.weight]} ${TONES[tone ?? look.tone]} ${className}`}
       {...rest}
     >
       {leftToRight(children)}

@@ -1,4 +1,5 @@
 import type { BillSummary } from '@receipt-splitting/core';
+import { errorText } from '@receipt-splitting/words';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, View } from 'react-native';
@@ -7,7 +8,7 @@ import { useBillList, type BillRole } from '@/api/bills';
 import { PillButton, Spinner, StateNotice, Txt } from '@/components/common';
 import { usePalette } from '@/hooks/usePalette';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
-import { errorText } from '@/i18n';
+import { useWords } from '@/hooks/useWords';
 import { useConnection } from '@/store/connection';
 import { BillRow } from './BillRow';
 import { FloatingAdd } from './FloatingAdd';
@@ -20,6 +21,7 @@ interface BillListProps {
 
 export function BillList({ billRole, onOpen, onNew }: BillListProps): ReactElement {
   const { t } = useTranslation();
+  const words = useWords();
   const palette = usePalette();
   const offline = useConnection((state) => state.offline);
   const list = useBillList(billRole);
@@ -44,7 +46,7 @@ export function BillList({ billRole, onOpen, onNew }: BillListProps): ReactEleme
       <StateNotice
         icon={ExclamationTriangleIcon}
         title={t('dashboard.loadFailed')}
-        message={errorText(list.error)}
+        message={errorText(words, list.error)}
         actionLabel={t('retry')}
         onAction={retry}
       />

@@ -1,10 +1,11 @@
 import { formatAmount, type BillSummary } from '@receipt-splitting/core';
+import type { Words } from '@receipt-splitting/words';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { CheckIcon, LockClosedIcon, PencilIcon, UsersIcon } from 'react-native-heroicons/outline';
 import { IconBadge, Txt } from '@/components/common';
-import { useLocale } from '@/hooks/useLocale';
+import { useWords } from '@/hooks/useWords';
 
 const STAGES = {
   draft: { icon: PencilIcon, tone: 'warning' },
@@ -13,10 +14,10 @@ const STAGES = {
   settled: { icon: CheckIcon, tone: 'muted' },
 } as const;
 
-function shortDate(iso: string, locale: string): string {
+function shortDate(iso: string, words: Words): string {
   const date = new Date(iso);
   const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(locale, { month: 'short', day: 'numeric', year });
+  return words.date(date, { month: 'short', day: 'numeric', year });
 }
 
 interface BillRowProps {
@@ -27,8 +28,8 @@ interface BillRowProps {
 
 export function BillRow({ bill, hosted, onOpen }: BillRowProps): ReactElement {
   const { t } = useTranslation(['common', 'table', 'host']);
-  const locale = useLocale();
-  const money = (cents: number): string => formatAmount(cents, bill.currency, locale);
+  const words = useWords();
+  const money = (cents: number): string => formatAmount(cents, bill.currency, words.locale);
   const { paidCount, payerCount, toCollectCents, shareCents, owedCents, dueCents } = bill;
   const stage = bill.settled ? 'settled' : bill.status;
   const stageName = t(`dashboard.status.${stage}`);
@@ -50,7 +51,7 @@ export function BillRow({ bill, hosted, onOpen }: BillRowProps): ReactElement {
   const tally =
     payerCount > 0 ? t('table:paidTally', { paidCount, payerCount }) : t('dashboard.nobodyOwes');
   const progress = stage === 'draft' ? t('dashboard.resume') : tally;
-  const day = shortDate(bill.createdAt, locale);
+  const day = shortDate(bill.createdAt, words);
   const date = status === stageName ? day : `${stageName} · ${day}`;
   const total = money(showsShare ? shareCents : bill.totalCents);
   const whole = showsShare && t('dashboard.ofTotal', { amount: money(bill.totalCents) });

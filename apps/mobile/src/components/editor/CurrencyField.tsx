@@ -5,6 +5,7 @@ import { ChevronDownIcon } from 'react-native-heroicons/outline';
 import { Glyph, Txt } from '@/components/common';
 import { currencyName } from '@/forms/currencies';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { CurrencySheet } from './CurrencySheet';
 
 interface CurrencyFieldProps {
@@ -14,6 +15,7 @@ interface CurrencyFieldProps {
 
 export function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactElement {
   const { t } = useTranslation('editor');
+  const { language } = useWords();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
   return (
@@ -23,7 +25,7 @@ export function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactEle
       </Txt>
       <Pressable
         role="button"
-        aria-label={t('currency.current', { code: value, name: currencyName(value) })}
+        aria-label={t('currency.current', { code: value, name: currencyName(value, language) })}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -33,7 +35,7 @@ export function CurrencyField({ value, onChange }: CurrencyFieldProps): ReactEle
         <Txt weight="bold" tone="accent">
           {value}
         </Txt>
-        <Txt className="flex-1">{currencyName(value)}</Txt>
+        <Txt className="flex-1">{currencyName(value, language)}</Txt>
         <Glyph icon={ChevronDownIcon} color={palette.muted} size={20} />
       </Pressable>
       {open && (

@@ -6,8 +6,8 @@ import { BanknotesIcon } from 'react-native-heroicons/outline';
 import { CheckCircleIcon } from 'react-native-heroicons/solid';
 import { Glyph, Sheet, TextField, Txt } from '@/components/common';
 import { currencyName, searchCurrencies } from '@/forms/currencies';
-import { useLocale } from '@/hooks/useLocale';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 
 /** A steady height keeps the search field still while the matches thin out. */
 const LIST = { height: 400, flexShrink: 1 };
@@ -20,10 +20,10 @@ interface CurrencySheetProps {
 
 export function CurrencySheet({ chosen, onChoose, onClose }: CurrencySheetProps): ReactElement {
   const { t } = useTranslation('editor');
-  const locale = useLocale();
+  const { locale, language } = useWords();
   const palette = usePalette();
   const [query, setQuery] = useState('');
-  const matches = searchCurrencies(query, chosen);
+  const matches = searchCurrencies(query, chosen, language);
   return (
     <Sheet
       visible
@@ -59,7 +59,7 @@ export function CurrencySheet({ chosen, onChoose, onClose }: CurrencySheetProps)
         renderItem={({ item: code }) => (
           <Pressable
             role="radio"
-            aria-label={`${code}, ${currencyName(code)}`}
+            aria-label={`${code}, ${currencyName(code, language)}`}
             aria-checked={code === chosen}
             onPress={() => onChoose(code)}
             className={`mb-2 min-h-16 flex-row items-center gap-3 rounded-card border px-4 py-2 active:opacity-70 ${code === chosen ? 'border-accent bg-tint' : 'border-divider'}`}
@@ -70,7 +70,7 @@ export function CurrencySheet({ chosen, onChoose, onClose }: CurrencySheetProps)
             <View className="flex-1">
               <Txt weight="bold">{code}</Txt>
               <Txt variant="caption" tone="muted">
-                {currencyName(code)}
+                {currencyName(code, language)}
               </Txt>
             </View>
             {code === chosen && <Glyph icon={CheckCircleIcon} color={palette.accent} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAccount } from '@/api/account';
 import { AccountActions } from '@/components/account/AccountActions';
+import { LanguageSetting } from '@/components/account/LanguageSetting';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { Avatar, Frame, Txt } from '@/components/common';
 
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement | null {
           </Txt>
           <ProfileForm user={user} />
         </View>
+        <LanguageSetting />
         <AccountActions user={user} />
       </ScrollView>
     </Frame>
