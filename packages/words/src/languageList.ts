@@ -9,6 +9,10 @@ interface Entry {
 
 const ENTRIES = {
   en: { name: 'English', load: async () => ({ default: english }) },
+  de: { name: 'Deutsch', load: () => import('./languages/de') },
+  es: { name: 'Español', load: () => import('./languages/es') },
+  fr: { name: 'Français', load: () => import('./languages/fr') },
+  hi: { name: 'हिन्दी', load: () => import('./languages/hi') },
 } satisfies Record<string, Entry>;
 
 /** A language's code, which is also the name of its file. */
