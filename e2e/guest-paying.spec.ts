@@ -103,6 +103,7 @@ test('a treat, the split and a comp show, and the breakdown prints on one page',
   await sam.emulateMedia({ media: 'print' });
   await expect(sam.getByRole('button')).toHaveCount(0);
   await expect(sam.locator('#frame')).toBeHidden();
+  await sam.screenshot({ path: test.info().outputPath('record.png'), fullPage: true });
   const pdf = await sam.pdf({ path: test.info().outputPath('record.pdf') });
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
