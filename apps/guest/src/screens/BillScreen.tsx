@@ -39,7 +39,7 @@ export function BillScreen({ bill, state, live, storageBlocked, onJoin }: Props)
         action={<HeadCountButton count={headCount(bill)} />}
         footer={<BillFooter {...view} storageBlocked={storageBlocked} onOpen={openPerson} />}
       >
-        {!claiming && <BillLead bill={bill} alerts={alerts} live={live} onJoin={onJoin} />}
+        {!claiming && <BillLead {...view} onJoin={onJoin} />}
         {/* Someone with no entry of their own has come to look a name up. */}
         {!bill.viewerId && people}
         <ItemList {...view} onOpen={openItem} />

@@ -1,12 +1,5 @@
-import type { LiveState } from '@receipt-splitting/client';
-import {
-  noticeOf,
-  personRow,
-  totalFor,
-  type ItemRow,
-  type RowAlert,
-} from '@receipt-splitting/client/table';
-import { isolateName, type BillView } from '@receipt-splitting/core';
+import { noticeOf, personRow, totalFor } from '@receipt-splitting/client/table';
+import { isolateName } from '@receipt-splitting/core';
 import type { Key } from '@receipt-splitting/words';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -16,12 +9,9 @@ import { Note } from '../common/Note';
 import { PillButton } from '../common/PillButton';
 import { OfflineBanner } from './OfflineBanner';
 import { PaidChip } from './PaidChip';
+import type { BillProps } from './billProps';
 
-interface Props {
-  bill: BillView;
-  rows: ItemRow[];
-  alerts: Map<string, RowAlert>;
-  state: LiveState;
+interface Props extends BillProps {
   storageBlocked: boolean;
   onOpen: (participantId: string) => void;
 }

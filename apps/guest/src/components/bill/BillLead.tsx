@@ -1,16 +1,12 @@
-import type { LiveBill } from '@receipt-splitting/client';
-import { noticeOf, paymentOf, switchesOf, type RowAlert } from '@receipt-splitting/client/table';
-import type { BillView } from '@receipt-splitting/core';
+import { noticeOf, paymentOf, switchesOf } from '@receipt-splitting/client/table';
 import type { VNode } from 'preact';
 import { useWords } from '../../hooks/useWords';
 import { Note } from '../common/Note';
 import { PillButton } from '../common/PillButton';
 import { PaymentCard } from './PaymentCard';
+import type { BillProps } from './billProps';
 
-interface Props {
-  bill: BillView;
-  alerts: Map<string, RowAlert>;
-  live: LiveBill;
+interface Props extends BillProps {
   onJoin: () => void;
 }
 

@@ -1,25 +1,17 @@
-import type { LiveBill, LiveState } from '@receipt-splitting/client';
 import {
   createRowFilter,
   filtersFor,
   progressOf,
   type ItemFilter,
-  type ItemRow,
-  type RowAlert,
 } from '@receipt-splitting/client/table';
-import type { BillView } from '@receipt-splitting/core';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { useWords } from '../../hooks/useWords';
 import { Segments } from '../common/Segments';
 import { ItemCard } from './ItemCard';
+import type { BillProps } from './billProps';
 
-interface Props {
-  bill: BillView;
-  rows: ItemRow[];
-  alerts: Map<string, RowAlert>;
-  state: LiveState;
-  live: LiveBill;
+interface Props extends BillProps {
   onOpen: (itemId: string) => void;
 }
 

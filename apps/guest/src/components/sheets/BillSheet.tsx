@@ -1,6 +1,4 @@
-import type { LiveBill, LiveState } from '@receipt-splitting/client';
-import { breakdownOf, type ItemRow, type RowAlert } from '@receipt-splitting/client/table';
-import type { BillView } from '@receipt-splitting/core';
+import { breakdownOf } from '@receipt-splitting/client/table';
 import type { VNode } from 'preact';
 import { useCallback } from 'preact/hooks';
 import { useWords } from '../../hooks/useWords';
@@ -8,6 +6,7 @@ import { Sheet } from '../common/Sheet';
 import { ItemDetails } from './ItemDetails';
 import { LeaveQuestion, RenameForm } from './OwnEntry';
 import { PersonDetails } from './PersonDetails';
+import type { BillProps } from '../bill/billProps';
 
 /** What the sheet shows, and the item or person that it is about. */
 export interface Topic {
@@ -15,13 +14,8 @@ export interface Topic {
   id: string;
 }
 
-interface Props {
+interface Props extends BillProps {
   topic: Topic;
-  bill: BillView;
-  rows: ItemRow[];
-  alerts: Map<string, RowAlert>;
-  state: LiveState;
-  live: LiveBill;
   onChange: (topic: Topic | null) => void;
 }
 
