@@ -20,7 +20,7 @@ const test = base.extend<{ webDir: string }>({
     rmSync(webDir, { recursive: true });
   },
   server: async ({ webDir }, provide) => {
-    const server = await startServer({}, 'ignore', join(webDir, 'server/main.js'));
+    const server = await startServer({}, 'ignore', [], join(webDir, 'server/main.js'));
     await provide(server);
     await server.dispose();
   },

@@ -28,7 +28,7 @@ const icons = {
 };
 // Keeps the parser and the live bill out of the web build's first load. See metro.config.js.
 const siblings = {
-  packages: /^@receipt-splitting\/(core|client)$/,
+  packages: /^@receipt-splitting\/(core|client|client\/table)$/,
   locate: (sibling, name) => [`${sibling}#${name}`, name],
 };
 
