@@ -109,6 +109,18 @@ test('after a lock and an unlock, the host claims for themself again', async ({
   await expectTotals(bill, [700, 0]);
 });
 
+test('giving someone a line of several shows what it would cost them first', async ({
+  seedBill,
+  openHost,
+}) => {
+  const bill = await seedBill(ROUND);
+  await seat(bill, { Ben: {} });
+  const host = await openHost(bill);
+  await press(host, 'Options for Margarita');
+  await item(host.getByRole('dialog'), 'Ben').click();
+  await expect(host.getByRole('group', { name: 'Ben, +$48.00' })).toBeVisible();
+});
+
 test('a tap in a silent outage is kept across a reload, and saved', async ({
   seedBill,
   openHost,

@@ -2,10 +2,10 @@ import {
   applyEvents,
   claimsByItem,
   decide,
+  extrasByItem,
+  itemLines,
   nameKey,
-  splitItem,
   type BillView,
-  type Claim,
   type Item,
   type ItemInput,
 } from '@receipt-splitting/core';
@@ -29,11 +29,18 @@ export function reshapedItems(bill: BillView, items: ItemInput[]): Item[] {
   });
 }
 
-function movesPortions(item: Item, claims: Claim[], next: Item, nextClaims: Claim[]): boolean {
+/** What each claim on an item costs, after the item's discounts. */
+function costsOf(bill: BillView, item: Item): number[] {
+  const claims = bill.claims.filter(({ itemId }) => itemId === item.id);
+  const extras = extrasByItem(bill.items, bill.adjustments).get(item.id);
+  const lines = itemLines(item, claims, extras).slice(0, claims.length);
+  return lines.map(({ cents, discountCents }) => cents - discountCents);
+}
+
+function movesCosts(bill: BillView, item: Item, saved: BillView, next: Item): boolean {
   if (next.quantity === item.quantity) return false;
-  const before = splitItem(item, claims).cents;
-  const after = splitItem(next, nextClaims).cents;
-  return claims.some((_, place) => Math.abs(after[place]! - before[place]!) > 1);
+  const after = costsOf(saved, next);
+  return costsOf(bill, item).some((cents, place) => Math.abs(after[place]! - cents) > 1);
 }
 
 export function claimChanges(bill: BillView, contents: TypedContents): ClaimChange[] {
@@ -41,7 +48,7 @@ export function claimChanges(bill: BillView, contents: TypedContents): ClaimChan
   const decision = decide(bill, actor, { type: 'setContents', contents }, new Date().toISOString());
   if (!decision.ok) return [];
   const saved = applyEvents(bill, decision.events);
-  const [before, after] = [claimsByItem(bill.claims), claimsByItem(saved.claims)];
+  const before = claimsByItem(bill.claims);
 
   return reshapedItems(bill, contents.items).flatMap((item) => {
     const claims = before.get(item.id);
@@ -55,6 +62,6 @@ export function claimChanges(bill: BillView, contents: TypedContents): ClaimChan
     });
     if (!next) return change('dropped');
     if (nameKey(next.name) !== nameKey(item.name)) return change('renamed');
-    return movesPortions(item, claims, next, after.get(item.id) ?? []) ? change('moved') : [];
+    return movesCosts(bill, item, saved, next) ? change('moved') : [];
   });
 }

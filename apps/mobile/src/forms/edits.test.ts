@@ -94,6 +94,14 @@ describe('another round', () => {
     expect(contents.items).toEqual([dish('a', 900 * (quantity + 1), quantity + 1)]);
     expect(claimChanges(bill, contents).map(({ kind }) => kind)).toEqual(kinds);
   });
+
+  test('on a comped dish asks, since the comp would then cover both', () => {
+    const adjustments = [{ id: 'comp', kind: 'discount', cents: 900, itemIds: ['a'] }];
+    const bill = billWith({ items: [dish('a', 900, 1)], adjustments }, claim('ann', null));
+    const form = formOf(bill);
+    form.change(oneMore('a'));
+    expect(claimChanges(bill, read(form).contents)).toMatchObject([{ kind: 'moved' }]);
+  });
 });
 
 test('a bill paid after midnight is last night’s dinner', () => {

@@ -199,7 +199,17 @@ export const claim = {
       .optional()
       .describe('Absent keeps a count already stated, and null clears it'),
     share: z.boolean().optional().describe('Mark the item shared in the same step'),
-    ifLeft: z.boolean().optional().describe('409 if too few units are left for the count'),
+    ifLeft: z
+      .boolean()
+      .optional()
+      .describe(
+        '409 if too few units are left for the count or, without one, unless the line is shared and uncounted',
+      ),
+    ifPriceCents: z
+      .int()
+      .min(0)
+      .optional()
+      .describe('409 for a new claim if the line has another price'),
   }),
 };
 

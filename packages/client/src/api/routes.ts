@@ -15,7 +15,7 @@ export function routeOf(command: BillCommand): [method: Method, path: string, bo
       return [
         'PUT',
         claim,
-        { portions: command.portions, share: command.share, ifLeft: command.ifLeft },
+        { ...command, type: undefined, itemId: undefined, participantId: undefined },
       ];
     case 'unclaim':
       return ['DELETE', claim];

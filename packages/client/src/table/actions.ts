@@ -20,6 +20,9 @@ export function payerAction(
   const isParty = person?.isViewer || payerId === viewerId;
   if (!person || !viewerId || (payerId ? !isParty : person.isViewer)) return null;
 
+  // Once the payer has paid, ending the link would ask for that money again: the host can.
+  if (bill.participants.some(({ id, paidCents }) => id === payerId && paidCents)) return null;
+
   const command = { type: 'setPayer', participantId, payerId: payerId ? null : viewerId } as const;
   const key = !payerId ? 'payFor' : person.isViewer ? 'payMyOwn' : 'stopPayingFor';
   return allows(bill, command)

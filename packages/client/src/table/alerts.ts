@@ -53,7 +53,9 @@ function alertOf(bill: BillView, row: ItemRow, refused: RefusedTap, words: Words
   const actor = { participantId: bill.viewerId, signedIn: false };
   const asIfOpen = { ...bill, status: 'open' as const };
   const now = isDinerCommand(command) ? decideAsDiner(asIfOpen, actor, command) : null;
-  if (now?.ok && (now.events.length === 0 || isContest(refused))) ended.add(refused);
+  const overtaken = now?.ok === false && now.refusal.reason === 'tapOvertaken';
+  if (now?.ok ? now.events.length === 0 || isContest(refused) : overtaken && isContest(refused))
+    ended.add(refused);
   if (ended.has(refused)) return null;
 
   if (isContest(refused)) {

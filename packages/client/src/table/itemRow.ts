@@ -200,9 +200,17 @@ export function buildRow(source: RowSource, context: RowContext): ItemRow {
     portions: portions === 1 ? null : portions,
   });
   const takesOne = several && (counted || !shared);
-  const take = takesOne ? count(1) : { type: 'claim' as const, ...target };
+  const take: DinerCommand = {
+    type: 'claim',
+    ...target,
+    ...(takesOne && { portions: 1 }),
+    ...(several && { ifLeft: true }),
+    ifPriceCents: item.priceCents,
+  };
   const free = taken < quantity || (shared && !counted);
-  const each = money(Math.round(item.priceCents / quantity));
+  const each = money(
+    Math.round((item.priceCents - (source.extras?.discountCents ?? 0)) / quantity),
+  );
   const price = money(item.priceCents);
   const names = chips.map((chip) => chip.name);
   if (hidden) names.push(words.say('table.row.others', { count: hidden }));

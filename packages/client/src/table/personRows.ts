@@ -48,7 +48,8 @@ function rowAt(bill: BillView, seat: number, words: Words): PersonRow {
   const notes = [
     entry.payerId && words.say('table.person.coveredBy', { name: people.get(entry.payerId)!.name }),
     guests.length > 0 && words.say('table.person.with', { names: words.list(guests) }),
-    standing === 'short' && words.say('table.person.stillDue', gap),
+    standing === 'short' &&
+      words.say(entry.withdrawn ? 'table.unassigned' : 'table.person.stillDue', gap),
     standing === 'over' && words.say('table.person.owedBack', gap),
     entry.treated && words.say('table.person.treated'),
   ].filter(Boolean);

@@ -237,6 +237,7 @@ describe('paying', () => {
     ]);
     expect(offer(after(locked, link('kim', 'sam')), 'kim')).toBe('Stop paying for Kim');
     expect(offer(after(locked, link('sam', 'kim')), 'sam')).toBe('Pay for myself');
+    expect(offer(after(locked, link('sam', 'kim'), pay('kim')), 'sam')).toBeUndefined();
   });
 
   test('a reminder has the balance, the handle and the link', () => {

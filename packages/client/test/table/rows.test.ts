@@ -31,6 +31,20 @@ describe('a line of several', () => {
     expect(samOwes(after(dropped, rowOf(dropped, 'drinks').tap))).toBe(1200);
   });
 
+  test('nor does an undone "We shared it" leave the next tap with every unit', () => {
+    const bill = after(dinner(), claim('drinks', 'kim', { share: true }));
+    const dropped = after(bill, rowOf(bill, 'drinks', 'kim').tap);
+    expect(samOwes(after(dropped, rowOf(dropped, 'drinks').tap))).toBe(1200);
+  });
+
+  test.each([
+    ['someone has counted since', claim('drinks', 'kim', { portions: 1 })],
+    ['the sharers have gone since', { type: 'unclaim', itemId: 'drinks', participantId: 'kim' }],
+  ])('a stale tap to join the sharers takes nothing if %s', (_, meanwhile) => {
+    const seen = after(dinner(), claim('drinks', 'kim', { share: true }));
+    expect(() => after(seen, meanwhile, rowOf(seen, 'drinks').tap)).toThrow('tapOvertaken');
+  });
+
   test('on a shared line with no counts, a tap joins the sharers', () => {
     const bill = after(dinner(), claim('drinks', 'kim', { share: true }));
     expect(samOwes(after(bill, rowOf(bill, 'drinks').tap))).toBe(2400);
@@ -45,6 +59,11 @@ describe('a line of several', () => {
     const { all } = rowOf(bill, 'drinks').units.controls;
     expect([all.label, samOwes(after(bill, all.command))]).toEqual(['The rest', 3600]);
   });
+});
+
+test('a stale tap does not claim the dish that has taken its row', () => {
+  const items = [{ id: 'nachos', name: 'Lobster', quantity: 1, priceCents: 9000 }];
+  expect(() => after(dinner({ items }), rowOf(dinner(), 'nachos').tap)).toThrow('tapOvertaken');
 });
 
 describe('alerts', () => {

@@ -11,7 +11,8 @@ export interface Actor {
 export type Command =
   /**
    * `share` marks the item shared in the same step. Absent `portions` keeps a stated count.
-   * `ifLeft` refuses a count for which too few units are left.
+   * `ifLeft` refuses a count for which too few units are left and, without a count, a new claim on a
+   * line that is not shared whole. `ifPriceCents` refuses a new claim on a line at another price.
    */
   | {
       type: 'claim';
@@ -20,6 +21,7 @@ export type Command =
       portions?: number | null;
       share?: boolean;
       ifLeft?: boolean;
+      ifPriceCents?: number;
     }
   | { type: 'unclaim'; itemId: string; participantId: string }
   | { type: 'setShared'; itemId: string; shared: boolean }

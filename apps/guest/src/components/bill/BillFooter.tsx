@@ -44,7 +44,7 @@ function TotalBar({ bill, rows, alerts, state, onOpen }: Props): VNode | null {
   };
   const warning =
     naming('guest.bill.notSavedYet', state.unsavedItemIds) ||
-    naming('guest.bill.checkTaps', alerts);
+    (bill.status === 'open' && naming('guest.bill.checkTaps', alerts));
   const party =
     viewer.standing === 'covered'
       ? viewer.note

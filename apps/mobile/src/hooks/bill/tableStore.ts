@@ -45,7 +45,8 @@ export interface Table {
   follow: () => () => void;
   /** Runs a command from a row, with haptics. An item's refusal shows on its row, any other as a toast. */
   tap: (command: BillCommand | null | undefined) => void;
-  claimFor: (participantId: string) => void;
+  /** Null is the viewer. */
+  claimFor: (participantId: string | null) => void;
   setFilter: (filter: ItemFilter) => void;
 }
 

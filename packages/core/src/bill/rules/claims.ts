@@ -19,6 +19,13 @@ export function leavesUnits(item: Pick<Item, 'quantity'>, { portions }: Claim): 
   return portions !== null && portions < item.quantity;
 }
 
+/** The tap was made on a row that has since come to mean something else. */
+function isOvertaken(item: Item, others: Claim[], command: CommandOf<'claim'>): boolean {
+  const { ifPriceCents = item.priceCents, ifLeft, portions } = command;
+  const sharedWhole = item.shared && others.every((other) => other.portions === null);
+  return ifPriceCents !== item.priceCents || (!!ifLeft && portions === undefined && !sharedWhole);
+}
+
 export function claim(bill: Bill, command: CommandOf<'claim'>): Decision {
   const { item, claims } = findLine(bill, command.itemId);
   if (!item) return noSuchItem();
@@ -26,6 +33,7 @@ export function claim(bill: Bill, command: CommandOf<'claim'>): Decision {
 
   const own = claims.find((other) => other.participantId === command.participantId);
   const others = claims.filter((other) => other !== own);
+  if (!own && isOvertaken(item, others, command)) return refuse('conflict', 'tapOvertaken');
   const openToAll = item.shared || command.share === true;
   if (others[0] && !openToAll) {
     const claimedBy = uniqueNames(bill.participants).get(others[0].participantId)!;
@@ -44,12 +52,11 @@ export function claim(bill: Bill, command: CommandOf<'claim'>): Decision {
 }
 
 /**
- * Removes some of an item's claims. The mark that counting units gave it goes with the last of
- * them: on a line left marked shared, the next tap would take every unit.
+ * Removes some of an item's claims. A line of several loses its shared mark with the last of them,
+ * or the next tap would take every unit.
  */
 function release(item: Item, claims: Claim[], going: Claim[]): BillEvent[] {
-  const counted = item.quantity > 1 && going.some(({ portions }) => portions !== null);
-  const unmark = counted && going.length === claims.length;
+  const unmark = item.quantity > 1 && going.length > 0 && going.length === claims.length;
   return [...going.map(claimRemoved), ...(unmark ? sharing(item, false) : [])];
 }
 

@@ -1,9 +1,10 @@
-import type { ItemRow, Person } from '@receipt-splitting/client/table';
+import { effectsOf, type ItemRow, type Person } from '@receipt-splitting/client/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar, PillButton, Sheet, Txt } from '@/components/common';
-import { useTable } from '@/hooks/bill/useTable';
+import { useTable, useTableView } from '@/hooks/bill/useTable';
+import { Effects } from '../Effects';
 import { PersonChoice } from '../people/PersonChoice';
 import { CountStepper } from './CountStepper';
 
@@ -40,8 +41,11 @@ export function ItemSheet({ row, choosable, offline, onClose }: ItemSheetProps):
   const everyone = participantIds.length === choosable.length;
   const counted = new Map(row.allChips().map((chip) => [chip.id, chip]));
 
+  const bill = useTableView((view) => view.bill);
+  const command = { type: 'setClaimers', itemId: row.id, participantIds } as const;
+
   function save(): void {
-    if (changes.size > 0) tap({ type: 'setClaimers', itemId: row.id, participantIds });
+    if (changes.size > 0) tap(command);
     onClose();
   }
 
@@ -49,7 +53,7 @@ export function ItemSheet({ row, choosable, offline, onClose }: ItemSheetProps):
     <Sheet
       visible
       scrolls={false}
-      title={words.say('table.row.whoHad', { name: row.name })}
+      title={words.say('table.row.whoHad', { name: row.title })}
       onClose={onClose}
     >
       <ScrollView className="shrink" contentContainerClassName="gap-2">
@@ -72,6 +76,18 @@ export function ItemSheet({ row, choosable, offline, onClose }: ItemSheetProps):
           />
         ))}
       </ScrollView>
+      {row.units && choosable.length > 0 && (
+        // Of one height, so that the people above stay put while they are ticked.
+        <ScrollView className="h-32 shrink-0 grow-0" contentContainerClassName="gap-2">
+          {changes.size > 0 ? (
+            <Effects lines={effectsOf(bill, command, words)} />
+          ) : (
+            <Txt variant="small" tone="muted">
+              {t('item.severalHint')}
+            </Txt>
+          )}
+        </ScrollView>
+      )}
       {row.portions && (
         <View className="flex-row items-center gap-2">
           <Txt className="min-w-0 flex-1">

@@ -48,7 +48,7 @@ export function RemoveSheet({
       visible
       scrolls={false}
       icon={UserMinusIcon}
-      title={t('remove.title', { name })}
+      title={t(heir ? 'remove.mergeTitle' : 'remove.title', { name })}
       onClose={onClose}
     >
       <ScrollView className="shrink" contentContainerClassName="gap-2">

@@ -7,6 +7,7 @@ import { LockClosedIcon } from 'react-native-heroicons/outline';
 import { PillButton, Sheet, TextField, Txt } from '@/components/common';
 import { useCommand } from '@/hooks/bill/useCommand';
 import { useTable, useTableView } from '@/hooks/bill/useTable';
+import { useLastBill } from '@/hooks/editor/useLastBill';
 import { errorText } from '@/i18n';
 import { Effects } from '../Effects';
 import { Refusal } from '../Refusal';
@@ -19,12 +20,13 @@ interface LockSheetProps {
 
 /** Follows the bill while it is open, since someone may claim the rest in the meantime. */
 export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
-  const { t } = useTranslation(['bill', 'refusal']);
+  const { t } = useTranslation(['bill', 'editor', 'refusal']);
   const { live, words } = useTable();
   const { bill, offline } = useTableView((view) => view);
   const { title, sentences, asksForHandle, effects, choices } = lockPrompt(bill, words);
   const { send, pending, error } = useCommand(live, onClose);
   const [handle, setHandle] = useState('');
+  const lastHandle = useLastBill(bill.shareCode, asksForHandle && !handle)?.payHandle;
   const [fault, setFault] = useState<string>();
   const [chosen, setChosen] = useState<string>();
 
@@ -64,6 +66,13 @@ export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
             }}
           />
         )}
+        {lastHandle ? (
+          <PillButton
+            variant="plain"
+            label={t('editor:handle.last', { handle: lastHandle })}
+            onPress={() => setHandle(lastHandle)}
+          />
+        ) : null}
         {effects.length > 0 && (
           <>
             <Txt variant="section">{t('live.ifSplit')}</Txt>

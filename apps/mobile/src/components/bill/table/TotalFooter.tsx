@@ -24,6 +24,8 @@ function ClaimedBar(): ReactElement {
   );
 }
 
+const AT_THE_FOOT = { variant: 'plain', className: '-mb-3 -mr-3 -mt-1' } as const;
+
 interface TotalFooterProps {
   onOpen: (participantId: string) => void;
   onAskToLock: (moved: boolean) => void;
@@ -33,7 +35,7 @@ interface TotalFooterProps {
 export function TotalFooter({ onOpen, onAskToLock, onAddTip }: TotalFooterProps): ReactElement {
   const { t } = useTranslation('bill');
   const palette = usePalette();
-  const { words } = useTable();
+  const { words, claimFor } = useTable();
   const { subjectId, standIn, hosting, locked, offersTip, label, amount, news, caveat } =
     useTableView(({ bill, subject, hosting, locked, offline }) => {
       const total = totalFor(bill, subject?.id ?? null, words);
@@ -43,7 +45,7 @@ export function TotalFooter({ onOpen, onAskToLock, onAddTip }: TotalFooterProps)
         caveat: total?.caveat,
         news: [noticeOf(bill, words), ...(total?.switches ?? [])].filter(Boolean).join(' '),
         subjectId: subject?.id,
-        standIn: !subject?.isViewer,
+        standIn: subject?.isViewer ? undefined : subject?.name,
         hosting,
         locked,
         offersTip: hosting && !offline && awaitsTip(bill),
@@ -86,16 +88,23 @@ export function TotalFooter({ onOpen, onAskToLock, onAddTip }: TotalFooterProps)
       </View>
       {!locked && (
         <View className="min-h-4 flex-row items-center gap-2">
-          <Txt variant="caption" tone="muted" className="min-w-0 flex-1">
-            {caveat}
+          <Txt
+            variant="caption"
+            weight={standIn ? 'bold' : 'regular'}
+            tone={standIn ? 'warning' : 'muted'}
+            className="min-w-0 flex-1"
+          >
+            {standIn ? t('claimFor.warning', { name: standIn }) : caveat}
           </Txt>
-          {offersTip && (
+          {standIn && (
             <PillButton
-              variant="plain"
-              label={t('live.addTip')}
-              onPress={onAddTip}
-              className="-mb-3 -mr-3 -mt-1"
+              {...AT_THE_FOOT}
+              label={t('claimFor.done')}
+              onPress={() => claimFor(null)}
             />
+          )}
+          {offersTip && !standIn && (
+            <PillButton {...AT_THE_FOOT} label={t('live.addTip')} onPress={onAddTip} />
           )}
         </View>
       )}
