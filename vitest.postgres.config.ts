@@ -1,11 +1,10 @@
 import { defineConfig } from 'vitest/config';
-import base from './vitest.config.ts';
+import { serverTests } from './vitest.config.ts';
 
 /** The server's tests again, on a throwaway PostgreSQL, with those that need one. */
 export default defineConfig({
   test: {
-    ...base.test,
-    include: ['apps/server/**/*.test.ts'],
+    ...serverTests,
     exclude: ['**/node_modules/**', 'apps/server/test/sqlite/**'],
     globalSetup: 'apps/server/test/postgres/setup.ts',
   },

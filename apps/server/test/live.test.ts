@@ -46,7 +46,11 @@ test('a room hears each change once, in order, and nothing of repeats or other b
     [4, 'item.changed'],
     [5, 'bill.deleted'],
   ]);
-  expect(await bill.read()).toEqual({ code: 'bill_not_found', message: 'Bill not found' });
+  expect(await bill.read()).toEqual({
+    code: 'bill_not_found',
+    reason: 'billNotFound',
+    message: 'Bill not found',
+  });
 });
 
 test('heartbeats carry the stored version, even of a write that the room missed', async () => {

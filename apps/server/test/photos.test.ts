@@ -144,6 +144,12 @@ test('a photo is stored upright and without metadata', async () => {
   expect([width, height, exif]).toEqual([20, 40, undefined]);
 });
 
+test('a WebP is taken too', async () => {
+  const { send, read } = await openBill();
+  await send('/photos', { bytes: await picture(12).webp().toBuffer() });
+  expect(await read('/photo')).toMatchObject({ format: 'jpeg', width: 12 });
+});
+
 test('a 50-megapixel photo fits in the decoder’s memory', async () => {
   const { send, read } = await openBill();
   const bytes = await picture(8160, 6120).withMetadata({ orientation: 6 }).jpeg().toBuffer();

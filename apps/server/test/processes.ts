@@ -2,14 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createApi, createLiveBill } from '@receipt-splitting/client';
-import { beforeAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { startServer } from '../../../e2e/support/server';
 import { CONTENTS, eventually, line, newDatabaseUrl, seedBill, signIn } from './support';
 
 const BUILD = fileURLToPath(new URL('../../../scripts/build.mjs', import.meta.url));
 
-beforeAll(() => void execFileSync(process.execPath, [BUILD, 'server']));
+execFileSync(process.execPath, [BUILD, 'server']);
 
 /** The built server as a process of its own, killed when the test ends. */
 export async function startProcess(env = {}, logs = undefined, launcher = undefined) {

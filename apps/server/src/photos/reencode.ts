@@ -6,6 +6,8 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { Refused, type Cause } from '../http/errors';
 
 export const MAX_PHOTO_MEGABYTES = 15;
+/** How a JPEG, a PNG and a WebP begin. Anything else is not worth a process. */
+const SIGNATURE = /^(ffd8|89504e470d0a1a0a|52494646.{8}57454250)/;
 const MAX_SECONDS = 30;
 const DECODER = fileURLToPath(new URL('decoder.js', import.meta.url));
 const TERMS = {
@@ -56,6 +58,6 @@ async function decode(upload: Buffer): Promise<Buffer> {
 
 /** An upright JPEG with no metadata, and so no place or time. */
 export async function reencode(upload: Buffer, userId: string): Promise<Buffer> {
-  if (upload.length === 0) notAPhoto();
+  if (!SIGNATURE.test(upload.toString('hex', 0, 12))) notAPhoto();
   return accountLines.memo(userId)(() => oneAtATime(decode, upload));
 }
