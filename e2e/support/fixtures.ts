@@ -27,6 +27,12 @@ interface Fixtures {
   openHost(bill?: SeededBill, options?: BrowserContextOptions): Promise<Page>;
 }
 
+/** So that a test's locale changes how amounts are written, and not the names of its controls. */
+async function chooseEnglish(page: Page, url: string): Promise<void> {
+  await page.context().addCookies([{ name: 'language', value: 'en', url }]);
+  await page.addInitScript(() => localStorage.setItem('receipt-splitting.language', 'en'));
+}
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
   server: async ({}, provide) => {
@@ -52,6 +58,7 @@ export const test = base.extend<Fixtures>({
   openGuest: ({ newPhone }, provide) =>
     provide(async (bill, name, options) => {
       const page = await newPhone(options);
+      if (options?.locale) await chooseEnglish(page, bill.url);
       await page.goto(bill.url);
       const field = page.getByLabel('Your name');
       await field.fill(name);
@@ -62,6 +69,7 @@ export const test = base.extend<Fixtures>({
   openHost: ({ newPhone, server }, provide) =>
     provide(async (bill, options) => {
       const page = await newPhone(options);
+      if (options?.locale) await chooseEnglish(page, server.url);
       await page.goto(server.url);
       await page.getByLabel('Your name').fill(bill?.subject ?? 'Maya');
       await page.getByRole('button', { name: 'Continue', exact: true }).click();
