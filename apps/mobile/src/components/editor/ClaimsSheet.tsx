@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { UsersIcon } from 'react-native-heroicons/outline';
 import { useStore } from 'zustand';
 import { createId } from '@/api/client';
-import { AmountLine } from '@/components/bill/AmountLine';
-import { Card, PillButton, Segments, Sheet, Txt } from '@/components/common';
+import { Effects } from '@/components/bill/Effects';
+import { PillButton, Segments, Sheet, Txt } from '@/components/common';
 import { claimChanges, type ClaimChange } from '@/forms/claimChanges';
 import { renewRows } from '@/forms/edits';
 import { readContents } from '@/forms/readContents';
@@ -66,13 +66,7 @@ export function ClaimsSheet({ editor, onAgree, onClose }: ClaimsSheetProps): Rea
           )}
         </View>
       ))}
-      {effects.length > 0 && (
-        <Card padded={false} className="px-4 py-1">
-          {effects.map(({ key, ...line }) => (
-            <AmountLine key={key} {...line} />
-          ))}
-        </Card>
-      )}
+      <Effects lines={effects} />
       <PillButton
         label={t('claims.confirm')}
         onPress={() => {
