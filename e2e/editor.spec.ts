@@ -181,6 +181,20 @@ test('on a bill of 200 items, saving goes to a mistake far off the screen', asyn
   expect((await bill.read()).items).toHaveLength(200);
 });
 
+test('the tip’s address brings its field into view, under a long list', async ({
+  seedBill,
+  openHost,
+  server,
+}) => {
+  const items = Array.from({ length: 60 }, (_, at) => ({ name: `Dish ${at}`, priceCents: 100 }));
+  const bill = await seedBill({ items });
+  const host = await openHost();
+  await host.goto(`${server.url}/bills/${bill.shareCode}/edit?focus=tip`);
+  await expect(field(host, 'Item 61 name')).toBeAttached();
+  await expect(field(host, 'Tip')).toBeFocused();
+  await expect(field(host, 'Tip')).toBeInViewport({ ratio: 1 });
+});
+
 // The guest takes the first of two equal lines, and so half of the tax.
 const CURRENCIES = [
   {

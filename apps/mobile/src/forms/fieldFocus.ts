@@ -7,6 +7,8 @@ const MARGIN = { above: 36, below: 64 };
 
 /** Anything that moved at once would take the next tap's target from under the finger. */
 const LEFT_AFTER_MS = 300;
+/** The longest pause between two batches of rows. */
+const BATCH_GAP_MS = 1500;
 
 /**
  * Moves focus between the editor's fields and keeps the focused one above the keyboard. The list
@@ -21,6 +23,7 @@ export class FieldFocus {
   private wanted: string | null = null;
   private current: string | null = null;
   private offset = 0;
+  private chasingUntil = 0;
 
   constructor(private readonly onLeft: (key: string) => void) {}
 
@@ -41,6 +44,7 @@ export class FieldFocus {
   moveTo(key: string): void {
     const input = this.inputs.get(key);
     this.wanted = input ? null : key;
+    this.chasingUntil = rowIdOf(key) ? 0 : Date.now() + BATCH_GAP_MS;
     if (input) input.focus();
     else this.seek();
   }
@@ -76,7 +80,18 @@ export class FieldFocus {
     setTimeout(() => this.seek(), 50);
   };
 
-  reveal = (): void => {
+  /** Rows that mount late push down a field below them, so the view goes after it. */
+  grown = (): void => {
+    if (Date.now() > this.chasingUntil) return;
+    this.chasingUntil = Date.now() + BATCH_GAP_MS;
+    this.reveal(false);
+  };
+
+  letGo = (): void => {
+    this.chasingUntil = 0;
+  };
+
+  reveal = (animated = true): void => {
     const input = this.current ? this.inputs.get(this.current) : undefined;
     if (!input) return;
     this.viewport?.measureInWindow((_x, top, _width, height) => {
@@ -84,7 +99,8 @@ export class FieldFocus {
         const below = inputTop + inputHeight + MARGIN.below - (top + height);
         const above = inputTop - MARGIN.above - top;
         const shift = above < 0 ? above : Math.min(Math.max(below, 0), above);
-        if (shift !== 0) this.list?.scrollToOffset({ offset: Math.max(this.offset + shift, 0) });
+        if (shift !== 0)
+          this.list?.scrollToOffset({ offset: Math.max(this.offset + shift, 0), animated });
       });
     });
   };

@@ -2,16 +2,19 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { cellKey, isBlankRow, type Cell } from '@/forms/contents';
 import type { Editor } from '@/hooks/editor/useEditor';
+import { editorText as t } from '@/i18n';
 import { fieldProps } from './fieldProps';
 
 interface CellInputProps {
   editor: Editor;
   rowId: string;
   cell: Cell;
-  label: string;
+  /** Counted from one. */
+  row: number;
   value: string;
   placeholder: string | undefined;
   state: keyof typeof BORDERS;
+  palette: { hint: string; accent: string };
   className: string;
 }
 
@@ -41,7 +44,7 @@ function fieldAfter({ form }: Editor, rowId: string, cell: Cell): string {
 
 /** One cell of an item row: narrower than a field, with its label and error left to the row. */
 export const CellInput = memo(function CellInput(props: CellInputProps): ReactElement {
-  const { editor, rowId, cell, label, value, placeholder, state, className } = props;
+  const { editor, rowId, cell, row, value, placeholder, state, palette, className } = props;
   const bound = useMemo(
     () => ({
       ...fieldProps(editor, cellKey(rowId, cell)),
@@ -55,10 +58,12 @@ export const CellInput = memo(function CellInput(props: CellInputProps): ReactEl
       {...bound}
       value={value}
       placeholder={placeholder}
-      aria-label={label}
+      aria-label={t(`items.${cell}Of`, { row })}
+      placeholderTextColor={palette.hint}
+      cursorColor={palette.accent}
       aria-invalid={state === 'invalid'}
       aria-describedby={state === 'plain' ? undefined : errorIdOf(rowId)}
-      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink caret-accent placeholder:text-hint focus:border-2 focus:px-[7px] web:outline-none ${BORDERS[state]} ${className}`}
+      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink focus:border-2 focus:px-[7px] web:outline-none ${BORDERS[state]} ${className}`}
     />
   );
 });

@@ -6,10 +6,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { IconButton, PillButton, Txt } from '@/components/common';
 import { ALL_ROWS, cellKey, isBlankRow, type Cell } from '@/forms/contents';
+import type { FormView } from '@/forms/editForm';
 import { oneMore, patchRow, rowToDiscount } from '@/forms/edits';
 import type { Columns } from '@/hooks/editor/useColumns';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { problemText } from '@/hooks/editor/useProblem';
+import { usePalette } from '@/hooks/usePalette';
 import { editorText as t } from '@/i18n';
 import { CellInput, errorIdOf } from './CellInput';
 
@@ -19,14 +21,34 @@ interface ItemFieldsProps {
   id: string;
   index: number;
   last: boolean;
+  /** The buttons follow the list's first paint. */
+  buttons: boolean;
   /** Zero as this currency writes it. */
   zero: string;
   onAdjust: (adjustmentId: string) => void;
 }
 
+type Trouble = Partial<Record<Cell, string>> & { negative?: boolean };
+const NO_TROUBLE: Trouble = {};
+
+/** It runs for every mounted row on every keystroke. */
+function troubleOf(view: FormView, id: string, index: number): Trouble {
+  const { problems } = view.reading;
+  if (problems.size === 0) return NO_TROUBLE;
+  const textOf = (cell: Cell) => problemText(view, cellKey(id, cell));
+  const trouble = {
+    name: textOf('name') ?? (index === 0 ? problemText(view, ALL_ROWS) : undefined),
+    quantity: textOf('quantity'),
+    price: textOf('price'),
+    negative: problems.get(cellKey(id, 'price'))?.sentence === 'editor.invalid.negativePrice',
+  };
+  return Object.values(trouble).some(Boolean) ? trouble : NO_TROUBLE;
+}
+
 export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement | null {
-  const { editor, columns, id, index, last, zero, onAdjust } = props;
+  const { editor, columns, id, index, last, buttons, zero, onAdjust } = props;
   const { form } = editor;
+  const palette = usePalette();
   const typed = useWatch({
     control: form.control,
     name: 'items',
@@ -37,31 +59,23 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
   });
   const { negative, ...errors } = useStore(
     form.view,
-    useShallow((view) => ({
-      name:
-        problemText(view, cellKey(id, 'name')) ??
-        (index === 0 ? problemText(view, ALL_ROWS) : undefined),
-      quantity: problemText(view, cellKey(id, 'quantity')),
-      price: problemText(view, cellKey(id, 'price')),
-      negative:
-        view.reading.problems.get(cellKey(id, 'price'))?.sentence ===
-        'editor.invalid.negativePrice',
-    })),
+    useShallow((view) => troubleOf(view, id, index)),
   );
   if (!typed) return null;
 
   const row = index + 1;
-  const spare = last && isBlankRow(typed);
+  const bare = !buttons || (last && isBlankRow(typed));
   const messages = Object.values(errors).filter(Boolean);
   const input = (cell: Cell, placeholder: string | undefined, className: string) => (
     <CellInput
       editor={editor}
       rowId={id}
       cell={cell}
-      label={t(`items.${cell}Of`, { row })}
+      row={row}
       value={typed[cell]}
       placeholder={placeholder}
       state={errors[cell] ? 'invalid' : typed.doubtful ? 'doubtful' : 'plain'}
+      palette={palette}
       className={className}
     />
   );
@@ -73,7 +87,7 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
           {input('name', last ? t('items.nameHint') : undefined, columns.name)}
           {input('quantity', '1', `text-center ${columns.quantity}`)}
           {input('price', zero, `text-right ${columns.price}`)}
-          {spare ? (
+          {bare ? (
             <View className="-mr-1 w-11" />
           ) : (
             <Pressable
@@ -88,7 +102,7 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
             </Pressable>
           )}
         </View>
-        {spare ? (
+        {bare ? (
           <View className="w-11" />
         ) : (
           <IconButton

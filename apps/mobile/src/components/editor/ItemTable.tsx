@@ -26,8 +26,9 @@ export function ItemTable({ editor, onAdjust, above, below }: ItemTableProps): R
     amountText(0, notation.currency, notation.locale),
   );
   const screenful = useScreenful(SHORTEST_ROW);
+  const painted = useDeferredValue(true, false);
   // Under a long list, what follows the rows is out of sight and can wait for their first paint.
-  const belowMounted = useDeferredValue(true, rowIds.length < screenful);
+  const belowMounted = painted || rowIds.length < screenful;
   return (
     // The keyboard shrinks this view, and the focused field is then brought back into it.
     <View
@@ -49,6 +50,8 @@ export function ItemTable({ editor, onAdjust, above, below }: ItemTableProps): R
         scrollEventThrottle={16}
         onScroll={(event) => focus.scrolled(event.nativeEvent.contentOffset.y)}
         contentContainerClassName="web:plain-flow"
+        onContentSizeChange={focus.grown}
+        onTouchStart={focus.letGo}
         onScrollToIndexFailed={focus.missed}
         ListHeaderComponent={
           <>
@@ -64,6 +67,7 @@ export function ItemTable({ editor, onAdjust, above, below }: ItemTableProps): R
             id={id}
             index={index}
             last={index === rowIds.length - 1}
+            buttons={painted}
             zero={zero}
             onAdjust={onAdjust}
           />

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useScanned } from '@/store/scans';
 import { forgetBill } from '@/store/seenBills';
 import { endSession, useSession } from '@/store/session';
 import { accountPrefix, keysUnder } from '@/store/deviceData';
@@ -7,6 +8,8 @@ import { editKey, hasUnsavedEdits, unsavedPrefix } from '@/store/unsavedEdits';
 import { serveBill, SHARE_CODE } from '../../../test/billServer';
 import { renderScreen, testUser } from '../../../test/render';
 import { EditItemsScreen } from './EditItemsScreen';
+
+jest.mock('@/scan/photoFile', () => ({ photoFile: () => Promise.reject(new Error('Unreadable')) }));
 
 const item = (name, priceCents, position = 0) => ({
   id: `item-${position}`,
@@ -179,6 +182,36 @@ test('a draft saves by itself, and keeps on the device what the server cannot ta
   await open();
   expect(field('Item 1 price')).toHaveDisplayValue('12+');
   expect(field('Item 3 name')).toHaveDisplayValue('Half a thou');
+});
+
+test('a scan that is waiting as the editor opens fills the draft, and names it', async () => {
+  const createdAt = new Date(2026, 0, 1, 20);
+  const server = serveBill({ title: 'Dinner, Jan 1', createdAt: createdAt.toISOString() });
+  const receipt = {
+    items: [
+      { name: 'Tacos', quantity: 2, priceCents: 900 },
+      { name: '?', quantity: 1, priceCents: 400, doubtful: true },
+    ],
+    adjustments: [{ kind: 'discount', cents: 400, itemIndexes: [1], label: 'Comp' }],
+    ...{ taxCents: 72, tipCents: 0, serviceCents: 0, discountCents: 0, totalCents: 972 },
+    merchant: 'Harbour Cafe',
+    guessed: true,
+  };
+  useScanned.setState({ waiting: { shareCode: SHARE_CODE, receipt, photoUri: 'file:///a.jpg' } });
+  await open();
+  await screen.findByText('1 row to check');
+  await screen.findByText(/will save without this photo/);
+  await type('Item 2 name', 'Flan');
+  expect(screen.queryByText(/to check|hard to read|than the receipt/)).toBeNull();
+
+  await press('Save & share');
+  await shared();
+  expect(server.bill).toMatchObject({
+    title: 'Harbour Cafe',
+    items: [{ name: 'Tacos', quantity: 2 }, { name: 'Flan' }],
+    adjustments: [{ cents: 400, label: 'Comp', itemIds: [server.bill.items[1].id] }],
+    receiptTotalCents: 972,
+  });
 });
 
 test('a draft that was saved here shows what another device has made of it since', async () => {
