@@ -2,7 +2,8 @@ import { ApiError, createLiveBill } from '@receipt-splitting/client';
 import { applyEvents, decide, newBill } from '@receipt-splitting/core';
 import { createEditForm } from '@/forms/editForm';
 import { holdsAll } from '@/forms/storable';
-import { checkedEdit, freshEdit } from '@/forms/storedEdit';
+import { checkedEdit } from '@/forms/checkedEdit';
+import { freshEdit } from '@/forms/storedEdit';
 import { createEditSync } from './editSync';
 
 const NOW = '2026-01-01T19:00:00.000Z';

@@ -3,9 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { billKeys, viewerHosts } from '@/api/bills';
 import { createId } from '@/api/client';
+import { checkedEdit, upgradedEdit } from '@/forms/checkedEdit';
 import { createEditForm, type EditForm } from '@/forms/editForm';
 import { FieldFocus } from '@/forms/fieldFocus';
-import { checkedEdit, freshEdit, upgradedEdit, type StoredEdit } from '@/forms/storedEdit';
+import { freshEdit, type StoredEdit } from '@/forms/storedEdit';
 import { createEditSync, type DeviceCopy, type EditSync } from '@/store/editSync';
 import { useSession } from '@/store/session';
 import { editKey, readKept, unsavedPrefix, writeKept } from '@/store/unsavedEdits';
@@ -51,13 +52,15 @@ async function readEdit(
   locale: string,
 ): Promise<StoredEdit | null> {
   const key = editKey(userId, shareCode);
-  const kept = checkedEdit(await readKept(key));
+  const stored = await readKept(key);
+  // Setting up the checks takes a while, and most open bills have nothing stored.
+  const kept = stored ? checkedEdit(stored) : null;
   const { bill } = live.getState();
   if (kept || !bill || !viewerHosts(bill)) return kept;
 
   const olderKey = unsavedPrefix(userId) + bill.id;
   const older = await readKept(olderKey);
-  const edit = upgradedEdit(older, bill, locale) ?? freshEdit(bill, locale);
+  const edit = (older ? upgradedEdit(older, bill, locale) : null) ?? freshEdit(bill, locale);
   if (older) await writeKept(key, JSON.stringify(edit)).then(() => writeKept(olderKey, null));
   return edit;
 }

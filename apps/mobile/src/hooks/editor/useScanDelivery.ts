@@ -1,6 +1,6 @@
 import { parseReceipt, type RecognizedLine } from '@receipt-splitting/core';
 import { api } from '@/api/client';
-import { checkedEdit } from '@/forms/storedEdit';
+import { checkedEdit } from '@/forms/checkedEdit';
 import { useScanned } from '@/store/scans';
 import { useSession } from '@/store/session';
 import { editKey, readKept } from '@/store/unsavedEdits';
