@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TagIcon } from 'react-native-heroicons/outline';
 import { useStore } from 'zustand';
-import { Mark } from '@/components/bill/Mark';
 import { PillButton, Segments, Sheet, TextField, Txt } from '@/components/common';
 import { adjustmentKey, type AdjustmentValues } from '@/forms/contents';
 import type { EditForm } from '@/forms/editForm';

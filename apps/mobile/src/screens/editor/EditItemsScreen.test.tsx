@@ -23,8 +23,10 @@ const OPEN = { status: 'open', items: [item('Nachos', 1200)] };
 
 const field = (label) => screen.getByLabelText(label);
 const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
-const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 const total = () => screen.getByTestId('editor-total');
 const shared = () => screen.findByText(`At Share ${SHARE_CODE}`);
 const saved = () => screen.findByText(`At BillLive ${SHARE_CODE}`);
