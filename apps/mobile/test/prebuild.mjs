@@ -62,6 +62,9 @@ function checkEveryBuild({ info, manifest, read, linked }) {
   assert.ok(info.UIApplicationSceneManifest.UISceneConfigurations);
   assert.match(read(`${IOS}/AppDelegate.swift`), /ExpoReactNativeFactoryProvider/);
   assert.match(info.NSCameraUsageDescription, /receipt/);
+  assert.ok(info.CFBundleLocalizations.includes('hi'));
+  assert.match(read(`${IOS}/Supporting/de.lproj/InfoPlist.strings`), /NSCamera.*Beleg/);
+  assert.match(read('android/app/src/main/res/xml/locales_config.xml'), /android:name="fr"/);
   assert.equal(info.NSMicrophoneUsageDescription, undefined);
   assert.ok(schemesOf(info).includes('receipt-splitting'));
   assert.match(manifest, /android:scheme="receipt-splitting"/);

@@ -64,8 +64,8 @@ export function BillRow({ bill, hosted, onOpen }: BillRowProps): ReactElement {
     >
       <IconBadge icon={STAGES[stage].icon} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Txt weight="medium" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Txt weight="medium" numberOfLines={1} className="min-w-[50%] flex-1">
             {bill.title}
           </Txt>
           <Txt variant="caption" tone="muted">

@@ -49,7 +49,7 @@ export function ClaimerChips({ row, unsaved, onMore }: ClaimerChipsProps): React
           weight={tone === 'warning' ? 'bold' : 'regular'}
           tone={tone}
           numberOfLines={1}
-          className="ml-auto max-w-[55%]"
+          className="ml-auto max-w-[55%] shrink-0"
         >
           {remark}
         </Txt>

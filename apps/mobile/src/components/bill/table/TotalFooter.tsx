@@ -80,7 +80,11 @@ export function TotalFooter({ onOpen, onAskToLock, onAddTip }: TotalFooterProps)
             </Txt>
             <Glyph icon={ChevronRightIcon} size={12} color={palette.muted} />
           </View>
-          <Txt aria-live="polite" variant={locked ? 'heading' : 'amount'}>
+          <Txt
+            aria-live="polite"
+            variant={locked ? 'heading' : 'amount'}
+            className={locked ? '' : 'max-[359px]:text-title'}
+          >
             {amount}
           </Txt>
         </Pressable>
