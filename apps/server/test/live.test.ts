@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { eventually, listen, seedBill, startServer } from './support';
 
+const NO_HEARTBEAT = { heartbeatMs: 3600_000 };
+
 test('49 guests claim one item at once: one wins and 48 get 409', async () => {
-  const server = await startServer({ RATE_LIMITS: 'on' });
+  const server = await startServer({ RATE_LIMITS: 'on' }, NO_HEARTBEAT);
   const bill = await seedBill(server);
   const guests = await Promise.all(Array.from({ length: 49 }, (_, n) => bill.join(`Guest ${n}`)));
   const screens = await Promise.all(guests.map(() => listen(server, bill)));
@@ -25,7 +27,7 @@ test('49 guests claim one item at once: one wins and 48 get 409', async () => {
 });
 
 test('a room hears each change once, in order, and nothing of repeats or other bills', async () => {
-  const server = await startServer();
+  const server = await startServer({}, NO_HEARTBEAT);
   const [bill, other] = [await seedBill(server), await seedBill(server)];
   const { version } = await bill.read();
   const { messages, closed } = await listen(server, bill);
