@@ -188,11 +188,12 @@ test('a birthday of twelve sums to the receipt', async ({ seedBill, openGuest, o
       /^1\/12 of Bread.*\$1\.10$/,
       /^Your part of Sam’s treat.*\$4\.10$/,
       /^Your part of what nobody claimed.*\$3\.00$/,
-      /^Items \$24\.20$/,
+      /^Items +\$24\.20$/,
       /^Tax 9% of \$23\.70 \$2\.1[34]$/,
       /^Tip 9% of \$53\.84 \$4\.84$/,
       /^Service charge 9% of \$10\.00 \$0\.(89|90)$/,
       /^Discount 9% of \$20\.00 −\$1\.(79|80)$/,
+      /^Total +\$30\.2\d$/,
     ]);
   });
 
