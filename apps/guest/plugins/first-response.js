@@ -32,7 +32,8 @@ export function firstResponse(template) {
       const { base, build: settings } = this.environment.config;
       const parts = {
         styles: `<style>${String(bundle[only('.css')].source).trim()}</style>`,
-        script: `<link rel="modulepreload" id="script" href="${base}${only('.js')}">`,
+        // `modulepreload` would also compile it, just as the first screen is being laid out.
+        script: `<link rel="preload" as="script" crossorigin id="script" href="${base}${only('.js')}">`,
         early: `<script>${await compileEarlyScript(settings.target)}</script>`,
       };
       delete bundle[only('.css')];
