@@ -623,7 +623,7 @@ export default {
       },
     },
     adjustment: {
-      add: 'Rabatt oder Steuer auf einzelne Posten',
+      add: 'Rabatt oder Steuer je Posten',
       title: 'Nur auf einzelne Posten',
       kind: 'Art',
       kinds: {

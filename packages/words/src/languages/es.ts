@@ -175,7 +175,7 @@ export default {
       less: '{{label}}: uno menos',
       more: '{{label}}: uno más',
       all: 'Todos',
-      rest: 'El resto',
+      rest: 'Resto',
       weShared: 'Entre varios',
       priceOfSeveral: '{{quantity}} por {{price}}',
       claimedBy: 'Marcado por {{names}}',

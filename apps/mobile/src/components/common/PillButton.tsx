@@ -42,7 +42,7 @@ export function PillButton({
       aria-busy={loading}
       disabled={inactive}
       onPress={press}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-2 active:scale-[0.96] ${look.box} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full py-2 active:scale-[0.96] ${look.box} ${disabled ? 'opacity-50' : ''} ${className}`}
       {...rest}
     >
       {loading && <ActivityIndicator aria-hidden color={color} />}
