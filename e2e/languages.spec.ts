@@ -163,6 +163,7 @@ test('the installed app changes language with no connection', async ({ openHost,
   await button(page, 'Language, English').click();
   await radio(page, 'Français').click();
   await expect(tab(page, 'Additions')).toBeVisible();
-  await page.reload();
-  await expect(tab(page, 'Additions')).toBeVisible();
+  const reopened = await page.context().newPage();
+  await reopened.goto(server.url);
+  await expect(tab(reopened, 'Additions')).toBeVisible();
 });
