@@ -40,6 +40,8 @@ export function createWords(
     return find(`${key}_${plurals.select(count)}`) ?? find(`${key}_other`);
   };
 
+  const lists = new Map<string | undefined, Intl.ListFormat>();
+
   return {
     locale,
     language,
@@ -48,7 +50,10 @@ export function createWords(
         /\{\{(\w+)\}\}/g,
         (_, name: string) => String(values[name]),
       ),
-    list: (parts, type) => new Intl.ListFormat(language, { type }).format(parts),
+    list(parts, type) {
+      if (!lists.has(type)) lists.set(type, new Intl.ListFormat(language, { type }));
+      return lists.get(type)!.format(parts);
+    },
     date: (day, options) => day.toLocaleDateString(localeIn(language, locale), options),
   };
 }

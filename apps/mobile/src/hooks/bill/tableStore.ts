@@ -3,10 +3,12 @@ import {
   createItemRows,
   createRowFilter,
   filtersFor,
+  peopleOf,
   personRows,
   rowAlerts,
   type ItemFilter,
   type ItemRow,
+  type Person,
   type PersonRow,
   type RowAlert,
 } from '@receipt-splitting/client/table';
@@ -25,12 +27,15 @@ export interface TableView extends LiveState {
   hosting: boolean;
   locked: boolean;
   /** Whose claims a tap changes: the viewer's, unless the host picked someone else. */
-  subject: PersonRow | undefined;
+  subject: Person | undefined;
   filter: ItemFilter;
   rows: ReadonlyMap<string, ItemRow>;
   alerts: ReadonlyMap<string, RowAlert>;
   /** The items that pass the filter, in the order shown. */
   shownIds: string[];
+}
+
+export interface LaterView extends TableView {
   people: ReadonlyMap<string, PersonRow>;
   personIds: string[];
 }
@@ -40,7 +45,7 @@ export interface Table {
   words: Words;
   view: StoreApi<TableView>;
   /** The same view a moment later. One tap can change every total, and these need not hold it up. */
-  laterView: StoreApi<TableView>;
+  laterView: StoreApi<LaterView>;
   /** Keeps the view in step with the live bill, until the returned function is called. */
   follow: () => () => void;
   /** Runs a command from a row, with haptics. An item's refusal shows on its row, any other as a toast. */
@@ -69,10 +74,9 @@ export function createTable(live: LiveBill, words: Words): Table {
     if (!bill) throw new Error('The bill has not loaded');
     const locked = bill.status === 'locked';
     if (locked) chosenId = null;
-    const people = personRows(bill, words).map((row) => reuseIfEqual(old?.people.get(row.id), row));
-    const subject =
-      people.find(({ id, withdrawn }) => id === chosenId && !withdrawn) ??
-      people.find(({ isViewer }) => isViewer);
+    const people = peopleOf(bill, words);
+    const chosen = people.get(chosenId ?? '');
+    const subject = chosen && !chosen.withdrawn ? chosen : people.get(bill.viewerId ?? '');
     const filter = filtersFor(bill.items.length, words).length > 0 ? chosenFilter : 'all';
     const rows = rowsOf(bill, words, subject?.id ?? null);
     return {
@@ -85,6 +89,15 @@ export function createTable(live: LiveBill, words: Words): Table {
       rows: new Map(rows.map((row) => [row.id, row])),
       alerts: rowAlerts(bill, rows, state.refusedTaps, words),
       shownIds: reuseIfEqual(old?.shownIds, idsOf(applyFilter(rows, filter))),
+    };
+  }
+
+  function withPeople(now: TableView, old?: LaterView): LaterView {
+    const people = personRows(now.bill, words).map((row) =>
+      reuseIfEqual(old?.people.get(row.id), row),
+    );
+    return {
+      ...now,
       people: new Map(people.map((person) => [person.id, person])),
       personIds: reuseIfEqual(old?.personIds, idsOf(people)),
     };
@@ -92,7 +105,7 @@ export function createTable(live: LiveBill, words: Words): Table {
 
   const firstState = live.getState();
   const view = createStore(() => derive());
-  const laterView = createStore(() => view.getState());
+  const laterView = createStore(() => withPeople(view.getState()));
   const refresh = (): void => view.setState(derive);
 
   return {
@@ -105,7 +118,7 @@ export function createTable(live: LiveBill, words: Words): Table {
       const stopView = view.subscribe(() => {
         timer ??= setTimeout(() => {
           timer = undefined;
-          laterView.setState(view.getState());
+          laterView.setState((old) => withPeople(view.getState(), old));
         }, LATER_MS);
       });
       const stopLive = live.subscribe(refresh);

@@ -1,7 +1,7 @@
 import { createContext, useContext, useRef, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 import { reuseIfEqual } from './reuseIfEqual';
-import type { Table, TableView } from './tableStore';
+import type { LaterView, Table, TableView } from './tableStore';
 
 export const TableContext = createContext<Table | null>(null);
 
@@ -11,7 +11,7 @@ export function useTable(): Table {
   return table;
 }
 
-function useSlice<Slice>(store: StoreApi<TableView>, select: (view: TableView) => Slice): Slice {
+function useSlice<View, Slice>(store: StoreApi<View>, select: (view: View) => Slice): Slice {
   const last = useRef<Slice>(undefined);
   return useSyncExternalStore(store.subscribe, () => {
     last.current = reuseIfEqual(last.current, select(store.getState()));
@@ -25,6 +25,6 @@ export function useTableView<Slice>(select: (view: TableView) => Slice): Slice {
 }
 
 /** As `useTableView`, for parts that may catch up once the tapped row has been painted. */
-export function useLaterTableView<Slice>(select: (view: TableView) => Slice): Slice {
+export function useLaterTableView<Slice>(select: (view: LaterView) => Slice): Slice {
   return useSlice(useTable().laterView, select);
 }

@@ -31,7 +31,7 @@ test('a tap claims an item, is felt, and moves the total', async () => {
   await press('checkbox', 'Steak');
   expect(screen.getByRole('checkbox', { name: 'Steak' })).toBeChecked();
   expect(screen.getByRole('button', { name: /Your total \$26\.00/ })).toBeOnTheScreen();
-  expect(screen.getByText('$13.00 unclaimed')).toBeOnTheScreen();
+  expect(await screen.findByText('$13.00 unclaimed')).toBeOnTheScreen();
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
 });
 

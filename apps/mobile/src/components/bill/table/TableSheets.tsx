@@ -1,3 +1,4 @@
+import { peopleOf, personRow } from '@receipt-splitting/client/table';
 import type { ReactElement } from 'react';
 import { useTable, useTableView } from '@/hooks/bill/useTable';
 import { ClaimForSheet } from '../items/ClaimForSheet';
@@ -26,9 +27,9 @@ export function TableSheets({
   onDeleted,
   onClose,
 }: TableSheetsProps): ReactElement | undefined {
-  const { live, claimFor } = useTable();
-  const { bill, rows, people, subject, hosting, locked, offline } = useTableView((view) => view);
-  const present = [...people.values()].filter(({ withdrawn }) => !withdrawn);
+  const { live, words, claimFor } = useTable();
+  const { bill, rows, subject, hosting, locked, offline } = useTableView((view) => view);
+  const present = [...peopleOf(bill, words).values()].filter(({ withdrawn }) => !withdrawn);
 
   switch (sheet.kind) {
     case 'claimFor':
@@ -47,7 +48,7 @@ export function TableSheets({
     case 'menu':
       return <BillMenuSheet onEdit={onEdit} onDeleted={onDeleted} onClose={onClose} />;
     case 'payment': {
-      const person = people.get(sheet.id);
+      const person = personRow(bill, sheet.id, words);
       return (
         person && (
           <PaymentSheet
