@@ -75,6 +75,10 @@
   @apply mr-1 align-top;
   margin-top: calc(0.625rem - 10px);
 }
+/* Counts and "+2" leave room for the names or for their avatars. */
+.item-claimers:has(.claimer-suffix):has([data-opens]) .claimer::before {
+  display: none;
+}
 
 [data-mark] {
   padding-left: 52px;

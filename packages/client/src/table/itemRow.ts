@@ -129,7 +129,7 @@ function unitControls(
     all: {
       label: words.say(others.length > 0 ? 'table.row.rest' : 'table.row.all'),
       command: rest > 0 ? count(rest) : null,
-      chosen: value === rest,
+      chosen: value === item.quantity,
     },
     shared: {
       label: words.say('table.row.weShared'),
