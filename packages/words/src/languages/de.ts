@@ -401,8 +401,6 @@ export default {
     close: 'Schließen',
     loading: 'Wird geladen',
     retry: 'Erneut versuchen',
-    decrease: '{{label}}: weniger',
-    increase: '{{label}}: mehr',
     offline: 'Du bist offline. Verbinde neu…',
     screenFailed: {
       title: 'Diese Ansicht lässt sich nicht öffnen',

@@ -386,8 +386,6 @@ export default {
     close: 'Close',
     loading: 'Loading',
     retry: 'Try again',
-    decrease: 'Decrease {{label}}',
-    increase: 'Increase {{label}}',
     offline: 'You’re offline. Reconnecting…',
     screenFailed: {
       title: 'Couldn’t open this screen',

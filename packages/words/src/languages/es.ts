@@ -406,8 +406,6 @@ export default {
     close: 'Cerrar',
     loading: 'Cargando',
     retry: 'Reintentar',
-    decrease: '{{label}}: reducir',
-    increase: '{{label}}: aumentar',
     offline: 'Sin conexión. Reconectando…',
     screenFailed: {
       title: 'No se pudo abrir esta pantalla',

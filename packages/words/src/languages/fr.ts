@@ -410,8 +410,6 @@ export default {
     close: 'Fermer',
     loading: 'Chargement',
     retry: 'Réessayer',
-    decrease: '{{label}}\u00a0: diminuer',
-    increase: '{{label}}\u00a0: augmenter',
     offline: 'Hors ligne. Reconnexion…',
     screenFailed: {
       title: 'Impossible d’ouvrir cet écran',

@@ -387,8 +387,6 @@ export default {
     close: 'बंद करें',
     loading: 'लोड हो रहा है',
     retry: 'फिर कोशिश करें',
-    decrease: '{{label}}: घटाएँ',
-    increase: '{{label}}: बढ़ाएँ',
     offline: 'आप ऑफ़लाइन हैं। फिर जुड़ रहे हैं…',
     screenFailed: {
       title: 'यह स्क्रीन नहीं खुली',

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Modal, Platform, Pressable } from 'react-native';
 import '@/i18n';
-import { PillButton, Sheet, Stepper } from '.';
+import { PillButton, Sheet } from '.';
 import { TapShield } from './TapShield';
 
 jest.useFakeTimers();
@@ -27,7 +27,7 @@ function Table() {
         label={locked ? 'Unlock' : 'Lock'}
         onPress={() => setTimeout(() => setLocked(!locked), 2000)}
       />
-      <Stepper label="Beers" value={count} min={0} max={9} onChange={setCount} />
+      <Pressable role="button" aria-label="Increase Beers" onPress={() => setCount(count + 1)} />
       <PillButton label={`Pay for ${count}`} onPress={() => setSheet('Pay')} />
       <Sheet visible={sheet === 'Pay'} title="Pay" onClose={close}>
         <PillButton label="Next" onPress={() => setSheet('Confirm')} />

@@ -10,7 +10,6 @@ export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { StateNotice } from './StateNotice';
 export { StatusChip } from './StatusChip';
-export { Stepper } from './Stepper';
 export { guardTaps, useSinglePress, useTapGuard } from './tapGuard';
 export { TextField } from './TextField';
 export { ToastOutlet } from './ToastOutlet';

@@ -1,3 +1,4 @@
+import { headCount } from '@receipt-splitting/client/table';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -54,7 +55,7 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
 
   const hosting = viewerHosts(bill);
   const locked = bill.status === 'locked';
-  const joined = bill.participants.length - 1;
+  const joined = headCount(bill) - 1;
 
   // A handle that cannot be saved holds the screen once, so that its error is seen.
   async function leave(): Promise<void> {
