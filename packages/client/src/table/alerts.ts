@@ -3,6 +3,7 @@ import {
   isDinerCommand,
   isolateName,
   type BillView,
+  type Decision,
   type DinerCommand,
   type Refusal,
 } from '@receipt-splitting/core';
@@ -48,14 +49,18 @@ function contestAlert(
   };
 }
 
+/** `now` is what the rules would make of the same tap on the bill as it stands. */
+function isOver(refused: RefusedTap, now: Decision): boolean {
+  if (isContest(refused)) return now.ok || now.refusal.reason === 'tapOvertaken';
+  return now.ok && now.events.length === 0;
+}
+
 function alertOf(bill: BillView, row: ItemRow, refused: RefusedTap, words: Words): RowAlert | null {
   const { command, error } = refused;
   const actor = { participantId: bill.viewerId, signedIn: false };
   const asIfOpen = { ...bill, status: 'open' as const };
   const now = isDinerCommand(command) ? decideAsDiner(asIfOpen, actor, command) : null;
-  const overtaken = now?.ok === false && now.refusal.reason === 'tapOvertaken';
-  if (now?.ok ? now.events.length === 0 || isContest(refused) : overtaken && isContest(refused))
-    ended.add(refused);
+  if (now && isOver(refused, now)) ended.add(refused);
   if (ended.has(refused)) return null;
 
   if (isContest(refused)) {

@@ -1,7 +1,7 @@
 import type { LiveBill } from '@receipt-splitting/client';
-import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readPayHandle } from '@/forms/payHandle';
 import { useKeptText } from '@/hooks/editor/useKeptText';
 import { errorText } from '@/i18n';
 import { showToast } from '@/store/toast';
@@ -25,13 +25,12 @@ export function usePayHandleField(
   const { text: typed, type, forget } = useKeptText(`handle-${shareCode}`);
   const [tried, setTried] = useState<string | null>(null);
   const { send, error } = useCommand(live, () => showToast(t('share.handleSaved')));
-  const read = (text: string) => (text.trim() ? checkText(text, LIMITS.payHandle) : null);
 
   async function save(text: string | null = typed): Promise<boolean> {
     if (text === null) return true;
     type(text);
     setTried(text);
-    const reading = read(text);
+    const reading = readPayHandle(text);
     if (reading && !reading.ok) return false;
     const payHandle = reading?.text ?? null;
     const held = payHandle === saved || (await send({ type: 'setDetails', payHandle }));
@@ -40,7 +39,7 @@ export function usePayHandleField(
   }
 
   const failed = typed !== null && typed === tried;
-  const reading = failed ? read(typed) : null;
+  const reading = failed ? readPayHandle(typed) : null;
   return {
     text: typed ?? saved ?? '',
     error: reading && !reading.ok ? errorText(reading) : failed ? error : undefined,

@@ -1,10 +1,10 @@
 import { lockPrompt, type LockPrompt } from '@receipt-splitting/client/table';
-import { checkText, LIMITS } from '@receipt-splitting/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { LockClosedIcon } from 'react-native-heroicons/outline';
 import { PillButton, Sheet, TextField, Txt } from '@/components/common';
+import { readPayHandle } from '@/forms/payHandle';
 import { useCommand } from '@/hooks/bill/useCommand';
 import { useTable, useTableView } from '@/hooks/bill/useTable';
 import { useLastBill } from '@/hooks/editor/useLastBill';
@@ -31,7 +31,7 @@ export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
   const [chosen, setChosen] = useState<string>();
 
   function lock({ label, command }: LockPrompt['choices'][number]): void {
-    const reading = asksForHandle && handle.trim() ? checkText(handle, LIMITS.payHandle) : null;
+    const reading = asksForHandle ? readPayHandle(handle) : null;
     if (reading?.ok === false) return setFault(errorText(reading));
     setChosen(label);
     void send({ ...command, payHandle: reading?.text });
