@@ -136,6 +136,15 @@ test('screens that fail to arrive can be tried again, also after a release', asy
   await expect(heading(host, 'New bill')).toBeVisible();
 });
 
+test('first screens that fail to arrive can be tried again', async ({ openHost }) => {
+  const host = await openHost();
+  await host.route('**/Navigation-*', (route) => route.abort(), { times: 1 });
+  await host.reload();
+  await expect(heading(host, 'Couldn’t open this screen')).toBeVisible();
+  await host.getByRole('button', { name: 'Try again' }).click();
+  await expect(heading(host, 'Bills')).toBeVisible();
+});
+
 test('an odd browser language still gives amounts and dates', async ({ seedBill, openHost }) => {
   await seedBill(DINNER);
   const host = await openHost();

@@ -42,11 +42,12 @@ const PARTS = {
     },
   },
   app: {
-    inputs: [...FRONT_END, 'apps/mobile', 'scripts/precompress.mjs'],
+    inputs: [...FRONT_END, 'apps/mobile', 'scripts/load-hints.mjs', 'scripts/precompress.mjs'],
     async build(out) {
       // Expo exports only into its own project.
       run('npx expo export --platform web --output-dir dist/web', 'apps/mobile');
       renameSync(join(root, 'apps/mobile/dist/web'), join(root, out));
+      run(`node scripts/load-hints.mjs ${out}`);
       run(`node apps/mobile/worker/build.mjs ${out}`);
       run(`node scripts/precompress.mjs ${out} dist/app`);
       await buildPart('scanner');

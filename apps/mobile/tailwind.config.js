@@ -5,11 +5,12 @@ module.exports = {
   presets: [require('nativewind/preset'), require('@receipt-splitting/theme/preset')],
   theme: {
     extend: {
-      // A phone needs one family for each weight. The names are those of src/config/fonts.ts.
+      // A phone needs one family for each weight, named as in src/config/fonts.ts, and reads only
+      // the first. A browser draws in the second until the first arrives.
       fontFamily: {
-        poppins: ['Poppins_400Regular'],
-        'poppins-medium': ['Poppins_500Medium'],
-        'poppins-bold': ['Poppins_700Bold'],
+        poppins: ['Poppins_400Regular', 'sans-serif'],
+        'poppins-medium': ['Poppins_500Medium', 'sans-serif'],
+        'poppins-bold': ['Poppins_700Bold', 'sans-serif'],
       },
       keyframes: { rise: { from: { transform: 'translateY(100%)' } } },
       animation: { rise: 'rise 180ms ease-out' },

@@ -33,6 +33,12 @@
       #root:empty {
         background: rgb(var(--brand));
       }
+      #root:empty::after {
+        content: 'Receipt Splitting';
+        margin: auto;
+        color: #fff;
+        font: bold 24px sans-serif;
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreDashboard } from '@/api/persistence';
@@ -9,30 +9,38 @@ import { keepQueriesFresh, queryClient } from '@/api/queryClient';
 import { watchReachability } from '@/api/reachability';
 import { TapShield } from '@/components/common/TapShield';
 import { CrashBoundary } from '@/components/global/CrashBoundary';
+import { LoadFailed } from '@/components/global/LoadFailed';
 import { ToastLayer } from '@/components/global/ToastLayer';
 import { useFontsReady } from '@/config/fonts';
+import { reportError } from '@/config/reportError';
 import { LocaleContext, usableLocale } from '@/hooks/useLocale';
 import '@/i18n';
 import { useLanguageReady } from '@/i18n/useLanguageReady';
 import { steerSignIns } from '@/navigation/linking';
-import { Navigation } from '@/navigation/Navigation';
 import { restoreSession } from '@/store/session';
 import { Upkeep } from '@/web/Upkeep';
 
 void SplashScreen.preventAutoHideAsync();
+
+// In a browser the first screens are a chunk, which arrives while the rest starts and asks for the bills.
+const starting = Promise.all([
+  import('@/navigation/Navigation').catch((error: unknown) => {
+    reportError(error);
+    return { Navigation: LoadFailed };
+  }),
+  restoreSession().then(restoreDashboard),
+]);
 
 export function Root(): ReactElement | null {
   const fontsReady = useFontsReady();
   const deviceLocales = useLocales();
   const locale = usableLocale(deviceLocales);
   const languageReady = useLanguageReady(deviceLocales);
-  const [restored, setRestored] = useState(false);
-  const ready = restored && fontsReady && languageReady;
+  const [screens, setScreens] = useState<{ Navigation: ComponentType }>();
+  const ready = screens !== undefined && fontsReady && languageReady;
 
   useEffect(() => {
-    void restoreSession()
-      .then(restoreDashboard)
-      .then(() => setRestored(true));
+    void starting.then(([loaded]) => setScreens(loaded));
   }, []);
   useEffect(() => steerSignIns(), []);
   useEffect(() => watchReachability(), []);
@@ -50,7 +58,7 @@ export function Root(): ReactElement | null {
             <View className="w-full max-w-[560px] flex-1 self-center">
               <CrashBoundary>
                 <LocaleContext value={locale}>
-                  <Navigation />
+                  <screens.Navigation />
                 </LocaleContext>
               </CrashBoundary>
               <ToastLayer />

@@ -10,7 +10,7 @@ import {
   DocumentTextIcon as SolidDocumentIcon,
 } from 'react-native-heroicons/solid';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph, type IconType } from '@/components/common';
+import { AboveTabBarContext, Glyph, type IconType } from '@/components/common';
 import { usePalette } from '@/hooks/usePalette';
 import { BillsScreen } from '@/screens/dashboard/BillsScreen';
 import { later } from './later';
@@ -32,26 +32,28 @@ export function Tabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: palette.accent,
-        tabBarInactiveTintColor: palette.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 18 },
-        tabBarStyle: { height: 60 + insets.bottom, elevation: 0 },
-      }}
-    >
-      <Tab.Screen
-        name="Bills"
-        component={BillsScreen}
-        options={tab(t('dashboard.title'), DocumentTextIcon, SolidDocumentIcon)}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={tab(t('settings.title'), Cog6ToothIcon, SolidCogIcon)}
-      />
-    </Tab.Navigator>
+    <AboveTabBarContext value={true}>
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: palette.accent,
+          tabBarInactiveTintColor: palette.muted,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontSize: 12, lineHeight: 18 },
+          tabBarStyle: { height: 60 + insets.bottom, elevation: 0 },
+        }}
+      >
+        <Tab.Screen
+          name="Bills"
+          component={BillsScreen}
+          options={tab(t('dashboard.title'), DocumentTextIcon, SolidDocumentIcon)}
+        />
+        <Tab.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={tab(t('settings.title'), Cog6ToothIcon, SolidCogIcon)}
+        />
+      </Tab.Navigator>
+    </AboveTabBarContext>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExclamationTriangleIcon } from 'react-native-heroicons/outline';
 import { create } from 'zustand';
-import { Frame, Spinner, StateNotice } from '@/components/common';
+import { Frame, Spinner } from '@/components/common';
+import { LoadFailed } from '@/components/global/LoadFailed';
 import { useConnection } from '@/store/connection';
 import { isOutdated } from '@/web/release';
 import type { LaterScreens } from './later';
@@ -34,17 +34,7 @@ function Arriving(): ReactElement {
 
   return (
     <Frame title={t('appName')} onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {failed ? (
-        <StateNotice
-          icon={ExclamationTriangleIcon}
-          title={t('screenFailed.title')}
-          message={t('screenFailed.message')}
-          actionLabel={t('retry')}
-          onAction={() => void loadLaterScreens()}
-        />
-      ) : (
-        <Spinner />
-      )}
+      {failed ? <LoadFailed onRetry={loadLaterScreens} /> : <Spinner />}
     </Frame>
   );
 }

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { ChevronLeftIcon } from 'react-native-heroicons/outline';
@@ -19,6 +18,9 @@ export interface FrameProps {
   children?: ReactNode;
 }
 
+/** True for the tabs' screens, whose bar keeps clear of the home bar for them. */
+export const AboveTabBarContext = createContext(false);
+
 /** The green header and the panel under it. The content brings its own scrolling and gutters. */
 export function Frame({
   title,
@@ -30,7 +32,7 @@ export function Frame({
 }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useContext(AboveTabBarContext);
   const keyboardShown = useKeyboardShown();
   const homeBar = aboveTabBar || keyboardShown ? 0 : insets.bottom;
   useTapGuard();

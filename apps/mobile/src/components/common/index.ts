@@ -1,6 +1,6 @@
 export { Avatar } from './Avatar';
 export { Card } from './Card';
-export { Frame } from './Frame';
+export { AboveTabBarContext, Frame } from './Frame';
 export { Glyph, type IconType } from './Glyph';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';

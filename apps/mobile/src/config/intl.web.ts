@@ -1,2 +1,0 @@
-// Every supported browser has all of Intl that the app uses.
-export {};
