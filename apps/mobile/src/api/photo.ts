@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { afterPaint } from '@/hooks/afterPaint';
 import { errorText } from '@/i18n';
 import { photoFile } from '@/scan/photoFile';
 import { showToast } from '@/store/toast';
@@ -54,6 +55,7 @@ export function usePhotoIds(shareCode: string): string[] {
   const { data: stored = [] } = useQuery({
     queryKey: listKey(shareCode),
     queryFn: async () => {
+      await new Promise<void>(afterPaint);
       const response = await callPhotos(shareCode, '');
       const { photos } = (await response.json()) as { photos: { id: string }[] };
       return photos.map(({ id }) => id);

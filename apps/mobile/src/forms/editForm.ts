@@ -11,6 +11,7 @@ import {
   type BillField,
   type Cell,
   type ContentsValues,
+  type RowValues,
 } from './contents';
 import { insertRow, removeRow, switchCurrency, type Edit } from './edits';
 import { priceText, readAmount } from './notation';
@@ -25,6 +26,7 @@ export interface Undo {
 export interface FormView {
   reading: Reading;
   rowIds: string[];
+  rows: ReadonlyMap<string, RowValues>;
   adjustments: AdjustmentValues[];
   longestPrice: number;
   doubtfulRows: number;
@@ -39,11 +41,14 @@ export interface FormView {
 export interface EditForm {
   control: Control<ContentsValues>;
   view: StoreApi<FormView>;
-  /** For handlers. What renders reads `view` or watches `control`. */
+  /** For handlers: the view, brought up to date. What renders reads `view` or watches `control`. */
+  current(): FormView;
   values(): ContentsValues;
   /** A field's text, by its key. */
   text(key: string): string;
   type(key: string, text: string): void;
+  /** Types without reading the whole bill again: the view stays behind until `current` is called. */
+  keyIn(key: string, text: string): void;
   change(edit: Edit, undo?: Undo): void;
   removeRow(id: string): void;
   setCurrency(currency: string): void;
@@ -78,6 +83,8 @@ export function createEditForm(
     return {
       reading,
       rowIds: old && shallow(old.rowIds, rowIds) ? old.rowIds : rowIds,
+      // Copies, because react-hook-form changes its rows in place.
+      rows: new Map(values.items.map((row) => [row.id, { ...row }])),
       adjustments: values.adjustments,
       longestPrice: Math.max(0, ...values.items.map(({ price }) => price.length)),
       doubtfulRows: values.items.filter((row) => row.doubtful).length,
@@ -88,22 +95,30 @@ export function createEditForm(
   }
 
   const view = createStore(() => derive(defaultValues));
-  form.subscribe({
-    formState: { values: true },
-    callback: ({ values }) => view.setState((old) => derive(values, old)),
-  });
+  let behind = false;
+  form.subscribe({ formState: { values: true }, callback: () => (behind = true) });
+
+  function current(): FormView {
+    if (behind) {
+      behind = false;
+      view.setState((old) => derive(form.getValues(), old));
+    }
+    return view.getState();
+  }
 
   function change(edit: Edit, undo?: Undo): void {
-    form.setValues(withSpareRow(edit(form.getValues(), view.getState().reading)));
-    if (undo) view.setState(({ undos }) => ({ undos: [...undos, undo] }));
+    const { reading } = current();
+    form.setValues(withSpareRow(edit(form.getValues(), reading)));
+    const { undos } = current();
+    if (undo) view.setState({ undos: [...undos, undo] });
   }
 
   function show(keys: string[]): void {
-    const { shown, reading } = view.getState();
+    const { shown, reading } = current();
     const fresh = keys.filter((key) => reading.problems.has(key) && !shown.has(key));
     if (fresh.length > 0) view.setState({ shown: new Set([...shown, ...fresh]) });
   }
-  const problemKeys = (): string[] => [...view.getState().reading.problems.keys()];
+  const problemKeys = (): string[] => [...current().reading.problems.keys()];
   const indexOf = (id: string): number => view.getState().rowIds.indexOf(id);
 
   /** Null for a row that has gone. */
@@ -113,22 +128,29 @@ export function createEditForm(
     return indexOf(id) < 0 ? null : `items.${indexOf(id)}.${cell as Cell}`;
   }
 
+  function keyIn(key: string, text: string): void {
+    const path = pathOf(key);
+    if (!path) return;
+    form.setValue(path, text);
+    const row = indexOf(rowIdOf(key));
+    if (form.getValues('items')[row]?.doubtful) form.setValue(`items.${row}.doubtful`, false);
+    if (lacksSpareRow(form.getValues('items'))) change((values) => values);
+  }
+
   return {
     control: form.control,
     view,
+    current,
     values: () => form.getValues(),
     text(key) {
       const path = pathOf(key);
       return path ? form.getValues(path) : '';
     },
     type(key, text) {
-      const path = pathOf(key);
-      if (!path) return;
-      form.setValue(path, text);
-      const row = indexOf(rowIdOf(key));
-      if (form.getValues('items')[row]?.doubtful) form.setValue(`items.${row}.doubtful`, false);
-      if (lacksSpareRow(form.getValues('items'))) change((values) => values);
+      keyIn(key, text);
+      current();
     },
+    keyIn,
     change,
     removeRow(id) {
       const index = indexOf(id);
@@ -143,14 +165,14 @@ export function createEditForm(
     },
     setCurrency(currency) {
       // A switch may round, so one that follows another starts from before the first.
-      const untouched = lastSwitch?.result === view.getState().reading;
+      const untouched = lastSwitch?.result === current().reading;
       const from = untouched && lastSwitch ? lastSwitch.from : form.getValues();
       change(() => switchCurrency(currency)(from, readContents(from, locale)));
-      lastSwitch = { from, result: view.getState().reading };
+      lastSwitch = { from, result: current().reading };
       if (from.items.some((row) => !isBlankRow(row))) show(problemKeys());
     },
     undo() {
-      const { undos } = view.getState();
+      const { undos } = current();
       const last = undos[undos.length - 1];
       view.setState({ undos: undos.slice(0, -1) });
       if (last) change(last.revert);
@@ -158,7 +180,7 @@ export function createEditForm(
     forgetUndos: () => view.setState({ undos: [] }),
     leave(key) {
       const path = pathOf(key);
-      const { notation } = view.getState().reading;
+      const { notation } = current().reading;
       const typed = path && isAmountKey(key) ? form.getValues(path) : '';
       const result = /[+*x×]/.test(typed) && readAmount(typed, notation);
       if (path && result && result.ok) form.setValue(path, priceText(result.cents, notation));

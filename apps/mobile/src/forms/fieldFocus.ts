@@ -2,6 +2,8 @@ import type { FlatList, TextInput, View } from 'react-native';
 import { createStore } from 'zustand';
 import { rowIdOf } from './contents';
 
+export type Field = Pick<TextInput, 'focus' | 'measureInWindow'>;
+
 /** Room kept around the focused field, for its label above and its error or next row below. */
 const MARGIN = { above: 36, below: 64 };
 
@@ -19,7 +21,7 @@ export class FieldFocus {
   readonly active = createStore<string | null>(() => null);
   private list: FlatList<string> | null = null;
   private viewport: View | null = null;
-  private readonly inputs = new Map<string, TextInput>();
+  private readonly inputs = new Map<string, Field>();
   private wanted: string | null = null;
   private current: string | null = null;
   private offset = 0;
@@ -35,7 +37,7 @@ export class FieldFocus {
     this.viewport = viewport;
   };
 
-  attachInput(key: string, input: TextInput | null): void {
+  attachInput(key: string, input: Field | null): void {
     if (!input) return void this.inputs.delete(key);
     this.inputs.set(key, input);
     if (this.wanted === key) setTimeout(() => this.moveTo(key));

@@ -1,6 +1,4 @@
-import i18next from 'i18next';
+import { say } from '@/i18n';
 import type { Phrase } from './readContents';
 
-export function phraseText({ sentence, values }: Phrase): string {
-  return i18next.t(sentence.replace('.', ':'), { defaultValue: sentence, ...values });
-}
+export const phraseText = ({ sentence, values }: Phrase): string => say(sentence, values);

@@ -10,7 +10,7 @@ import { useConnection } from '@/store/connection';
 import { outboxOf } from '@/store/outbox';
 import { seenBill } from '@/store/seenBills';
 import { useSession } from '@/store/session';
-import { afterPaint } from './bill/afterPaint';
+import { afterPaint } from './afterPaint';
 import { openSocket } from './bill/openSocket';
 import { keepSeenBill } from './keepSeenBill';
 
@@ -69,7 +69,7 @@ function connect(live: LiveBill, shareCode: string): () => void {
 function createHeld(shareCode: string): Held {
   const live = createLiveBill({
     api,
-    yieldToScreen: afterPaint,
+    yieldToScreen: () => new Promise(afterPaint),
     shareCode,
     initial: seenBill(accountId(), shareCode),
     outbox: outboxOf(accountId(), shareCode),

@@ -1,4 +1,9 @@
-import { createWords, errorText as wordError, type Failure } from '@receipt-splitting/words';
+import {
+  createWords,
+  errorText as wordError,
+  type Failure,
+  type Words,
+} from '@receipt-splitting/words';
 import en from '@receipt-splitting/words/en';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -20,14 +25,16 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-// React Compiler keeps what the two below return. The tabs, which stay mounted through a change of
+// React Compiler keeps what `say` and `errorText` return. The tabs, which stay mounted through a change of
 // language, must draw with hooks instead. Every other screen mounts afresh: see `InLanguage`.
 
-/** For the rows of the editor, where mounting `useTranslation` costs a tenth of each. */
-export const editorText = i18next.getFixedT(null, 'editor');
+function words(): Words {
+  const { catalogue, shown } = useLanguage.getState();
+  return createWords(catalogue, shown, shown);
+}
+
+/** For the rows of the editor, where i18next would cost a fifth of each. */
+export const say: Words['say'] = (key, values) => words().say(key, values);
 
 /** A refused call or reading, in the app's language. */
-export function errorText(failure: Failure): string {
-  const { catalogue, shown } = useLanguage.getState();
-  return wordError(createWords(catalogue, shown, shown), failure);
-}
+export const errorText = (failure: Failure): string => wordError(words(), failure);

@@ -77,14 +77,16 @@ test.each(Array.from({ length: Number(process.env.EDIT_RUNS ?? 20) }, (_, run) =
     open();
     const typed = new Map();
     for (let step = 0; step < 40; step++) {
-      const id = pick(visit.form.view.getState().rowIds);
+      const id = pick(visit.form.current().rowIds);
       const fields = pick([
         { [`${id}.name`]: pick(['Soup', 'Tea']), [`${id}.price`]: pick(['4', '5']) },
         { tax: pick(['', '1']) },
         { title: pick(['Dinner', 'Supper']) },
       ]);
       for (const [key, text] of Object.entries(fields)) {
-        visit.form.type(key, text);
+        // As in a browser, but slower: answers and the end of the visit may come before the reading.
+        visit.form.keyIn(key, text);
+        setTimeout(visit.form.current, random() * 2500);
         typed.set(key, text);
       }
       await jest.advanceTimersByTimeAsync(random() * 2500);
@@ -99,7 +101,7 @@ test.each(Array.from({ length: Number(process.env.EDIT_RUNS ?? 20) }, (_, run) =
     server.loss = 0;
     await jest.advanceTimersByTimeAsync(30_000);
     expect(new Map([...typed.keys()].map((key) => [key, visit.form.text(key)]))).toEqual(typed);
-    expect(holdsAll(server.bill, visit.form.view.getState().reading)).toBe(true);
+    expect(holdsAll(server.bill, visit.form.current().reading)).toBe(true);
     expect(visit.sync.state.getState()).toMatchObject({ unsaved: false, failure: null });
     close();
   },

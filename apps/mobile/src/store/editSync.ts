@@ -74,7 +74,7 @@ export function createEditSync(
   const seen = live.confirmed();
   const behind = seen && seen.contentsVersion < base.contentsVersion ? seen : undefined;
   const currentBill = () => (live.confirmed() === behind ? null : live.getState().bill);
-  const reading = () => form.view.getState().reading;
+  const reading = () => form.current().reading;
 
   function rebase({ contentsVersion, title, status }: Bill): void {
     if (contentsVersion !== base.contentsVersion) sent = [];
@@ -109,6 +109,8 @@ export function createEditSync(
   }
 
   function settle(): void {
+    // A keystroke that is still unread counts as typing, not as following the bill.
+    form.current();
     const bill = currentBill();
     following = true;
     const conflict = bill ? follow(bill) : false;
@@ -203,6 +205,7 @@ export function createEditSync(
     onBill();
 
     return async () => {
+      form.current();
       running = false;
       stopBill();
       stopForm();

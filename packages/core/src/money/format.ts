@@ -23,8 +23,14 @@ export function formatAmount(cents: number, currency: string, locale: string): s
   return format.format(cents / 10 ** decimals);
 }
 
+let last: { locale: string; mark: '.' | ',' } | undefined;
+
 export function decimalMark(locale: string): '.' | ',' {
-  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+  // A list of prices asks for each, and a device has one locale.
+  if (last?.locale !== locale) {
+    last = { locale, mark: (1.5).toLocaleString(locale).includes(',') ? ',' : '.' };
+  }
+  return last.mark;
 }
 
 /** An amount as a field or a payment app takes it: "12.50", "12,50". */

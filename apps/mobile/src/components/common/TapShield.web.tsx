@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { Spot } from './TapShield';
 
 let tapped: Spot | undefined;
+let guarded: { spot: Spot; timer: Animation } | undefined;
 const isShield = ({ target }: Event): boolean =>
   target instanceof HTMLElement && 'tapShield' in target.dataset;
 
@@ -10,7 +11,13 @@ export function latestTap(): Spot | undefined {
 }
 
 /** Covers the spot with a clear disc. Keys and screen readers address a control, so they pass it. */
-export function guardSpot({ x, y }: Spot, radius: number, ms: number): void {
+export function guardSpot(spot: Spot, radius: number, ms: number): void {
+  // One tap often causes several changes, and each starts the time afresh.
+  if (guarded?.spot === spot && guarded.timer.playState === 'running') {
+    guarded.timer.cancel();
+    return guarded.timer.play();
+  }
+  const { x, y } = spot;
   const disc = document.createElement('div');
   disc.dataset.tapShield = '';
   Object.assign(disc.style, {
@@ -28,7 +35,8 @@ export function guardSpot({ x, y }: Spot, radius: number, ms: number): void {
   }
   document.body.append(disc);
   // An animation starts with the next frame, so the time that a slow render takes does not count.
-  disc.animate(null, ms).onfinish = () => disc.remove();
+  guarded = { spot, timer: disc.animate(null, ms) };
+  guarded.timer.onfinish = () => disc.remove();
 }
 
 /** Follows where taps land. */

@@ -34,7 +34,7 @@ export const BelowRows = memo(function BelowRows(props: BelowRowsProps): ReactEl
   });
 
   return (
-    <View className="gap-4 px-4 pb-6">
+    <View className="gap-4 px-4 pb-6 pt-2">
       <View>
         <Txt variant="caption" tone="muted">
           {rows === 'full' ? t('items.full', { limit: LIMITS.items }) : t('items.priceHelp')}

@@ -9,7 +9,7 @@ import type { Editor } from '@/hooks/editor/useEditor';
 import { useProblem } from '@/hooks/editor/useProblem';
 import { useTypingLocale } from '@/hooks/editor/useTypingLocale';
 import { useLocale } from '@/hooks/useLocale';
-import { fieldProps } from './fieldProps';
+import { bindField, NEXT_KEY } from './fieldProps';
 
 interface BillFieldInputProps {
   editor: Editor;
@@ -26,13 +26,14 @@ export function BillFieldInput(props: BillFieldInputProps): ReactElement {
   const { t } = useTranslation('editor');
   const locale = useLocale();
   const [value, currency] = useWatch({ control: form.control, name: [name, 'currency'] });
-  const bound = fieldProps(editor, name);
+  const bound = bindField(editor, name);
   const zero = amountText(0, currency, useTypingLocale());
   const money = name === 'receiptTotal' ? undefined : zero;
   const percent = name === 'tipPercent';
   return (
     <TextField
       {...bound}
+      {...NEXT_KEY}
       {...(name !== 'title' && {
         inputMode: 'decimal',
         prefix: percent ? '%' : currencySign(currency, locale),

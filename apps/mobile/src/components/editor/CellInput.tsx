@@ -1,9 +1,9 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
 import { cellKey, isBlankRow, type Cell } from '@/forms/contents';
 import type { Editor } from '@/hooks/editor/useEditor';
-import { editorText as t } from '@/i18n';
-import { fieldProps } from './fieldProps';
+import { say } from '@/i18n';
+import { CellBox } from './CellBox';
+import { bindField } from './fieldProps';
 
 interface CellInputProps {
   editor: Editor;
@@ -14,7 +14,6 @@ interface CellInputProps {
   value: string;
   placeholder: string | undefined;
   state: keyof typeof BORDERS;
-  palette: { hint: string; accent: string };
   className: string;
 }
 
@@ -24,11 +23,7 @@ const BORDERS = {
   invalid: 'border-danger',
 };
 
-const KEYPADS: Record<Cell, TextInputProps> = {
-  name: { autoCorrect: false },
-  quantity: { inputMode: 'numeric' },
-  price: { inputMode: 'decimal' },
-};
+const KEYPADS = { name: 'text', quantity: 'numeric', price: 'decimal' } as const;
 
 export const errorIdOf = (rowId: string): string => `item-errors-${rowId}`;
 
@@ -44,26 +39,18 @@ function fieldAfter({ form }: Editor, rowId: string, cell: Cell): string {
 
 /** One cell of an item row: narrower than a field, with its label and error left to the row. */
 export const CellInput = memo(function CellInput(props: CellInputProps): ReactElement {
-  const { editor, rowId, cell, row, value, placeholder, state, palette, className } = props;
-  const bound = useMemo(
-    () => ({
-      ...fieldProps(editor, cellKey(rowId, cell)),
-      ...KEYPADS[cell],
-      onSubmitEditing: () => editor.focus.moveTo(fieldAfter(editor, rowId, cell)),
-    }),
-    [editor, rowId, cell],
-  );
+  const { editor, rowId, cell, row, value, placeholder, state, className } = props;
   return (
-    <TextInput
-      {...bound}
+    <CellBox
+      binding={bindField(editor, cellKey(rowId, cell))}
+      onNext={() => editor.focus.moveTo(fieldAfter(editor, rowId, cell))}
       value={value}
-      placeholder={placeholder}
-      aria-label={t(`items.${cell}Of`, { row })}
-      placeholderTextColor={palette.hint}
-      cursorColor={palette.accent}
+      placeholder={value ? undefined : placeholder}
+      inputMode={KEYPADS[cell]}
+      aria-label={say(`editor.items.${cell}Of`, { row })}
       aria-invalid={state === 'invalid'}
       aria-describedby={state === 'plain' ? undefined : errorIdOf(rowId)}
-      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink focus:border-2 focus:px-[7px] web:outline-none web:[contain:content] ${BORDERS[state]} ${className}`}
+      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink focus:border-2 focus:px-[7px] ${BORDERS[state]} ${className}`}
     />
   );
 });

@@ -57,7 +57,7 @@ export function ContentsEditor(props: ContentsEditorProps): ReactElement {
   useScanIntake(editor);
 
   useEffect(() => {
-    const { rowIds } = form.view.getState();
+    const { rowIds } = form.current();
     if (startAt) focus.moveTo(form.values().tipKind === 'amount' ? 'tipAmount' : 'tipPercent');
     else if (rowIds.length === 1) focus.moveTo(cellKey(rowIds[0]!, 'name'));
   }, [focus, form, startAt]);

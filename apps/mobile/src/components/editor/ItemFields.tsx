@@ -1,18 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { XMarkIcon } from 'react-native-heroicons/outline';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { IconButton, PillButton, Txt } from '@/components/common';
 import { ALL_ROWS, cellKey, isBlankRow, type Cell } from '@/forms/contents';
-import type { FormView } from '@/forms/editForm';
+import type { EditForm, FormView } from '@/forms/editForm';
 import { oneMore, patchRow, rowToDiscount } from '@/forms/edits';
 import type { Columns } from '@/hooks/editor/useColumns';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { problemText } from '@/hooks/editor/useProblem';
-import { usePalette } from '@/hooks/usePalette';
-import { editorText as t } from '@/i18n';
+import { say } from '@/i18n';
 import { CellInput, errorIdOf } from './CellInput';
 
 interface ItemFieldsProps {
@@ -45,18 +43,36 @@ function troubleOf(view: FormView, id: string, index: number): Trouble {
   return Object.values(trouble).some(Boolean) ? trouble : NO_TROUBLE;
 }
 
+function RowButtons({ form, id, row }: { form: EditForm; id: string; row: number }): ReactElement {
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={say('editor.items.oneMoreOf', { row })}
+        onPress={() => form.change(oneMore(id))}
+        className="-mr-2 min-h-12 w-11 items-center justify-center active:opacity-60"
+      >
+        <Txt weight="bold" tone="accent">
+          {say('editor.items.oneMore')}
+        </Txt>
+      </Pressable>
+      <IconButton
+        label={say('editor.items.remove', { row })}
+        icon={XMarkIcon}
+        tone="muted"
+        onPress={() => form.removeRow(id)}
+      />
+    </>
+  );
+}
+
 export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement | null {
   const { editor, columns, id, index, last, buttons, zero, onAdjust } = props;
   const { form } = editor;
-  const palette = usePalette();
-  const typed = useWatch({
-    control: form.control,
-    name: 'items',
-    compute: (rows) => {
-      const own = rows.find((one) => one.id === id);
-      return own ? { ...own } : null;
-    },
-  });
+  const typed = useStore(
+    form.view,
+    useShallow(({ rows }) => rows.get(id)),
+  );
   const { negative, ...errors } = useStore(
     form.view,
     useShallow((view) => troubleOf(view, id, index)),
@@ -75,54 +91,36 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
       value={typed[cell]}
       placeholder={placeholder}
       state={errors[cell] ? 'invalid' : typed.doubtful ? 'doubtful' : 'plain'}
-      palette={palette}
       className={className}
     />
   );
 
   return (
-    <View className={`gap-1 pl-4 ${columns.stacked ? 'pb-4' : 'pb-2'}`}>
-      <View className="flex-row items-center">
-        <View className={`flex-1 flex-row gap-1 ${columns.stacked ? 'flex-wrap' : ''}`}>
-          {input('name', last ? t('items.nameHint') : undefined, columns.name)}
-          {input('quantity', '1', `text-center ${columns.quantity}`)}
-          {input('price', zero, `text-right ${columns.price}`)}
-          {bare ? (
-            <View className="-mr-1 w-11" />
-          ) : (
-            <Pressable
-              role="button"
-              aria-label={t('items.oneMoreOf', { row })}
-              onPress={() => form.change(oneMore(id))}
-              className="-mr-1 min-h-12 w-11 items-center justify-center active:opacity-60"
-            >
-              <Txt weight="bold" tone="accent">
-                {t('items.oneMore')}
-              </Txt>
-            </Pressable>
-          )}
-        </View>
-        {bare ? (
-          <View className="w-11" />
-        ) : (
-          <IconButton
-            label={t('items.remove', { row })}
-            icon={XMarkIcon}
-            tone="muted"
-            onPress={() => form.removeRow(id)}
-          />
-        )}
+    <>
+      <View
+        className={`flex-row items-center gap-1 pl-4 ${columns.stacked ? 'flex-wrap pt-4' : 'pt-2'}`}
+      >
+        {input('name', last ? say('editor.items.nameHint') : undefined, columns.name)}
+        {input('quantity', '1', `text-center ${columns.quantity}`)}
+        {input('price', zero, `text-right ${columns.price} ${bare ? 'mr-[88px]' : ''}`)}
+        {!bare && <RowButtons form={form} id={id} row={row} />}
       </View>
       {messages.length > 0 && (
-        <Txt id={errorIdOf(id)} role="alert" variant="caption" tone="danger" className="pr-3">
+        <Txt
+          id={errorIdOf(id)}
+          role="alert"
+          variant="caption"
+          tone="danger"
+          className="pl-4 pr-3 pt-1"
+        >
           {messages.join('\n')}
         </Txt>
       )}
       {negative && (
         <PillButton
           variant="plain"
-          label={t('items.toDiscount')}
-          className="-ml-3 self-start"
+          label={say('editor.items.toDiscount')}
+          className="ml-1 self-start"
           onPress={() => {
             form.change(rowToDiscount(id));
             onAdjust(id);
@@ -130,18 +128,18 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
         />
       )}
       {typed.doubtful && messages.length === 0 && (
-        <View className="flex-row items-center">
+        <View className="flex-row items-center pl-4">
           <Txt id={errorIdOf(id)} variant="caption" tone="warning" className="flex-1">
-            {t('scanned.checkRow')}
+            {say('editor.scanned.checkRow')}
           </Txt>
           <PillButton
             variant="plain"
-            label={t('scanned.rowRight')}
-            aria-label={t('scanned.rowRightOf', { row })}
+            label={say('editor.scanned.rowRight')}
+            aria-label={say('editor.scanned.rowRightOf', { row })}
             onPress={() => form.change(patchRow(id, { doubtful: false }))}
           />
         </View>
       )}
-    </View>
+    </>
   );
 });

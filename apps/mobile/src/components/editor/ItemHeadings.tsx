@@ -8,7 +8,7 @@ import type { Columns } from '@/hooks/editor/useColumns';
 export function ItemHeadings({ columns }: { columns: Columns }): ReactElement {
   const { t } = useTranslation('editor');
   return (
-    <View aria-hidden className="flex-row gap-1 pb-2 pl-4 pr-[88px] pt-5">
+    <View aria-hidden className="flex-row gap-1 pl-4 pr-[88px] pt-5">
       {columns.stacked ? (
         <Txt variant="section" className="flex-1">
           {[t('items.name'), t('items.quantity'), t('items.price')].join(' · ')}

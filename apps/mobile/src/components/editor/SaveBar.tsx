@@ -21,7 +21,7 @@ interface SaveBarProps {
   saving: Saving;
 }
 
-/** The only part of the bar that a keystroke renders. */
+/** The only part of the bar that typing renders. */
 function Total({ form }: { form: EditForm }): ReactElement {
   const locale = useLocale();
   const total = useStore(form.view, ({ reading }) =>

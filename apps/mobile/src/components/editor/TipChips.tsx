@@ -42,7 +42,7 @@ export function TipChips({ editor }: { editor: Editor }): ReactElement {
   const lastPercent = useLastBill(shareCode, kind === 'amount' && amount === '')?.tipPercent;
 
   const choose = (option: number | null): void => {
-    const text = option?.toLocaleString(form.view.getState().reading.notation.locale) ?? '';
+    const text = option?.toLocaleString(form.current().reading.notation.locale) ?? '';
     form.change(setFields({ tipKind: 'percent', tipPercent: text }));
   };
 

@@ -1,21 +1,16 @@
 import { formatAmount, sum, type AdjustmentKind } from '@receipt-splitting/core';
-import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Card, Txt } from '@/components/common';
 import type { EditForm } from '@/forms/editForm';
-import { afterPaint } from '@/hooks/bill/afterPaint';
 import { useLocale } from '@/hooks/useLocale';
 
-/** It follows a keystroke once the typed character and the total have been painted. */
 export function TotalsCard({ form }: { form: EditForm }): ReactElement {
   const { t } = useTranslation('editor');
   const locale = useLocale();
-  const subscribe = useCallback(
-    (notify: () => void) => form.view.subscribe(() => void afterPaint().then(notify)),
-    [form],
-  );
-  const reading = useSyncExternalStore(subscribe, () => form.view.getState().reading);
+  const reading = useStore(form.view, (view) => view.reading);
 
   const { contents, subtotalCents, notation } = reading;
   const inAll = (kind: AdjustmentKind): number =>

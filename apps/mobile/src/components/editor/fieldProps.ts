@@ -1,21 +1,34 @@
 import type { RefCallback } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import type { Field } from '@/forms/fieldFocus';
+import { afterPaint } from '@/hooks/afterPaint';
 import type { Editor } from '@/hooks/editor/useEditor';
 
+export interface FieldBinding {
+  ref: RefCallback<Field>;
+  onChangeText: (text: string) => void;
+  onFocus: () => void;
+  onBlur: () => void;
+}
+
 /** Ties a text input to the form and to the editor's focus order, where it is known by `key`. */
-export function fieldProps(
-  { form, focus }: Editor,
-  key: string,
-): TextInputProps & { ref: RefCallback<TextInput> } {
+export function bindField({ form, focus }: Editor, key: string): FieldBinding {
   return {
     ref: (input) => focus.attachInput(key, input),
-    onChangeText: (text) => form.type(key, text),
+    onChangeText(text) {
+      // The character is painted first. The totals and the device's copy follow it.
+      form.keyIn(key, text);
+      afterPaint(form.current);
+    },
     onFocus: () => focus.focused(key),
     onBlur: () => focus.blurred(key),
-    autoComplete: 'off',
-    returnKeyType: 'next',
-    // Next keeps the keyboard up. Phones read the first prop and the web build the second.
-    submitBehavior: 'submit',
-    blurOnSubmit: false,
   };
 }
+
+export const NEXT_KEY: TextInputProps = {
+  autoComplete: 'off',
+  returnKeyType: 'next',
+  // Next keeps the keyboard up. Phones read the first prop and the web build the second.
+  submitBehavior: 'submit',
+  blurOnSubmit: false,
+};

@@ -23,7 +23,12 @@ const LAYOUTS = [
   { characters: 8, width: 375, columns: sideBySide('w-[104px]') },
   { characters: 10, width: 400, columns: sideBySide('w-[124px]') },
 ];
-const STACKED = { stacked: true, name: 'w-full', quantity: 'w-14', price: 'w-0 flex-1' };
+const STACKED = {
+  stacked: true,
+  name: 'mr-4 shrink basis-full',
+  quantity: 'w-14',
+  price: 'w-0 flex-1',
+};
 
 /** The item table's column classes, for its prices and for the width and text size of this phone. */
 export function useColumns({ view }: EditForm): Columns {

@@ -27,7 +27,7 @@ const summary = (changes: ClaimChange[]): string =>
 
 function showProblem({ form, focus }: Editor, key: string): SaveStep {
   if (key.endsWith('.adjustment')) return { at: 'adjustment', id: rowIdOf(key) };
-  focus.moveTo(key === ALL_ROWS ? cellKey(form.view.getState().rowIds[0]!, 'name') : key);
+  focus.moveTo(key === ALL_ROWS ? cellKey(form.current().rowIds[0]!, 'name') : key);
   return EDITING;
 }
 
@@ -38,10 +38,10 @@ async function saveAll(editor: Editor, agreed: ClaimChange[]): Promise<SaveStep 
   if (problem) return showProblem(editor, problem);
   Keyboard.dismiss();
 
-  const { contents, title } = form.view.getState().reading;
+  const { contents, title } = form.current().reading;
   const print = fingerprint(contents);
   const typedMore = (): boolean => {
-    const now = form.view.getState().reading;
+    const now = form.current().reading;
     return now.problems.size > 0 || now.title !== title || fingerprint(now.contents) !== print;
   };
   // Being offline has its own banner, which goes when the connection is back.

@@ -24,7 +24,7 @@ export function useScanIntake({ shareCode, live, form, focus }: Editor): void {
   useEffect(() => {
     if (waiting?.shareCode !== shareCode || useScanned.getState().waiting !== waiting) return;
     useScanned.setState({ waiting: null });
-    const { reading } = form.view.getState();
+    const { reading } = form.current();
     const scan = addReceipt(form.values(), reading, waiting.receipt, createId);
     const atHand = reading.contents.items.length;
     form.change(
