@@ -49,6 +49,30 @@ test('a draft opens without the server, and is saved once that is back', async (
   await expect.poll(() => names(draft)).toEqual(['Soup', 'Tea']);
 });
 
+for (const restarts of [false, true]) {
+  test(`a draft left without the server saves itself ${restarts ? 'at the next start' : 'once that is back'}`, async ({
+    openHost,
+  }) => {
+    const host = await openHost();
+    const draft = await startBill(host, 'Lunch');
+    await host.route(/\/(api|healthz)/, (route) => route.abort());
+    await fillRow(host, 1, 'Soup', '6');
+    await fillRow(host, 2, 'Half a thou', '');
+    await button(host, 'Back').click();
+    await expect(host.getByText('You’re offline')).toBeVisible();
+    expect(await names(draft)).toEqual([]);
+
+    const dashboard = host.url();
+    if (restarts) await host.goto('about:blank');
+    await host.unrouteAll();
+    if (restarts) await host.goto(dashboard);
+    const row = host.getByRole('button', { name: /Lunch/ });
+    await expect(row).toContainText('$6.00', { timeout: 10_000 });
+    await row.click();
+    await expect(field(host, 'Item 2 name')).toHaveValue('Half a thou');
+  });
+}
+
 test('a reload just after typing keeps the title, the row and the handle', async ({ openHost }) => {
   const host = await openHost();
   const survives = async (label, text) => {

@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { afterPaint } from '@/hooks/afterPaint';
+import { afterPaint } from '@/config/afterPaint';
 import { errorText } from '@/i18n';
 import { photoFile } from '@/scan/photoFile';
 import { showToast } from '@/store/toast';

@@ -6,11 +6,11 @@ import { AppState } from 'react-native';
 import { billKeys } from '@/api/bills';
 import { api } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
+import { afterPaint } from '@/config/afterPaint';
 import { useConnection } from '@/store/connection';
 import { outboxOf } from '@/store/outbox';
 import { seenBill } from '@/store/seenBills';
 import { useSession } from '@/store/session';
-import { afterPaint } from './afterPaint';
 import { openSocket } from './bill/openSocket';
 import { keepSeenBill } from './keepSeenBill';
 
@@ -120,6 +120,16 @@ export function useHeldBill(shareCode: string): LiveBill {
   const entry = useMemo(() => heldFor(shareCode), [shareCode]);
   useEffect(() => hold(shareCode, entry), [entry, shareCode]);
   return entry.live;
+}
+
+/** Holds the bill for work that has no screen. */
+export function withHeldBill(
+  shareCode: string,
+  work: (live: LiveBill) => Promise<void>,
+): Promise<void> {
+  const entry = heldFor(shareCode);
+  const release = hold(shareCode, entry);
+  return work(entry.live).finally(release);
 }
 
 /** The held bill with its state, for a screen that is light enough to render on every change. */

@@ -11,6 +11,7 @@ import {
 } from 'react-native-heroicons/solid';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveTabBarContext, Glyph, type IconType } from '@/components/common';
+import { useWaitingDrafts } from '@/hooks/editor/useWaitingDrafts';
 import { usePalette } from '@/hooks/usePalette';
 import { BillsScreen } from '@/screens/dashboard/BillsScreen';
 import { later } from './later';
@@ -31,6 +32,7 @@ export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useWaitingDrafts();
   return (
     <AboveTabBarContext value={true}>
       <Tab.Navigator

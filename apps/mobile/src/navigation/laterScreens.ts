@@ -7,3 +7,4 @@ export { ShareScreen } from '@/screens/bill/ShareScreen';
 export { EditItemsScreen } from '@/screens/editor/EditItemsScreen';
 export { NewBillScreen } from '@/screens/editor/NewBillScreen';
 export { ScanScreen } from '@/screens/scan/ScanScreen';
+export { sendWaitingDrafts } from '@/hooks/editor/sendWaitingDrafts';

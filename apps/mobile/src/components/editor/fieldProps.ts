@@ -1,7 +1,7 @@
 import type { RefCallback } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { Field } from '@/forms/fieldFocus';
-import { afterPaint } from '@/hooks/afterPaint';
+import { afterPaint } from '@/config/afterPaint';
 import type { Editor } from '@/hooks/editor/useEditor';
 
 export interface FieldBinding {
@@ -12,10 +12,13 @@ export interface FieldBinding {
 }
 
 /** Ties a text input to the form and to the editor's focus order, where it is known by `key`. */
-export function bindField({ form, focus }: Editor, key: string): FieldBinding {
+export function bindField({ form, sync, focus }: Editor, key: string): FieldBinding {
   return {
     ref: (input) => focus.attachInput(key, input),
     onChangeText(text) {
+      const { status, unsaved } = sync.state.getState();
+      // From an open bill's first change on, leaving asks first.
+      if (status === 'open' && !unsaved) return form.type(key, text);
       // The character is painted first. The totals and the device's copy follow it.
       form.keyIn(key, text);
       afterPaint(form.current);

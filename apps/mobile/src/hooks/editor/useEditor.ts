@@ -7,7 +7,8 @@ import { checkedEdit, upgradedEdit } from '@/forms/checkedEdit';
 import { createEditForm, type EditForm } from '@/forms/editForm';
 import { FieldFocus } from '@/forms/fieldFocus';
 import { freshEdit, type StoredEdit } from '@/forms/storedEdit';
-import { createEditSync, type DeviceCopy, type EditSync } from '@/store/editSync';
+import { openCopies, takeCopy } from '@/store/editCopy';
+import { createEditSync, type EditSync } from '@/store/editSync';
 import { useSession } from '@/store/session';
 import { editKey, readKept, unsavedPrefix, writeKept } from '@/store/unsavedEdits';
 import { useTypingLocale } from './useTypingLocale';
@@ -23,26 +24,6 @@ export interface Editor {
   resumed: boolean;
   /** It began on a draft, so saving leads on to the QR code. */
   fromDraft: boolean;
-}
-
-/** A visit's last write may end after the next visit has begun, which then owns the copy. */
-const owners = new Map<string, DeviceCopy>();
-
-function takeCopy(key: string): DeviceCopy {
-  const { token } = useSession.getState();
-  let written: string | null | undefined;
-  const copy: DeviceCopy = {
-    isTakenOver: () => owners.get(key) !== copy,
-    write(edit) {
-      const json = edit && JSON.stringify(edit);
-      // Signing out has erased the account's entries.
-      if (json === written || copy.isTakenOver() || useSession.getState().token !== token) return;
-      written = json;
-      void writeKept(key, json);
-    },
-  };
-  owners.set(key, copy);
-  return copy;
 }
 
 async function readEdit(
@@ -75,11 +56,17 @@ export function useEditor(shareCode: string, live: LiveBill): Editor | null | un
   const loaded = useSyncExternalStore(live.subscribe, () => live.getState().bill !== null);
   const [editor, setEditor] = useState<Editor | null>();
   const opened = Boolean(editor);
+  const [userId] = useState(() => useSession.getState().user?.id ?? '');
+
+  useEffect(() => {
+    const key = editKey(userId, shareCode);
+    openCopies.add(key);
+    return () => void openCopies.delete(key);
+  }, [shareCode, userId]);
 
   useEffect(() => {
     if (opened) return;
     let wanted = true;
-    const userId = useSession.getState().user?.id ?? '';
     void readEdit(userId, shareCode, live, locale).then((edit) => {
       if (!wanted) return;
       if (!edit) return setEditor(null);
@@ -95,7 +82,7 @@ export function useEditor(shareCode: string, live: LiveBill): Editor | null | un
       });
     });
     return () => void (wanted = false);
-  }, [live, loaded, locale, opened, shareCode]);
+  }, [live, loaded, locale, opened, shareCode, userId]);
 
   // Ahead of the children's effects: one of them adds a scan, which the sync must see as a change.
   useLayoutEffect(() => {

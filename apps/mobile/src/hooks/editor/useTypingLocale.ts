@@ -5,6 +5,8 @@ import { useLocale } from '@/hooks/useLocale';
 const deviceMark = getLocales()[0].decimalSeparator;
 
 /** The locale whose decimal mark is the one on this device's keypad. */
+export const onThisKeypad = (locale: string): string => typingLocale(locale, deviceMark);
+
 export function useTypingLocale(): string {
-  return typingLocale(useLocale(), deviceMark);
+  return onThisKeypad(useLocale());
 }
