@@ -9,19 +9,11 @@ import {
 } from 'react-native-heroicons/outline';
 import { viewerHosts } from '@/api/bills';
 import { BillPending } from '@/components/bill/BillPending';
+import { HandleField } from '@/components/bill/paying/HandleField';
 import { QrTile } from '@/components/bill/QrTile';
-import {
-  Card,
-  Frame,
-  IconButton,
-  PillButton,
-  StateNotice,
-  TextField,
-  Txt,
-} from '@/components/common';
+import { Card, Frame, IconButton, PillButton, StateNotice, Txt } from '@/components/common';
 import { useHandOff } from '@/hooks/bill/useHandOff';
 import { usePayHandleField } from '@/hooks/bill/usePayHandleField';
-import { useLastBill } from '@/hooks/editor/useLastBill';
 import { useLiveBill } from '@/hooks/useLiveBill';
 import type { SignedInProps } from '@/navigation/types';
 
@@ -32,8 +24,6 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
   const { bill } = state;
   const handOff = useHandOff();
   const handle = usePayHandleField(live, shareCode, bill?.payHandle ?? null);
-  const lacksHandle = bill?.status === 'open' && viewerHosts(bill) && handle.text === '';
-  const lastHandle = useLastBill(shareCode, lacksHandle)?.payHandle;
   const [warned, setWarned] = useState<string | null>(null);
   // The system's back gesture neither blurs the field nor presses a button.
   useEffect(() => navigation.addListener('beforeRemove', () => void handle.save()));
@@ -105,12 +95,9 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
           onPress={() => void handOff.share(bill.shareUrl, t('share.copied'))}
         />
         {hosting && (
-          <TextField
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="done"
-            label={t('share.handle')}
-            placeholder={t('share.handleExample')}
+          <HandleField
+            shareCode={shareCode}
+            onTakeLast={(last) => void handle.save(last)}
             hint={t(locked ? 'share.handleLocked' : 'share.handleHint')}
             editable={!locked && !state.offline}
             error={handle.error}
@@ -119,14 +106,6 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
             onBlur={() => void handle.save()}
           />
         )}
-        {lastHandle ? (
-          <PillButton
-            variant="plain"
-            label={t('handle.last', { ns: 'editor', handle: lastHandle })}
-            disabled={state.offline}
-            onPress={() => void handle.save(lastHandle)}
-          />
-        ) : null}
       </ScrollView>
     </Frame>
   );

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { LockClosedIcon } from 'react-native-heroicons/outline';
-import { PillButton, Sheet, TextField, Txt } from '@/components/common';
+import { PillButton, Sheet, Txt } from '@/components/common';
 import { readPayHandle } from '@/forms/payHandle';
 import { useCommand } from '@/hooks/bill/useCommand';
 import { useTable, useTableView } from '@/hooks/bill/useTable';
-import { useLastBill } from '@/hooks/editor/useLastBill';
 import { errorText } from '@/i18n';
 import { Effects } from '../Effects';
+import { HandleField } from '../paying/HandleField';
 import { Refusal } from '../Refusal';
 
 interface LockSheetProps {
@@ -20,13 +20,12 @@ interface LockSheetProps {
 
 /** Follows the bill while it is open, since someone may claim the rest in the meantime. */
 export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
-  const { t } = useTranslation(['bill', 'editor', 'refusal']);
+  const { t } = useTranslation(['bill', 'refusal']);
   const { live, words } = useTable();
   const { bill, offline } = useTableView((view) => view);
   const { title, sentences, asksForHandle, effects, choices } = lockPrompt(bill, words);
   const { send, pending, error } = useCommand(live, onClose);
   const [handle, setHandle] = useState('');
-  const lastHandle = useLastBill(bill.shareCode, asksForHandle && !handle)?.payHandle;
   const [fault, setFault] = useState<string>();
   const [chosen, setChosen] = useState<string>();
 
@@ -51,12 +50,9 @@ export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
           </Txt>
         )}
         {asksForHandle && (
-          <TextField
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="done"
-            label={t('share.handle')}
-            placeholder={t('share.handleExample')}
+          <HandleField
+            shareCode={bill.shareCode}
+            onTakeLast={setHandle}
             hint={t('live.handleHint')}
             error={fault}
             value={handle}
@@ -66,13 +62,6 @@ export function LockSheet({ moved, onClose }: LockSheetProps): ReactElement {
             }}
           />
         )}
-        {lastHandle ? (
-          <PillButton
-            variant="plain"
-            label={t('editor:handle.last', { handle: lastHandle })}
-            onPress={() => setHandle(lastHandle)}
-          />
-        ) : null}
         {effects.length > 0 && (
           <>
             <Txt variant="section">{t('live.ifSplit')}</Txt>
