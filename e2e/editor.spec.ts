@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { button, field, startBill, total } from './support/editor';
+import { button, field, fillRow, startBill, total } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 type Row = [name: string, quantity: string, price: string];
@@ -193,6 +193,36 @@ test('the tip’s address brings its field into view, under a long list', async 
   await expect(field(host, 'Item 61 name')).toBeAttached();
   await expect(field(host, 'Tip')).toBeFocused();
   await expect(field(host, 'Tip')).toBeInViewport({ ratio: 1 });
+});
+
+test('keys typed fast into the middle of a name keep their place', async ({ openHost }) => {
+  const host = await openHost();
+  const draft = await startBill(host, 'Lunch');
+  await fillRow(host, 1, 'Fish chips', '9');
+  await field(host, 'Item 1 name').focus();
+  await field(host, 'Item 1 name').evaluate((input) => input.setSelectionRange(5, 5));
+  await host.keyboard.type('and a lot of ', { delay: 10 });
+  await expect(field(host, 'Item 1 name')).toHaveValue('Fish and a lot of chips');
+  await expect
+    .poll(async () => (await draft.read()).items[0]?.name)
+    .toBe('Fish and a lot of chips');
+});
+
+test('with text twice the size, a row shows all of its fields', async ({ openHost }) => {
+  const host = await openHost();
+  await host.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
+  await host.reload();
+  await startBill(host, 'Lunch');
+  await fillRow(host, 1, 'Caesar salad', '128.50');
+  await field(host, 'Item 1 quantity').fill('12');
+  for (const cell of ['name', 'quantity', 'price']) {
+    const input = field(host, `Item 1 ${cell}`);
+    await expect(input).toHaveCSS('font-size', '32px');
+    await expect(input).toBeInViewport({ ratio: 1 });
+    expect(await input.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+  }
 });
 
 // The guest takes the first of two equal lines, and so half of the tax.

@@ -31,7 +31,7 @@ export function Segments<Value extends string>({
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 items-center justify-center rounded-full px-2 active:opacity-70 ${chosen ? 'bg-brand' : ''}`}
+            className={`min-h-11 flex-1 items-center justify-center rounded-full px-2 web:min-w-min active:opacity-70 ${chosen ? 'bg-brand' : ''}`}
           >
             <Txt
               variant="small"

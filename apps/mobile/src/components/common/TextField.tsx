@@ -52,7 +52,7 @@ export function TextField({
           aria-describedby={note ? noteId : undefined}
           placeholderTextColor={palette.hint}
           cursorColor={palette.accent}
-          className="min-h-[52px] w-0 flex-1 p-0 font-poppins text-[16px] text-ink web:outline-none web:placeholder:text-hint web:placeholder-shown:text-ink"
+          className="min-h-[52px] w-0 flex-1 p-0 font-poppins text-[1rem] text-ink web:outline-none web:placeholder:text-hint web:placeholder-shown:text-ink"
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

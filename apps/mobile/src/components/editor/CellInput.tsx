@@ -50,7 +50,7 @@ export const CellInput = memo(function CellInput(props: CellInputProps): ReactEl
       aria-label={say(`editor.items.${cell}Of`, { row })}
       aria-invalid={state === 'invalid'}
       aria-describedby={state === 'plain' ? undefined : errorIdOf(rowId)}
-      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[16px] text-ink focus:border-2 focus:px-[7px] ${BORDERS[state]} ${className}`}
+      className={`min-h-12 rounded-xl border bg-card px-2 py-0 font-poppins text-[1rem] text-ink focus:border-2 focus:px-[7px] ${BORDERS[state]} ${className}`}
     />
   );
 });

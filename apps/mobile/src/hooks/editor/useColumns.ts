@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { EditForm } from '@/forms/editForm';
+import { useFontScale } from '@/hooks/useFontScale';
 
 export interface Columns {
   /** The name takes a line of its own, above the numbers. */
@@ -32,7 +33,8 @@ const STACKED = {
 
 /** The item table's column classes, for its prices and for the width and text size of this phone. */
 export function useColumns({ view }: EditForm): Columns {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return useStore(view, ({ longestPrice }) => {
     const layout = LAYOUTS.find(({ characters }) => longestPrice * fontScale <= characters);
     return layout && width / fontScale >= layout.width ? layout.columns : STACKED;
