@@ -161,6 +161,7 @@ describe('a reading that is not sure', () => {
     ['MYR', ['Total  25.00', 'GST 6%  1.50', 'Nett']],
     ['EUR', ['Total  25.00', 'Discount  -5.00', 'To pay']],
     ['EUR', ['Subtotal  25.00']],
+    ['EUR', ['Conta  25.00', 'Senha  5.00', 'Dinheiro  20.00']],
   ])('does not pass a sum off as the total: %s %j', (currency, rest) => {
     const draft = read(['Soup  7.00', 'Stew  18.00', ...rest], currency);
     expect(draft.totalCents === null || draft.guessed).toBe(true);

@@ -1,36 +1,17 @@
 // Reads the rows together: what a row's neighbours say about it.
 import { sum } from '../money/allocate';
+import { markStrays, markTaxTables, withoutSuggestions } from './asides';
 import { COST } from './costs';
 import type { Customs } from './customs';
-import { readRow, type Entry } from './entries';
+import { isPriced, readRow, type Entry } from './entries';
 import type { Notation } from './figures';
 import { hasWords, kindOf, mentions } from './labels';
 import { lettersOf } from './letters';
-import { COLUMN_TITLES, COURSES, SUGGESTIONS, TAX_TABLES, type Kind } from './vocabulary';
+import { COLUMN_TITLES, COURSES, VOUCHERS, type Kind } from './vocabulary';
 
 const MAX_ENTRIES = 400;
+const ZERO = /[\s:]0(?:[.,]00)?$/;
 const CHARGES: Kind[] = ['tax', 'tip', 'service', 'discount'];
-
-/** Whether the row shows an amount that can be taken at face value. */
-const isPriced = (entry: Entry): boolean => entry.cents > 0 && entry.spare !== 0;
-
-/** Tips that are only suggested: under a title that says so, or several rates one after another. */
-function withoutSuggestions(entries: Entry[], rows: string[]): Entry[] {
-  const tipLike = entries.filter(
-    ({ kind, label, rate }) =>
-      rate !== null && rate >= 10 && (kind === 'tip' || (kind === 'item' && !hasWords(label))),
-  );
-  const firstTotal = entries.findIndex((entry) => entry.kind === 'total' && isPriced(entry));
-  const afterTotal = tipLike.filter((entry) => entries.indexOf(entry) > firstTotal);
-  const table = new Set(afterTotal.map((entry) => entry.rate)).size > 1 ? afterTotal[0] : undefined;
-  const isTitle = (entry: Entry): boolean => mentions(rows[entry.row]!, SUGGESTIONS);
-  const end = entries.findIndex(
-    (entry, at) => firstTotal >= 0 && at > firstTotal && (entry === table || isTitle(entry)),
-  );
-  const kept = end < 0 ? entries : entries.slice(0, end);
-  const title = kept.find(isTitle);
-  return kept.filter((entry) => !title || entry.row < title.row || !tipLike.includes(entry));
-}
 
 /** "2 x 7.00" with no line price next to it is the line's only price. */
 function keepLoneUnitPrices(entries: Entry[]): void {
@@ -53,6 +34,12 @@ function keepLoneUnitPrices(entries: Entry[]): void {
   });
 }
 
+/** "Agua 0,33" over a count and its prices: the figure is part of the name. */
+function isNameOver(name: Entry, text: string, { count, earlier, label }: Entry): boolean {
+  const isFigures = count !== null && earlier.length > 0 && !hasWords(label);
+  return isFigures && name.kind === 'item' && hasWords(name.label) && !text.includes('\t');
+}
+
 function noteNeighbours(entries: Entry[], rows: string[]): void {
   entries.forEach((entry, at) => {
     const textOf = (other?: Entry): string =>
@@ -60,37 +47,22 @@ function noteNeighbours(entries: Entry[], rows: string[]): void {
     entry.above = textOf(entries[at - 1]);
     if (entry.above && !hasWords(entry.above)) entry.overAbove = textOf(entries[at - 2]);
     entry.below = textOf(entries[at + 1]);
+    const above = entries[at - 1];
+    if (above && isNameOver(above, rows[above.row]!, entry)) {
+      entry.above = rows[above.row]!;
+      above.spare ??= COST.unusual;
+    }
     // An amount on the line under its label.
     const unlabelled = /^(?:amount|rp|rm|eur|e|)$/.test(lettersOf(entry.label));
-    const above = entries[at - 1];
     if (unlabelled && entry.above && entry.earlier.length === 0 && entry.count === null) {
       const kind = mentions(entry.above, COLUMN_TITLES) ? 'item' : kindOf(entry.above);
-      if (kind !== 'item' && kind !== 'note' && above!.prices.length === 0) {
-        Object.assign(entry, { kind, rate: above!.rate });
+      const isBlank = above!.prices.length === 0 && !ZERO.test(entry.above);
+      if (kind !== 'item' && kind !== 'note' && isBlank) {
+        Object.assign(entry, { kind, rate: above!.rate ?? entry.rate });
         above!.kind = 'note';
       }
     }
   });
-}
-
-function markTaxTables(entries: Entry[], rows: string[]): void {
-  let inTable = false;
-  for (const entry of entries) {
-    const { cents, earlier, kind, label } = entry;
-    const text = rows[entry.row]!;
-    if (entry.prices.length === 0) {
-      inTable = mentions(text, TAX_TABLES) && !/descri|artigo|q(?:ty|td?)\b/i.test(text);
-      continue;
-    }
-    const named = kind === 'item' && /\p{L}{4}/u.test(label);
-    inTable &&= earlier.length > 0 || kind === 'tax' || entry.rate !== null;
-    // Net and tax, then their sum. Two of a dish, or one and its discount, can look the same.
-    const [net = 0, tax = 0] = earlier.slice(-2).sort((a, b) => b - a);
-    const addsUp = tax > 0 && net + tax === cents && tax < 0.28 * net && !named;
-    if ((inTable && !named && kind !== 'payment') || (addsUp && kind !== 'total')) {
-      entry.kind = 'taxNote';
-    }
-  }
 }
 
 /** A unit price on a line of its own, and charges that the receipt states twice. */
@@ -119,6 +91,14 @@ function markRepeats(entries: Entry[], customs: Customs): void {
       entry.spare = COST.unusual;
     }
   });
+}
+
+/** A voucher under the last total pays for the meal, and does not lower its price. */
+function markVouchers(entries: Entry[]): void {
+  const lastTotal = entries.map((e) => e.kind === 'total' && isPriced(e)).lastIndexOf(true);
+  for (const entry of lastTotal < 0 ? [] : entries.slice(lastTotal)) {
+    if (entry.kind === 'discount' && mentions(entry.label, VOUCHERS)) entry.kind = 'payment';
+  }
 }
 
 /** Food, then bar: the last of such rows also stands for their sum. */
@@ -153,7 +133,7 @@ export function readEntries(rows: string[], notation: Notation, customs: Customs
   keepLoneUnitPrices(all);
   noteNeighbours(all, rows);
   markTaxTables(all, rows);
-  const entries = withoutSuggestions(all, rows)
+  const entries = withoutSuggestions(all, rows, customs)
     .filter(
       ({ kind, prices, scrap, row }) =>
         prices.length > 0 ||
@@ -163,7 +143,9 @@ export function readEntries(rows: string[], notation: Notation, customs: Customs
     )
     .slice(0, MAX_ENTRIES);
   netPayments(entries);
+  markVouchers(entries);
   sumParts(entries);
   markRepeats(entries, customs);
+  markStrays(entries, rows);
   return entries;
 }

@@ -38,6 +38,9 @@ export interface Entry {
   below: string;
 }
 
+/** Whether the row shows an amount that can be taken at face value. */
+export const isPriced = (entry: Entry): boolean => entry.cents > 0 && entry.spare !== 0;
+
 const labelOf = (head: string, { vatRates }: Customs): string =>
   head
     // A tax rate between a counted name and the currency's sign.
@@ -77,12 +80,14 @@ function toEntry(figures: Figure[], row: number, notation: Notation, customs: Cu
     .filter(({ head }) => head !== '' || !hasWords(label))
     .map(({ cents }) => cents);
   const { cents, prices, spare } = pricesOf({ figure, other, count, earlier }, notation, customs);
-  const kind = kindOfPriced(label, cents, customs);
+  // A count times a unit price is a thing sold, though "4 PAX" reads like a tax.
+  const isSold = count !== null && !hasWords(label) && earlier.includes(cents / count);
+  const kind = isSold ? 'item' : kindOfPriced(label, cents, customs);
   const uncounted = kind === 'item' && count === null;
   const isHeading = uncounted && mentions(label, HEADINGS);
   const isDispensable =
     isHeading ||
-    (uncounted && (/^[+>]/.test(label) || mentions(label, COURSES) || mentions(label, EXTRAS)));
+    (uncounted && (/^[+>]|\+$/.test(label) || mentions(label, COURSES) || mentions(label, EXTRAS)));
   return {
     row,
     kind: isHeading && figure.form !== 'amount' ? 'note' : kind,

@@ -17,7 +17,7 @@ function compile(terms: Terms): { within: RegExp | null; words: string[] } {
 function matcher(label: string): (terms: Terms) => boolean {
   const text = label
     .replace(/\d\d?:\d\d\s*[ap][mh]?/i, '')
-    .replace(/(ta?)1/gi, '$1l')
+    .replace(/(ta?|inc|exc|[a-z](?=1[a-z]))1/gi, '$1l')
     .replace(/(t)0/gi, '$1o');
   const letters = lettersOf(text);
   const own = text.split(/[^\p{L}\p{M}]+/u).map(lettersOf);
@@ -37,7 +37,7 @@ export function kindOf(label: string): Kind {
 
 /** Whether there is a name here, and not only figures, units and a currency. */
 export const hasWords = (text: string): boolean =>
-  /\p{L}{3}|[\u2e80-\ud7ff]/u.test(text.replace(/\b(?:eur|pcs|uni?d?|rp|rm)\b/gi, ''));
+  /\p{L}{3}|[\u2e80-\ud7ff]/u.test(text.replace(/\b(?:eur|pcs|pax|uni?[dt]?|rp|rm)\b/gi, ''));
 
 /** The percent that a label states. */
 export function rateOf(label: string): number | null {

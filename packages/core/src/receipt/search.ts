@@ -3,7 +3,8 @@ import { sum } from '../money/allocate';
 import { COST } from './costs';
 import type { Customs } from './customs';
 import type { Entry } from './entries';
-import { waysOn, type Setting } from './roles';
+import { waysOn } from './roles';
+import { settingOf, type Setting } from './setting';
 import { EMPTY, keyOf, stepsOf, type Step, type Tally, type Witness } from './tally';
 
 export interface Reading {
@@ -30,7 +31,7 @@ const WITNESS_COST: Record<Witness, number> = {
 type Verdict = Omit<Reading, 'steps'>;
 
 /** What the end of the receipt makes of a tally: its total, and the cost of how that was found. */
-function verdictOn(tally: Tally, { customs, namesTotal }: Setting): Verdict {
+function verdictOn(tally: Tally, { customs, namesTotal, lostTax }: Setting): Verdict {
   const { announced, running, items, missing, tax } = tally;
   const cost = tally.cost + (items === missing ? COST.odd : 0);
   const unproven = { totalInDoubt: false, addsUp: false };
@@ -51,7 +52,7 @@ function verdictOn(tally: Tally, { customs, namesTotal }: Setting): Verdict {
   const isLedTo = witness === 'amount' && running !== items;
   return {
     totalCents: running,
-    totalInDoubt: beforeTax,
+    totalInDoubt: beforeTax || (lostTax && tax === 0),
     addsUp: missing === 0,
     cost: cost + (isLedTo ? COST.slight : WITNESS_COST[witness]),
   };
@@ -87,15 +88,7 @@ function outlook(ahead: Entry[], { namesTotal }: Setting): (tally: Tally) => num
 
 /** The most believable readings that cost no more than the limit, best first. */
 export function bestReadings(entries: Entry[], customs: Customs, limit: number): Reading[] {
-  const printed = entries.filter(({ kind }) => kind === 'tax' || kind === 'taxNote');
-  const taxes = printed.flatMap(({ cents, earlier }) => [cents, ...earlier]);
-  const firstTotal = entries.findIndex(({ kind, cents }) => kind === 'total' && cents > 0);
-  const setting = {
-    customs,
-    namesTotal: entries.some(({ kind }) => kind === 'total'),
-    beforeTotal: entries[firstTotal - 1],
-    taxes: [...taxes, sum(printed.map(({ cents }) => cents))],
-  };
+  const setting = settingOf(entries, customs);
   const width = Math.min(WIDEST_BEAM, Math.ceil(TALLIES / entries.length));
 
   let beam = [EMPTY];

@@ -28,7 +28,8 @@ export interface Terms {
 const roughly = (word: string): string =>
   `(?:${[...word].map((_, at) => `${word.slice(0, at)}.?${word.slice(at + 1)}`).join('|')})`;
 
-const TOTAL = '(?:t[oc]tal|tot[ao]?l|tota[it]?(?:$|due)|ttl$|^ttal)';
+const TOTAL = '(?:t[aoc]tal|tolal|tot[ao]?l|tota[it]?(?:$|due)|ttl$|^ttal)';
+const SUM = `(?:${TOTAL}|^amount|^amt|^sales|^valor)`;
 const TAX = '(?:tax|vat|gst|sst|iva|btw|tva|mwst|ppn|pajak|moms)';
 const COURSE = '(?:food|bar|bev|beverages?|drinks?|liquor|beer|wine|alcohol|makanan|minuman)';
 
@@ -39,7 +40,7 @@ export const VOCABULARY: [Kind, Terms][] = [
     {
       within: `^cha?nged?$ ^change(?:due|amt|amount|cash|rm|rp|back) ^(?:your|cash|total)change
         ^ch?.nge$ ruckgeld zuruck ^rendu ^cambio ^troco ^demasia wisselgeld お?釣 kembali
-        找零 거스름 ^reszta ^baki$ ^cg$`,
+        找零 거스름 ^reszta ^baki$ ^cg$ ^chng$`,
     },
   ],
   [
@@ -47,14 +48,14 @@ export const VOCABULARY: [Kind, Terms][] = [
     {
       within: `yousave savings? ^each$ ^ea$ ^(?:unit(?:price)?|pre[cz]i?z?ounit.*|prixunit.*|einzelpreis|pvp|pu)$ total(?:per|par|por|pro) capitalsoc ^capsoc ${TAX}(?:invoice|id|no|reg|summary)
         ^(?:total|noof|numberof)?(?:qty|quantity)$ itemcount itemssold ^totalde(?:artigos|itens)
-        points?(?:earned|bal|$) pontos poupa (?:card|remaining|previous)bal 点数`,
+        points?(?:earned|bal|$) pontos poupa hemat$ (?:card|remaining|previous)bal 点数`,
     },
   ],
   [
     'rounding',
     {
       within: `^(?:total|net|amount|amt).*round(?:adj|ingadj|off) ^(?:bill|cash)?round(?:ed)?(?:off|adj|up|down|amt|$)
-        ^(?:bill|cash|sen|less|add)?${roughly('rounding')} ^rnd ^adj(?:ust(?:ment)?)?$ pembulatan ^pembul arredond
+        ^(?:bill|cash|sen|less|add)?${roughly('rounding')} ^rnd ^adj(?:ust(?:ment)?)?$ pembulatan ^pembul dibulat pelarasan arredond
         redondeo arrondi arrotond ^rundung afrond avrund oresutj zaokr kerekit 端数`,
     },
   ],
@@ -68,15 +69,15 @@ export const VOCABULARY: [Kind, Terms][] = [
     'subtotal',
     {
       within: `^s[uo]bt ${roughly('subtotal')} s[uo]u?[bos](?:${TOTAL}|tl|tot) ^sbt ^sub$ ^amount$
-        (?:items?|original|gross)${TOTAL} ${TOTAL}(?:items?|ht|before|(?:sales|amount|amt)?excl?|siva$|semiva|base|incid|iliq|bruto)
-        ^items?$ ^taxable(?:amount|amt|total)?$ ^before ^(?:gross|net)(?:sales|amount|amt)$ ^netto baseimp ^incidencia
-        ^(?:valor)?i?liquido$ imponibile ^dpp$ ^hargajual zwischensumme mezisoucet delsumma aratoplam 小[計计] 소계`,
+        (?:items?|original|gross)${TOTAL} ${TOTAL}(?:items?|ht|base|incid|iliq|bruto) ${SUM}(?:before|(?:sales|amount|amt)?excl?|siva$|semiva)
+        ^items?$ ^taxable(?:amount|amt|total)?$ ^before ^(?:gross|net)(?:sales|amount|amt)$ ^netto ^base(?:$|trib|deincid) baseimp ^incidencia
+        ^(?:valor)?i?liquido$ imponibile ^dpp$ ^dasarpeng ^hargajual ^jumlahkecil zwischensumme mezisoucet delsumma aratoplam 小[計计] 소계`,
     },
   ],
   [
     'total',
     {
-      within: `${TOTAL}(?:sales|amount|amt|payable)?(?:incl(?!ude[sd])|with|w${TAX}|after|ttc|c(?:om)?iva|ivainc)`,
+      within: `${SUM}(?:sales|amount|amt|payable)?(?:incl(?!ude[sd])|with|w${TAX}|after|ttc|c(?:om)?iva|ivainc)`,
     },
   ],
   [
@@ -89,8 +90,8 @@ export const VOCABULARY: [Kind, Terms][] = [
   [
     'tax',
     {
-      within: `tax(?!a[a-z]le|i|ad?e?(?:serv|entr)) ^.?ax$ ^ta.$ ^sales$ ^[a-z]{2}sales$ mwst steuer pajak imposto impuesto
-        ^(?:total|add|govt?|sr)?[cshpq]?[gs]st(?:payable|amt|amount|sr|rm)?$ ^(?:total|valor)(?:de|do)?(?:iva|vat)$
+      within: `tax(?!a[a-z]le|i|ad?e?(?:serv|entr)) ^.?ax$ ^ta.$ ^sales$ ^[a-z]{2}sales$ mwst steuer pajak ^cukai imposto impuesto
+        ^(?:total|add|govt?|sr)?[cshpq]?[gs]st(?:payable|amt|amount|sr|rm)?$ ^(?:total|valor|montante)(?:de|do)?(?:iva|vat)$
         ^iva(?!n) ^pb[il]?$ ^presto?$ 税 부가세 ндс ภาษี`,
       words:
         'gst sst hst pst qst cgst sgst tps tvq vat tva btw ust ppn tx txtl moms mva dph afa kdv igv itbis',
@@ -106,17 +107,18 @@ export const VOCABULARY: [Kind, Terms][] = [
   [
     'service',
     {
-      within: `se?rvi?c?e?(?:charge|chg|chr?g|fee|crg) ${roughly('servicecharge')} ^(?:total)?(?:service?|servis|serv|svc|srv|sc|schg|scharge)$
+      within: `s(?:e?rv|vr)i?c?e?(?:charge|chr?g|fee|crg) ${roughly('servicecharge')} ^(?:total)?(?:service?|servis|serv|srv|sc|schg|scharge)$ ^cajperkhid
         svc(?:ch|fee) s[uv]rcharge mandate servizio servicio ^(?:taxade)?servico$ ^bedienung ^biaya(?:layan|serv) サービス料 服务费 服務費 봉사료
-        (?:card|delivery|admin|kitchen|wellness|convenience|processing|cc)fee noncash`,
-      words: 'fee fees',
+        (?:card|delivery|admin|kitchen|wellness|convenience|processing|cc)fee noncash
+        ^delivery(?:charge|chg)?$ ^taxadeentrega ^ongkir ^ongkoskirim`,
+      words: 'fee fees svc',
     },
   ],
   [
     'discount',
     {
       within: `${roughly('discount')} coupon promo voucher ^void ^(?:item|total|bill)disc rabat remise descuento desconto
-        sconto diskon potongan korting sleva kedvezm indirim скидка 割引 値引 折扣 优惠 할인`,
+        ^less$ ^desc$ comp$ sconto diskon diskaun potongan korting sleva kedvezm indirim скидка 割引 値引 折扣 优惠 할인`,
       words: 'disc dsc dscnt comp comps off',
     },
   ],
@@ -131,7 +133,7 @@ export const VOCABULARY: [Kind, Terms][] = [
     {
       within: `${TOTAL} ^(?:grand|nett?)?${roughly('total')}(?:amount|amt|rm|rp|eur)?$ (?:a[mnh](?:oun)?t|balance|bal|payment|^)due
         ^balance$ topay$ payable pleasepay paythis ^(?:bill|nett?)(?:amount|amt)$ ^nett?$ ^summ[ea] gesamt zuzahlen betrag apayer apagar ^importe?$
-        totaal tebetalen attbetala ^ialt celkem osszesen fizetendo ^suma ^razem dozaplaty yhteensa toplam ^jumlah tagihan
+        totaal tebetalen attbetala ^ialt celkem osszesen fizetendo ^suma ^razem dozaplaty yhteensa toplam ^jumlah tagihan harusdibayar
         tongcong итого всего συνολο 合[計计] 会計 [總总][計计] 应付 합계 총액 รวม`,
     },
   ],
@@ -140,8 +142,8 @@ export const VOCABULARY: [Kind, Terms][] = [
     {
       within: `^(?:rm|rp)?cash(?!ew|ier) ^tender(?:ed)?$ ^paid ^pay(?:ment|$) mastercard ^master$ americanexpress ^discover ^credit ^debit
         ^card$ giftcard ^deposit prepa(?:id|y) ^bar$ ^ec(?:karte|cash|$) ^karte gegeben anzahlung especes ^carteb efectivo entregado contant tarjeta
-        numerario dinheiro multibanco ^cartao ^pago ^pagamento entregue ^(?:valor)?recebido tunai ^(?:di)?bayar ^pembayaran kontant hotovost 預 [現现]金`,
-      words: 'visa amex cash mb cb bca mandiri edc ovo gopay qris eftpos',
+        numerario dinheiro multibanco ^cartao ^pago ^pagamento entregue ^(?:valor)?recebido ^ticketre diterima tunai ^(?:di)?bayar ^pembayaran kontant hotovost 預 [現现]金`,
+      words: 'visa amex cash mb cb tpa flazz bca mandiri edc ovo gopay qris eftpos',
     },
   ],
 ];
@@ -173,14 +175,17 @@ export const COLUMN_TITLES: Terms = {
 
 /** The titles over a table of tax rates. */
 export const TAX_TABLES: Terms = {
-  within: `${TAX}summary incid netto.*brutto ${TAX}.*(?:base|sujeito|net) (?:base|liquido|net).*${TAX}`,
+  within: `${TAX}(?:${roughly('summary')}|summ|analysis|code) ^resumo.*iva incid netto.*brutto ${TAX}.*(?:base|sujeito|net) (?:base|liquido|net).*${TAX}`,
 };
 
 /** A table of tips that nobody has paid starts at one of these. */
 export const SUGGESTIONS: Terms = {
   within:
-    'gested suggest rec+om+end (?:tip|gratuity|quick)(?:guide|example|calc) convenience$ addatip',
+    'gested sug+est sugerid rec+om+end (?:tip|gratuity|quick)(?:guide|example|calc) convenience$ addatip',
 };
+
+/** A discount where a total follows, and a way of paying where none does. */
+export const VOUCHERS: Terms = { within: 'voucher' };
 
 /** A row that cancels an item, and discounts that are given on single items. */
 export const VOIDS: Terms = {

@@ -1,12 +1,10 @@
 // The roles that a row can take after the rows above it, and what each costs in belief.
 import type { Kind } from '../vocabulary';
 import { discount, rounding, tax, taxNote, tipOrService } from './charges';
-import { aside, part, payment, subtotal, total } from './otherRows';
+import { aside, note, part, payment, subtotal, total } from './otherRows';
 import { item } from './plainRows';
 import { asSum } from './sums';
 import type { Ways } from './ways';
-
-export type { Setting } from './ways';
 
 const WAYS: Record<Kind, Ways> = {
   item,
@@ -21,7 +19,7 @@ const WAYS: Record<Kind, Ways> = {
   total,
   payment,
   change: aside,
-  note: aside,
+  note,
 };
 
 export const waysOn: Ways = (tally, entry, setting) => [

@@ -63,3 +63,12 @@ export const aside: Ways = (tally, entry) => [
   leave(tally, entry, 0),
   ...asDish(tally, entry, COST.odd),
 ];
+
+/** "Savings" reports a discount on one receipt, and with a minus is the discount on another. */
+export const note: Ways = (tally, entry, setting) =>
+  entry.negative && entry.spare === null
+    ? [
+        leave(tally, entry, tally.stage === 'items' ? COST.unusual : 0),
+        ...as('discount', tally, entry, COST.slight),
+      ]
+    : aside(tally, entry, setting);

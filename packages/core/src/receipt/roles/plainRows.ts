@@ -2,22 +2,15 @@
 import { CLOSE_CALL, COST } from '../costs';
 import type { Customs } from '../customs';
 import type { Entry } from '../entries';
+import type { Setting } from '../setting';
 import { leave, type Tally } from '../tally';
-import {
-  as,
-  asUnknownCharge,
-  asUnread,
-  isNet,
-  isRateOfRows,
-  omitted,
-  type Setting,
-  type Ways,
-} from './ways';
+import { as, asUnknownCharge, asUnread, isNet, isRateOfRows, omitted, type Ways } from './ways';
+
+const SERVICE_RATES = [5, 5.5, 6, 7, 7.5, 8, 10];
 
 /** The last row before the total, of the size of a tax, on a receipt that would otherwise lack one. */
 function mayBeTax(tally: Tally, entry: Entry, { customs, taxes, beforeTotal }: Setting): boolean {
-  if (entry !== beforeTotal || tally.stage !== 'items' || taxes.some((tax) => tax > 0))
-    return false;
+  if (entry !== beforeTotal || tally.stage !== 'items' || taxes.length > 0) return false;
   if (entry.count !== null || entry.earlier.length > 0) return false;
   const share = entry.cents / tally.items;
   return customs.wholePrices
@@ -25,12 +18,19 @@ function mayBeTax(tally: Tally, entry: Entry, { customs, taxes, beforeTotal }: S
     : customs.taxOnTop && share > 0.04 && share < 0.12;
 }
 
+/** An odd amount between round prices and their tax, of the size of a service charge. */
+function mayBeService(tally: Tally, entry: Entry, { customs, beforeTax }: Setting): boolean {
+  if (entry !== beforeTax || tally.stage !== 'items' || !customs.wholePrices) return false;
+  if (entry.count !== null || entry.earlier.length > 0) return false;
+  return entry.cents % customs.cashStep > 0 && isRateOfRows(tally, entry, SERVICE_RATES);
+}
+
 /** The cost of taking a plain row for the item that it seems to be. */
-function costAsItem(tally: Tally, entry: Entry, isTax: boolean, customs: Customs): number {
+function costAsItem(tally: Tally, entry: Entry, isCharge: boolean, customs: Customs): number {
   if (tally.stage !== 'items' || (entry.count === null && isRateOfRows(tally, entry)))
     return COST.odd;
   const isMenuPrice = !customs.wholePrices && /(?:[05]0|[27]5|9[59])$/.test(`${entry.cents}`);
-  return isTax && !isMenuPrice ? COST.unusual : 0;
+  return isCharge && !isMenuPrice ? COST.unusual : 0;
 }
 
 /** An amount in brackets after a name may be a unit price, and not a negative one. */
@@ -38,8 +38,10 @@ const isSigned = ({ negative, spare }: Entry): boolean => negative && spare !== 
 
 function asDiscount(tally: Tally, entry: Entry): Tally[] {
   if (entry.negative) return as('discount', tally, entry, isSigned(entry) ? 0 : COST.unusual);
+  // Under anything but a subtotal, an unknown name could as well be a way of paying.
+  const mayBePayment = !!tally.witness && tally.witness !== 'subtotal' && entry.rate === null;
   return tally.stage === 'summed'
-    ? as('discount', tally, entry, COST.odd)
+    ? as('discount', tally, entry, COST.odd, mayBePayment)
     : as('discount', tally, entry, COST.guess, true).slice(0, 1);
 }
 
@@ -55,12 +57,16 @@ function leftOut(tally: Tally, entry: Entry, setting: Setting): Tally {
 
 export const item: Ways = (tally, entry, setting) => {
   const isTax = mayBeTax(tally, entry, setting);
+  const isService = mayBeService(tally, entry, setting);
   // A speck can read as a minus.
-  const cost = costAsItem(tally, entry, isTax, setting.customs) + (isSigned(entry) ? COST.odd : 0);
+  const cost =
+    costAsItem(tally, entry, isTax || isService, setting.customs) +
+    (isSigned(entry) ? COST.odd : 0);
   return [
     ...as('item', tally, entry, cost),
     ...asDiscount(tally, entry),
     ...(isTax ? as('tax', tally, entry, CLOSE_CALL, true) : []),
+    ...(isService ? as('service', tally, entry, CLOSE_CALL, true) : []),
     ...asUnknownCharge(tally, entry, entry.count === null ? COST.unusual : COST.unexplained),
     leftOut(tally, entry, setting),
     ...(entry.scrap.length > 1 && tally.stage === 'items' ? asUnread(tally, entry) : []),

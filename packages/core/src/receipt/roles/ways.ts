@@ -1,18 +1,8 @@
 // What the roles of all kinds of row have in common.
 import { COST } from '../costs';
-import type { Customs } from '../customs';
 import type { Entry } from '../entries';
+import type { Setting } from '../setting';
 import { leave, take, type Role, type Tally } from '../tally';
-
-export interface Setting {
-  customs: Customs;
-  /** Some row is labelled as a total, whether or not its amount was read. */
-  namesTotal: boolean;
-  /** The row above the first total. */
-  beforeTotal: Entry | undefined;
-  /** Each amount of tax that the receipt prints, and their sum. */
-  taxes: number[];
-}
 
 export type Ways = (tally: Tally, entry: Entry, setting: Setting) => Tally[];
 
@@ -82,7 +72,7 @@ export function isNet({ running }: Tally, { cents }: Entry, { customs, taxes }: 
   return (
     !customs.taxOnTop &&
     cents < running &&
-    (taxes.some((tax) => tax === cents || near(cents + tax)) ||
+    (taxes.some((tax) => tax <= MAX_TAX_RATE * running && (tax === cents || near(cents + tax))) ||
       customs.vatRates.some((rate) => near(cents * (1 + rate / 100))))
   );
 }
