@@ -87,6 +87,10 @@ test('a reload just after typing keeps the title, the row and the handle', async
   await survives('Item 1 price', '14');
   await button(host, 'Save & share').click();
   await survives('Payment handle', '@maya');
+  await button(host, 'Save').click();
+  await expect(button(host, 'Save')).toBeHidden();
+  const bill = await fetch(host.url().replace(/\/bills\/(\w+).*/, '/api/bills/$1'));
+  expect((await bill.json()).payHandle).toBe('@maya');
 });
 
 test('a row typed during a slow save is kept', async ({ seedBill, openHost }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { button, field, fillRow, startBill, total } from './support/editor';
+import { button, field, fillRow, openEditor, startBill, total } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 type Row = [name: string, quantity: string, price: string];
@@ -206,6 +206,63 @@ test('keys typed fast into the middle of a name keep their place', async ({ open
   await expect
     .poll(async () => (await draft.read()).items[0]?.name)
     .toBe('Fish and a lot of chips');
+});
+
+const dishes = (length) =>
+  Array.from({ length }, (_, at) => ({ name: `Dish ${at + 1}`, priceCents: 1200 }));
+
+test('a long sum or price moves no row, and shows whole', async ({ seedBill, openHost }) => {
+  const host = await openHost(await seedBill({ items: dishes(40) }));
+  await openEditor(host);
+  const price = field(host, 'Item 35 price');
+  await price.fill('1');
+  await price.evaluate((input) => input.scrollIntoView({ block: 'center' }));
+  await host.waitForTimeout(500);
+  const { y } = await price.boundingBox();
+  await host.keyboard.type('2345.50+250.25', { delay: 60 });
+  await expect(total(host)).toHaveText('$13,063.75');
+  expect(await price.evaluate((box) => box.scrollWidth - box.clientWidth)).toBeLessThan(2);
+  await host.keyboard.press('Enter');
+  await expect(price).toHaveValue('12595.75');
+  expect((await price.boundingBox()).y).toBe(y);
+  await expect(field(host, 'Item 36 name')).toBeFocused();
+});
+
+test('Enter selects the next field, so typing replaces it', async ({ seedBill, openHost }) => {
+  const host = await openHost(await seedBill({ items: dishes(1), taxCents: 100 }));
+  await openEditor(host);
+  await field(host, 'Item 1 name').click();
+  for (const text of ['', '2', '24', '']) {
+    await host.keyboard.type(text);
+    await host.keyboard.press('Enter');
+  }
+  await host.keyboard.type('3');
+  await expect(field(host, 'Item 1 quantity')).toHaveValue('2');
+  await expect(total(host)).toHaveText('$27.00');
+});
+
+test('the signs take no double tap: on a price that they cover, or on themselves', async ({
+  seedBill,
+  openHost,
+}) => {
+  const host = await openHost(await seedBill({ items: dishes(20) }), { hasTouch: true });
+  await openEditor(host);
+  await field(host, 'Item 1 price').tap();
+  const plus = host.getByRole('button').filter({ hasText: /^\+$/ });
+  const { x, y } = await plus.boundingBox();
+  await plus.dblclick();
+  await expect(field(host, 'Item 1 price')).toHaveValue('12.00+');
+  await field(host, 'Item 1 price').fill('12');
+  await field(host, 'Item 1 name').tap();
+  await expect(plus).toBeHidden();
+
+  const price = field(host, 'Item 12 price');
+  await host.touchscreen.tap(x + 30, y + 8);
+  await expect(price).toBeFocused();
+  await host.waitForTimeout(150);
+  await host.touchscreen.tap(x + 30, y + 8);
+  await expect(plus).toBeVisible();
+  await expect(price).toHaveValue('12.00');
 });
 
 test('with text twice the size, a row shows all of its fields', async ({ openHost }) => {

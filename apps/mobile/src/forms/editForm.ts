@@ -28,6 +28,7 @@ export interface FormView {
   rowIds: string[];
   rows: ReadonlyMap<string, RowValues>;
   adjustments: AdjustmentValues[];
+  /** In characters, with any sum worked out. */
   longestPrice: number;
   doubtfulRows: number;
   /** The keys of the problems on show: a field's appears once it is left, or on saving. */
@@ -79,6 +80,7 @@ export function createEditForm(
   function derive(values: ContentsValues, old?: FormView): FormView {
     const reading = readContents(values, locale);
     const rowIds = values.items.map(({ id }) => id);
+    const dearest = Math.max(0, ...reading.contents.items.map(({ priceCents }) => priceCents));
     const shown = new Set([...(old?.shown ?? [])].filter((key) => reading.problems.has(key)));
     return {
       reading,
@@ -86,7 +88,7 @@ export function createEditForm(
       // Copies, because react-hook-form changes its rows in place.
       rows: new Map(values.items.map((row) => [row.id, { ...row }])),
       adjustments: values.adjustments,
-      longestPrice: Math.max(0, ...values.items.map(({ price }) => price.length)),
+      longestPrice: priceText(dearest, reading.notation).length,
       doubtfulRows: values.items.filter((row) => row.doubtful).length,
       shown,
       blocked: Boolean(old?.blocked) && shown.size > 0,

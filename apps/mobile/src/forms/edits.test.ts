@@ -7,6 +7,7 @@ import { createEditForm } from './editForm';
 import { applyToWholeBill, oneMore, rowToDiscount } from './edits';
 import { isSuggestedTitle, suggestedTitle } from './newBill';
 import { typingLocale } from './notation';
+import { storable } from './storable';
 
 const NOW = '2026-01-01T19:00:00.000Z';
 const dish = (id, priceCents, quantity = 1) => ({ id, name: id, quantity, priceCents });
@@ -95,6 +96,13 @@ describe('another round', () => {
     expect(claimChanges(bill, contents).map(({ kind }) => kind)).toEqual(kinds);
   });
 
+  test('leaves a row whose price cannot be read, which would give two for the price of one', () => {
+    const form = formOf(billWith({ items: [dish('a', 900)] }));
+    form.type('a.price', '9+');
+    form.change(oneMore('a'));
+    expect(form.values().items[0]).toMatchObject({ quantity: '1', price: '9+' });
+  });
+
   test('on a comped dish asks, since the comp would then cover both', () => {
     const adjustments = [{ id: 'comp', kind: 'discount', cents: 900, itemIds: ['a'] }];
     const bill = billWith({ items: [dish('a', 900, 1)], adjustments }, claim('ann', null));
@@ -102,6 +110,19 @@ describe('another round', () => {
     form.change(oneMore('a'));
     expect(claimChanges(bill, read(form).contents)).toMatchObject([{ kind: 'moved' }]);
   });
+});
+
+test('a draft keeps its currency on the server until every price can be written in the new one', () => {
+  const bill = billWith({ items: [dish('a', 1250), dish('b', 300)] });
+  const form = formOf(bill);
+  const sent = () => {
+    const { notation, contents } = storable(form.values(), read(form), bill);
+    return [notation.currency, ...contents.items.map(({ priceCents }) => priceCents)];
+  };
+  form.setCurrency('JPY');
+  expect(sent()).toEqual(['USD', 1250, 300]);
+  form.type('a.price', '13');
+  expect(sent()).toEqual(['JPY', 13, 3]);
 });
 
 test('a bill paid after midnight is last night’s dinner', () => {

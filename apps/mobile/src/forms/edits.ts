@@ -55,6 +55,7 @@ export const oneMore =
     const quantity = row && readQuantity(row.quantity, notation.locale);
     if (!quantity || quantity >= LIMITS.quantity) return values;
     const line = readAmount(row.price, notation);
+    if (!line.ok && row.price.trim()) return values;
     const price = line.ok
       ? priceText(scaled(line.cents, quantity + 1, quantity), notation)
       : row.price;

@@ -43,12 +43,14 @@ export class FieldFocus {
     if (this.wanted === key) setTimeout(() => this.moveTo(key));
   }
 
-  moveTo(key: string): void {
+  /** Gives the field, if it is mounted. */
+  moveTo(key: string): Field | undefined {
     const input = this.inputs.get(key);
     this.wanted = input ? null : key;
     this.chasingUntil = rowIdOf(key) ? 0 : Date.now() + BATCH_GAP_MS;
     if (input) input.focus();
     else this.seek();
+    return input;
   }
 
   focused(key: string): void {

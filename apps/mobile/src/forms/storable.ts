@@ -22,10 +22,14 @@ export function fingerprint(contents: TypedContents): string {
   ]);
 }
 
+const isSound = ({ problems }: Reading): boolean =>
+  [...problems.keys()].every((key) => key === ALL_ROWS);
+
 /** Whether the bill holds all that is typed. */
-export function holdsAll(bill: Bill, { title, notation, contents, problems }: Reading): boolean {
+export function holdsAll(bill: Bill, reading: Reading): boolean {
+  const { title, notation, contents } = reading;
   return (
-    [...problems.keys()].every((key) => key === ALL_ROWS) &&
+    isSound(reading) &&
     title === bill.title &&
     notation.currency === bill.currency &&
     fingerprint(contents) === fingerprint(bill)
@@ -47,5 +51,8 @@ export function storable(values: ContentsValues, reading: Reading, bill: Bill): 
   for (const field of [...AMOUNT_FIELDS, 'tipPercent', 'title'] as const) {
     if (problems.has(field)) sound[field] = stored[field];
   }
-  return readContents(sound, notation.locale);
+  const kept = readContents(sound, notation.locale);
+  // What the bill has may not be writable in a new currency, and must not become 0.
+  const unwritable = notation.currency !== bill.currency && !isSound(kept);
+  return unwritable ? readContents(stored, notation.locale) : kept;
 }

@@ -10,7 +10,7 @@ export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { StateNotice } from './StateNotice';
 export { StatusChip } from './StatusChip';
-export { guardTaps, useSinglePress, useTapGuard } from './tapGuard';
+export { guardIfOverTap, guardTaps, useSinglePress, useTapGuard } from './tapGuard';
 export { TextField } from './TextField';
 export { ToastOutlet } from './ToastOutlet';
 export { Txt } from './Txt';

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
+import type { View } from 'react-native';
 import { guardSpot, latestTap } from './TapShield';
 
 /** Long enough for a clumsy double tap. */
@@ -14,6 +15,17 @@ const GUARD_RADIUS = 32;
 export function guardTaps(): void {
   const tap = latestTap();
   if (tap) guardSpot(tap, GUARD_RADIUS, GUARD_MS);
+}
+
+/** The ref of a view that a tap brings up. It guards that tap only if it has come up under it. */
+export function guardIfOverTap(view: View | null): void {
+  view?.measureInWindow((left, top, width, height) => {
+    const tap = latestTap();
+    if (!tap) return;
+    const { x, y } = tap;
+    const gap = Math.max(left - x, x - left - width, top - y, y - top - height);
+    if (gap < GUARD_RADIUS) guardTaps();
+  });
 }
 
 /** Calls `guardTaps` when the component appears, when `meaning` changes, and when it goes. */

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Txt } from '@/components/common';
+import { guardIfOverTap, Txt } from '@/components/common';
 import { isAmountKey, rowIdOf } from '@/forms/contents';
 import type { Editor } from '@/hooks/editor/useEditor';
 
+const withSign = (sign: string) => (text: string) => text.replace(/[+×]$/, '') + sign;
+
 const KEYS = [
-  { name: 'plus', sign: '+', press: (text: string) => `${text}+` },
-  { name: 'times', sign: '×', press: (text: string) => `${text}×` },
+  { name: 'plus', sign: '+', press: withSign('+') },
+  { name: 'times', sign: '×', press: withSign('×') },
   {
     name: 'minus',
     sign: '+/−',
@@ -22,7 +24,7 @@ export function AmountKeys({ editor: { form, focus } }: { editor: Editor }): Rea
   const field = useStore(focus.active, (key) => (key && isAmountKey(key) ? key : null));
   if (!field) return null;
   return (
-    <View className="-my-3 flex-row justify-end">
+    <View ref={guardIfOverTap} collapsable={false} className="-my-3 flex-row self-end">
       {KEYS.filter(({ name }) => name !== 'minus' || rowIdOf(field)).map(
         ({ name, sign, press }) => (
           <Pressable

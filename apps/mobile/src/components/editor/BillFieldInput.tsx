@@ -9,7 +9,7 @@ import type { Editor } from '@/hooks/editor/useEditor';
 import { useProblem } from '@/hooks/editor/useProblem';
 import { useTypingLocale } from '@/hooks/editor/useTypingLocale';
 import { useLocale } from '@/hooks/useLocale';
-import { bindField, NEXT_KEY } from './fieldProps';
+import { bindField, goOnTo, NEXT_KEY } from './fieldProps';
 
 interface BillFieldInputProps {
   editor: Editor;
@@ -22,7 +22,7 @@ interface BillFieldInputProps {
 /** One of the fields that belong to the whole bill. */
 export function BillFieldInput(props: BillFieldInputProps): ReactElement {
   const { editor, name, next, hint, className } = props;
-  const { form, focus } = editor;
+  const { form } = editor;
   const { t } = useTranslation('editor');
   const locale = useLocale();
   const [value, currency] = useWatch({ control: form.control, name: [name, 'currency'] });
@@ -44,7 +44,7 @@ export function BillFieldInput(props: BillFieldInputProps): ReactElement {
       error={useProblem(form, name)}
       hint={hint}
       returnKeyType={next ? 'next' : 'done'}
-      onSubmitEditing={() => (next ? focus.moveTo(next) : Keyboard.dismiss())}
+      onSubmitEditing={() => (next ? goOnTo(editor, next) : Keyboard.dismiss())}
       className={className}
     />
   );

@@ -13,6 +13,7 @@ export interface CellBoxProps {
   'aria-invalid': boolean;
   'aria-describedby': string | undefined;
   className: string;
+  style: { width: number } | undefined;
 }
 
 export function CellBox({ binding, onNext, ...rest }: CellBoxProps): ReactElement {

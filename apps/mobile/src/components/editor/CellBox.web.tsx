@@ -5,13 +5,13 @@ import type { CellBoxProps } from './CellBox';
 /** Safari reports the Enter that ends a composition only by this code. */
 const COMPOSING = 229;
 
-const fieldOf = (input: HTMLInputElement): Field => ({
-  focus: () => input.focus(),
-  measureInWindow(report) {
-    const { x, y, width, height } = input.getBoundingClientRect();
-    report(x, y, width, height);
-  },
-});
+const fieldOf = (input: HTMLInputElement): Field =>
+  Object.assign(input, {
+    measureInWindow(report: Parameters<Field['measureInWindow']>[0]) {
+      const { x, y, width, height } = input.getBoundingClientRect();
+      report(x, y, width, height);
+    },
+  });
 
 /**
  * The browser's own input: a screenful has 36, and react-native-web's takes several times as long.

@@ -3,7 +3,7 @@ import { cellKey, isBlankRow, type Cell } from '@/forms/contents';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { say } from '@/i18n';
 import { CellBox } from './CellBox';
-import { bindField } from './fieldProps';
+import { bindField, goOnTo } from './fieldProps';
 
 interface CellInputProps {
   editor: Editor;
@@ -15,6 +15,7 @@ interface CellInputProps {
   placeholder: string | undefined;
   state: keyof typeof BORDERS;
   className: string;
+  width: number | undefined;
 }
 
 const BORDERS = {
@@ -39,12 +40,13 @@ function fieldAfter({ form }: Editor, rowId: string, cell: Cell): string {
 
 /** One cell of an item row: narrower than a field, with its label and error left to the row. */
 export const CellInput = memo(function CellInput(props: CellInputProps): ReactElement {
-  const { editor, rowId, cell, row, value, placeholder, state, className } = props;
+  const { editor, rowId, cell, row, value, placeholder, state, className, width } = props;
   return (
     <CellBox
       binding={bindField(editor, cellKey(rowId, cell))}
-      onNext={() => editor.focus.moveTo(fieldAfter(editor, rowId, cell))}
+      onNext={() => goOnTo(editor, fieldAfter(editor, rowId, cell))}
       value={value}
+      style={width ? { width } : undefined}
       placeholder={value ? undefined : placeholder}
       inputMode={KEYPADS[cell]}
       aria-label={say(`editor.items.${cell}Of`, { row })}

@@ -26,6 +26,14 @@ interface ItemFieldsProps {
   onAdjust: (adjustmentId: string) => void;
 }
 
+const SIDE_BY_SIDE = { row: 'pt-2', name: 'w-0 flex-1', quantity: 'w-11', price: '' };
+const STACKED = {
+  row: 'flex-wrap pt-4',
+  name: 'mr-4 shrink basis-full',
+  quantity: 'w-14',
+  price: 'w-0 flex-1',
+};
+
 type Trouble = Partial<Record<Cell, string>> & { negative?: boolean };
 const NO_TROUBLE: Trouble = {};
 
@@ -80,9 +88,16 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
   if (!typed) return null;
 
   const row = index + 1;
+  const layout = columns.stacked ? STACKED : SIDE_BY_SIDE;
+  const priceWidth = columns.stacked ? undefined : columns.priceWidth(typed.price.length);
   const bare = !buttons || (last && isBlankRow(typed));
   const messages = Object.values(errors).filter(Boolean);
-  const input = (cell: Cell, placeholder: string | undefined, className: string) => (
+  const input = (
+    cell: Cell,
+    placeholder: string | undefined,
+    className: string,
+    width?: number,
+  ) => (
     <CellInput
       editor={editor}
       rowId={id}
@@ -92,17 +107,16 @@ export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): Reac
       placeholder={placeholder}
       state={errors[cell] ? 'invalid' : typed.doubtful ? 'doubtful' : 'plain'}
       className={className}
+      width={width}
     />
   );
 
   return (
     <>
-      <View
-        className={`flex-row items-center gap-1 pl-4 ${columns.stacked ? 'flex-wrap pt-4' : 'pt-2'}`}
-      >
-        {input('name', last ? say('editor.items.nameHint') : undefined, columns.name)}
-        {input('quantity', '1', `text-center ${columns.quantity}`)}
-        {input('price', zero, `text-right ${columns.price} ${bare ? 'mr-[88px]' : ''}`)}
+      <View className={`flex-row items-center gap-1 pl-4 ${layout.row}`}>
+        {input('name', last ? say('editor.items.nameHint') : undefined, layout.name)}
+        {input('quantity', '1', `text-center ${layout.quantity}`)}
+        {input('price', zero, `text-right ${layout.price} ${bare ? 'mr-[88px]' : ''}`, priceWidth)}
         {!bare && <RowButtons form={form} id={id} row={row} />}
       </View>
       {messages.length > 0 && (

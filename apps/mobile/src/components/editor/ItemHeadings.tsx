@@ -15,13 +15,13 @@ export function ItemHeadings({ columns }: { columns: Columns }): ReactElement {
         </Txt>
       ) : (
         <>
-          <Txt variant="section" className={columns.name}>
+          <Txt variant="section" className="flex-1">
             {t('items.name')}
           </Txt>
-          <Txt variant="section" className={`text-center ${columns.quantity}`}>
+          <Txt variant="section" className="w-11 text-center">
             {t('items.quantity')}
           </Txt>
-          <Txt variant="section" className={`text-right ${columns.price}`}>
+          <Txt variant="section" className="text-right" style={{ width: columns.priceWidth() }}>
             {t('items.price')}
           </Txt>
         </>

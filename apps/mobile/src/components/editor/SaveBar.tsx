@@ -85,7 +85,7 @@ export function SaveBar({ editor, saving }: SaveBarProps): ReactElement {
       <Trouble editor={editor} saving={saving} />
       {!keyboardShown && <ReceiptCheck editor={editor} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
-        <View accessible className="grow">
+        <View accessible className="shrink grow">
           <Txt variant="caption" tone="muted">
             {t('totals.total')}
           </Txt>

@@ -1,6 +1,7 @@
 import type { RefCallback } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { Field } from '@/forms/fieldFocus';
+import { selectAll } from '@/forms/selectAll';
 import { afterPaint } from '@/config/afterPaint';
 import type { Editor } from '@/hooks/editor/useEditor';
 
@@ -26,6 +27,12 @@ export function bindField({ form, sync, focus }: Editor, key: string): FieldBind
     onFocus: () => focus.focused(key),
     onBlur: () => focus.blurred(key),
   };
+}
+
+/** As Tab does, selects what the field holds, so that typing replaces it. */
+export function goOnTo({ form, focus }: Editor, key: string): void {
+  const field = focus.moveTo(key);
+  if (field) selectAll(field, form.text(key));
 }
 
 export const NEXT_KEY: TextInputProps = {

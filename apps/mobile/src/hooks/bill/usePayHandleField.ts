@@ -9,6 +9,8 @@ import { useCommand } from './useCommand';
 
 export interface PayHandleField {
   text: string;
+  /** Guests do not see this text yet. */
+  unsaved: boolean;
   error: string | undefined;
   setText: (text: string) => void;
   /** Saves this text, or else the typed one. Resolves to true when the bill holds it. */
@@ -42,6 +44,7 @@ export function usePayHandleField(
   const reading = failed ? readPayHandle(typed) : null;
   return {
     text: typed ?? saved ?? '',
+    unsaved: typed !== null && typed !== (saved ?? ''),
     error: reading && !reading.ok ? errorText(reading) : failed ? error : undefined,
     setText: type,
     save,

@@ -4,39 +4,31 @@ import type { EditForm } from '@/forms/editForm';
 import { useFontScale } from '@/hooks/useFontScale';
 
 export interface Columns {
-  /** The name takes a line of its own, above the numbers. */
+  /** The name takes a line of its own, above the numbers. Typing never changes this, so no row moves. */
   stacked: boolean;
-  name: string;
-  quantity: string;
-  price: string;
+  /** For a row whose price has so many characters. One that the column cannot hold widens alone. */
+  priceWidth: (characters?: number) => number;
 }
 
-const sideBySide = (price: string): Columns => ({
-  stacked: false,
-  name: 'w-0 flex-1',
-  quantity: 'w-11',
-  price,
-});
+const DIGIT_WIDTH = 10;
+const PADDING = 24;
+const USUAL_DIGITS = 6;
+/** What a row needs beside its price: a name that can be read, the quantity and the buttons. */
+const REST_WIDTH = 271;
+/** The same, with a name that can only be tapped. */
+const LEAST_REST_WIDTH = 200;
 
-/** Each with the longest price that it shows whole, and the screen width that it needs. */
-const LAYOUTS = [
-  { characters: 6, width: 355, columns: sideBySide('w-[84px]') },
-  { characters: 8, width: 375, columns: sideBySide('w-[104px]') },
-  { characters: 10, width: 400, columns: sideBySide('w-[124px]') },
-];
-const STACKED = {
-  stacked: true,
-  name: 'mr-4 shrink basis-full',
-  quantity: 'w-14',
-  price: 'w-0 flex-1',
-};
-
-/** The item table's column classes, for its prices and for the width and text size of this phone. */
+/** The item table's columns, for its prices and for the width and text size of this phone. */
 export function useColumns({ view }: EditForm): Columns {
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
-  return useStore(view, ({ longestPrice }) => {
-    const layout = LAYOUTS.find(({ characters }) => longestPrice * fontScale <= characters);
-    return layout && width / fontScale >= layout.width ? layout.columns : STACKED;
-  });
+  const digits = useStore(view, ({ longestPrice }) => Math.max(longestPrice, USUAL_DIGITS));
+  const widthOf = (characters: number): number => characters * DIGIT_WIDTH * fontScale + PADDING;
+  const room = width - REST_WIDTH * fontScale;
+  const column = Math.min(widthOf(digits), room);
+  return {
+    stacked: room < widthOf(USUAL_DIGITS),
+    priceWidth: (characters = 0) =>
+      Math.max(column, Math.min(widthOf(characters), width - LEAST_REST_WIDTH)),
+  };
 }

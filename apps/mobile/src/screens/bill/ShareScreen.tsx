@@ -106,6 +106,14 @@ export function ShareScreen({ navigation, route }: SignedInProps<'Share'>): Reac
             onBlur={() => void handle.save()}
           />
         )}
+        {hosting && !locked && handle.unsaved && (
+          <PillButton
+            variant="outline"
+            label={t('save.only', { ns: 'editor' })}
+            disabled={state.offline}
+            onPress={() => void handle.save()}
+          />
+        )}
       </ScrollView>
     </Frame>
   );
