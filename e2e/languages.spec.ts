@@ -155,6 +155,15 @@ test('a change of the device’s language reaches an open bill', async ({ seedBi
   await expect(item(page, 'Dal')).toBeChecked();
 });
 
+test('the app opens in English while its language is stalled', async ({ newPhone, server }) => {
+  const page = await newPhone({ locale: 'de-DE' });
+  const stalled = new Promise((resolve) => void page.route('**/web/de-*', resolve));
+  await page.goto(server.url, { waitUntil: 'commit' });
+  await expect(page.getByLabel('Your name')).toBeVisible({ timeout: 15_000 });
+  await (await stalled).continue();
+  await expect(page.getByLabel('Dein Name')).toBeVisible();
+});
+
 test('the installed app changes language with no connection', async ({ openHost, server }) => {
   const page = await openHost(undefined, { serviceWorkers: 'allow' });
   await page.waitForFunction(() => navigator.serviceWorker.controller);

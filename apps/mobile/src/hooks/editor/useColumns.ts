@@ -6,7 +6,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 export interface Columns {
   /** The name takes a line of its own, above the numbers. Typing never changes this, so no row moves. */
   stacked: boolean;
-  /** For a row whose price has so many characters. One that the column cannot hold widens alone. */
+  /** For a row whose price has so many characters. A long sum widens its own row alone. */
   priceWidth: (characters?: number) => number;
 }
 
@@ -24,11 +24,9 @@ export function useColumns({ view }: EditForm): Columns {
   const fontScale = useFontScale();
   const digits = useStore(view, ({ longestPrice }) => Math.max(longestPrice, USUAL_DIGITS));
   const widthOf = (characters: number): number => characters * DIGIT_WIDTH * fontScale + PADDING;
-  const room = width - REST_WIDTH * fontScale;
-  const column = Math.min(widthOf(digits), room);
   return {
-    stacked: room < widthOf(USUAL_DIGITS),
+    stacked: width < widthOf(USUAL_DIGITS) + REST_WIDTH * fontScale,
     priceWidth: (characters = 0) =>
-      Math.max(column, Math.min(widthOf(characters), width - LEAST_REST_WIDTH)),
+      Math.min(widthOf(Math.max(digits, characters)), width - LEAST_REST_WIDTH),
   };
 }

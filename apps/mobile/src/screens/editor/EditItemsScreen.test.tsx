@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { useScanned } from '@/store/scans';
 import { forgetBill } from '@/store/seenBills';
 import { endSession, useSession } from '@/store/session';
@@ -54,6 +55,16 @@ async function typeRow(row, name, price) {
 beforeEach(() => {
   forgetBill(testUser.id, SHARE_CODE);
   return AsyncStorage.clear();
+});
+
+test('Next selects what the next field holds', async () => {
+  // React Native's own stand-in lacks this method of the real input.
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  serveBill(OPEN);
+  await open();
+  fireEvent(field('Item 1 quantity'), 'submitEditing');
+  expect(setSelection.mock.calls).toEqual([[0, '12.00'.length]]);
+  expect(setSelection.mock.contexts[0].props['aria-label']).toBe('Item 1 price');
 });
 
 test('typed rows and tax open the bill, without the blank last row', async () => {
