@@ -30,6 +30,10 @@ const starting = Promise.all([
   }),
   restoreSession().then(restoreDashboard),
 ]);
+// Before the first answer can come, since that may end the session.
+steerSignIns();
+watchReachability();
+keepQueriesFresh();
 
 export function Root(): ReactElement | null {
   const fontsReady = useFontsReady();
@@ -42,9 +46,6 @@ export function Root(): ReactElement | null {
   useEffect(() => {
     void starting.then(([loaded]) => setScreens(loaded));
   }, []);
-  useEffect(() => steerSignIns(), []);
-  useEffect(() => watchReachability(), []);
-  useEffect(() => keepQueriesFresh(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

@@ -12,21 +12,14 @@ export const queryClient = new QueryClient({
 });
 
 /** Refetches on return to the app or the network, and forgets an account's data when it leaves. */
-export function keepQueriesFresh(): () => void {
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
-  const stopConnection = useConnection.subscribe((now, before) => {
+export function keepQueriesFresh(): void {
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  useConnection.subscribe((now, before) => {
     if (before.offline && !now.offline) {
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     }
   });
-  const stopSession = useSession.subscribe((now, before) => {
+  useSession.subscribe((now, before) => {
     if (before.token && !now.token) queryClient.clear();
   });
-  return () => {
-    appState.remove();
-    stopConnection();
-    stopSession();
-  };
 }

@@ -18,19 +18,15 @@ async function probe(): Promise<void> {
 }
 
 /** Goes offline when the device loses its network, and back online once our server answers. */
-export function watchReachability(): () => void {
+export function watchReachability(): void {
   // Left to its defaults, NetInfo asks a third party's address whether the internet is up.
   NetInfo.configure({ reachabilityUrl: HEALTH_URL, reachabilityShouldRun: () => false });
   const probeIfOffline = (): void => {
     if (useConnection.getState().offline) void probe();
   };
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => {
+  NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) useConnection.getState().setOffline(true);
     else probeIfOffline();
   });
-  const timer = setInterval(probeIfOffline, PROBE_MS);
-  return () => {
-    stopListening();
-    clearInterval(timer);
-  };
+  setInterval(probeIfOffline, PROBE_MS);
 }

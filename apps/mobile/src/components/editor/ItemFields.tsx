@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { XMarkIcon } from 'react-native-heroicons/outline';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { IconButton, PillButton, Txt } from '@/components/common';
+import { PillButton, Txt } from '@/components/common';
 import { ALL_ROWS, cellKey, isBlankRow, type Cell } from '@/forms/contents';
-import type { EditForm, FormView } from '@/forms/editForm';
-import { oneMore, patchRow, rowToDiscount } from '@/forms/edits';
+import type { FormView } from '@/forms/editForm';
+import { patchRow, rowToDiscount } from '@/forms/edits';
 import type { Columns } from '@/hooks/editor/useColumns';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { problemText } from '@/hooks/editor/useProblem';
 import { say } from '@/i18n';
 import { CellInput, errorIdOf } from './CellInput';
+import { RowButtons } from './RowButtons';
 
 interface ItemFieldsProps {
   editor: Editor;
@@ -49,29 +49,6 @@ function troubleOf(view: FormView, id: string, index: number): Trouble {
     negative: problems.get(cellKey(id, 'price'))?.sentence === 'editor.invalid.negativePrice',
   };
   return Object.values(trouble).some(Boolean) ? trouble : NO_TROUBLE;
-}
-
-function RowButtons({ form, id, row }: { form: EditForm; id: string; row: number }): ReactElement {
-  return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={say('editor.items.oneMoreOf', { row })}
-        onPress={() => form.change(oneMore(id))}
-        className="-mr-2 min-h-12 w-11 items-center justify-center active:opacity-60"
-      >
-        <Txt weight="bold" tone="accent">
-          {say('editor.items.oneMore')}
-        </Txt>
-      </Pressable>
-      <IconButton
-        label={say('editor.items.remove', { row })}
-        icon={XMarkIcon}
-        tone="muted"
-        onPress={() => form.removeRow(id)}
-      />
-    </>
-  );
 }
 
 export const ItemFields = memo(function ItemFields(props: ItemFieldsProps): ReactElement | null {

@@ -1,8 +1,8 @@
 import type { RefCallback } from 'react';
 import type { TextInputProps } from 'react-native';
+import { afterPaint } from '@/config/afterPaint';
 import type { Field } from '@/forms/fieldFocus';
 import { selectAll } from '@/forms/selectAll';
-import { afterPaint } from '@/config/afterPaint';
 import type { Editor } from '@/hooks/editor/useEditor';
 
 export interface FieldBinding {
