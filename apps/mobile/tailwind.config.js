@@ -1,15 +1,8 @@
-const UNUSED_PLUGINS =
-  'backdropFilter backgroundOpacity borderOpacity borderSpacing boxShadow contain filter fontVariantNumeric gradientColorStops ringWidth scrollSnapType textOpacity touchAction'.split(
-    ' ',
-  );
-
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   darkMode: 'media',
   presets: [require('nativewind/preset'), require('@receipt-splitting/theme/preset')],
-  // Unused here, and each would give every element in a browser variables to compute.
-  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     extend: {
       // A phone needs one family for each weight, named as in src/config/fonts.ts, and reads only

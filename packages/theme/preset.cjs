@@ -5,6 +5,11 @@ const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 
 const variables = (palette) =>
   Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
 
+const UNUSED_PLUGINS =
+  'backdropFilter backgroundOpacity borderOpacity borderSpacing boxShadow contain filter fontVariantNumeric gradientColorStops ringWidth scrollSnapType textOpacity touchAction'.split(
+    ' ',
+  );
+
 const STEPS = [
   0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 36, 40, 48,
 ];
@@ -14,6 +19,8 @@ const textSize = (size, lineHeight) => [rem(size), { lineHeight: rem(lineHeight)
 
 /** Colours, spacing, radii and text sizes for both front ends. Each adds its own fonts. */
 module.exports = {
+  // Neither uses these, and each would add variables to every element or colour rule.
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     extend: {
       colors: Object.fromEntries(

@@ -33,7 +33,7 @@ function words(): Words {
   return createWords(catalogue, shown, shown);
 }
 
-/** For the rows of the editor, where i18next would cost a fifth of each. */
+/** A sentence in the app's language. Cheaper than i18next, which matters in the editor's rows. */
 export const say: Words['say'] = (key, values) => words().say(key, values);
 
 /** A refused call or reading, in the app's language. */

@@ -14,7 +14,7 @@ const fieldOf = (input: HTMLInputElement): Field =>
   });
 
 /**
- * The browser's own input: a screenful has 36, and react-native-web's takes several times as long.
+ * The browser's own input: a screenful has 36, and react-native-web's is slower to mount.
  * It is uncontrolled, so that a key paints with no render. `value` follows a frame later.
  */
 export function CellBox(props: CellBoxProps): ReactElement {
